@@ -1,0 +1,85 @@
+import { z } from 'zod';
+import { statuses } from '../rules/transitions';
+import type { Endpoint } from './endpoint';
+import { dayField, daysInOrder, idField } from './fields';
+
+export const logActions = [
+  'create_project',
+  'edit_project',
+  'import',
+  'add_parcel',
+  'edit_parcel',
+  'remove_parcel',
+  'assign',
+  'status_change',
+  'refused_completion',
+  'accept_completion',
+  'dismiss_completion',
+  'invite',
+  'revoke_invitation',
+  'join',
+  'leave',
+  'remove_member',
+  'export',
+  'report',
+] as const;
+export type LogAction = (typeof logActions)[number];
+
+export const historyEntrySchema = z.object({
+  id: z.string(),
+  projectId: z.string(),
+  action: z.enum(logActions),
+  userId: z.string().nullable().describe('Null once the account is deleted'),
+  userName: z.string().nullable(),
+  parcelId: z.string().nullable(),
+  parcelCode: z.string().nullable(),
+  fromStatus: z.enum(statuses).nullable(),
+  toStatus: z.enum(statuses).nullable(),
+  reason: z.string().nullable(),
+  note: z.string().nullable(),
+  aircraftId: z.string().nullable(),
+  subjectId: z
+    .string()
+    .nullable()
+    .describe('The member who was assigned or removed, or whose record was settled'),
+  subjectName: z.string().nullable(),
+  count: z.number().nullable().describe('Parcels imported, assigned or reported; rows exported'),
+  lat: z.number().nullable(),
+  lng: z.number().nullable(),
+  clientTime: z.string().describe('When it was done'),
+  serverTime: z.string().describe('When it was recorded'),
+  timeAdjusted: z.boolean().describe("The phone's time could not be believed, so clientTime is the server's"),
+});
+export type HistoryEntry = z.infer<typeof historyEntrySchema>;
+
+const filterFields = z.object({
+  userId: idField.optional(),
+  parcelId: idField.optional(),
+  action: z.enum(logActions).optional(),
+  from: dayField.optional().describe('First Korean day, by clientTime'),
+  to: dayField.optional().describe('Last Korean day'),
+});
+
+export const historyFilterSchema = filterFields.check(daysInOrder('from', 'to'));
+export type HistoryFilter = z.infer<typeof historyFilterSchema>;
+
+export const historyEndpoints = {
+  listHistory: {
+    method: 'GET',
+    path: '/projects/:projectId/history',
+    access: 'member',
+    summary: 'A page of the log, newest first in the order recorded. The cursor is null on the last page.',
+    query: filterFields.extend({ cursor: z.string().max(200).optional() }).check(daysInOrder('from', 'to')),
+    reply: z.object({ entries: z.array(historyEntrySchema), cursor: z.string().nullable() }),
+  },
+} as const satisfies Record<string, Endpoint>;
+
+export const historyFileEndpoints = {
+  exportHistory: {
+    method: 'GET',
+    path: '/projects/:projectId/history.xlsx',
+    access: 'member',
+    summary: 'The filtered log as a workbook.',
+    query: historyFilterSchema,
+  },
+} as const satisfies Record<string, Endpoint>;

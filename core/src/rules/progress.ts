@@ -1,0 +1,81 @@
+import type { Parcel } from '../api/parcels';
+import { fromHundredths, toHundredths } from './area';
+import { koreanDay } from './korean-time';
+import { statuses, type Status } from './transitions';
+
+/** A count of parcels and their area, in hundredths of a m², for each status. */
+export type Tally = Record<Status, { count: number; hundredths: number }>;
+
+export interface Progress {
+  parcelCount: number;
+  totalAreaM2: number;
+  /** Total less excluded: what there is to spray. */
+  targetAreaM2: number;
+  completedAreaM2: number;
+  percentCompleted: number;
+  byStatus: Record<Status, { count: number; areaM2: number }>;
+}
+
+const perStatus = <T>(make: (status: Status) => T) =>
+  Object.fromEntries(statuses.map((status) => [status, make(status)])) as Record<Status, T>;
+
+export const emptyTally = (): Tally => perStatus(() => ({ count: 0, hundredths: 0 }));
+
+function percentOf(completed: number, target: number) {
+  if (target === 0) return 0;
+  const rounded = Math.round((completed / target) * 1000) / 10;
+  return completed < target ? Math.min(rounded, 99.9) : 100;
+}
+
+export function progressOfTally(tally: Tally): Progress {
+  const total = statuses.reduce((sum, status) => sum + tally[status].hundredths, 0);
+  const target = total - tally.excluded.hundredths;
+  return {
+    parcelCount: statuses.reduce((sum, status) => sum + tally[status].count, 0),
+    totalAreaM2: fromHundredths(total),
+    targetAreaM2: fromHundredths(target),
+    completedAreaM2: fromHundredths(tally.completed.hundredths),
+    percentCompleted: percentOf(tally.completed.hundredths, target),
+    byStatus: perStatus((status) => ({
+      count: tally[status].count,
+      areaM2: fromHundredths(tally[status].hundredths),
+    })),
+  };
+}
+
+type Counted = Pick<Parcel, 'status' | 'areaM2'>;
+
+export function progressOf(parcels: Iterable<Counted>): Progress {
+  const tally = emptyTally();
+  for (const parcel of parcels) {
+    const line = tally[parcel.status];
+    line.count += 1;
+    line.hundredths += toHundredths(parcel.areaM2);
+  }
+  return progressOfTally(tally);
+}
+
+export function groupBy<T, K>(items: Iterable<T>, keyOf: (item: T) => K): Map<K, T[]> {
+  const groups = new Map<K, T[]>();
+  for (const item of items) {
+    const key = keyOf(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}
+
+/** Progress for each assignee; the key `null` holds the unassigned rest. */
+export function progressByAssignee(parcels: Iterable<Counted & Pick<Parcel, 'assigneeId'>>) {
+  const shares = groupBy(parcels, (parcel) => parcel.assigneeId);
+  return new Map([...shares].map(([assigneeId, share]) => [assigneeId, progressOf(share)]));
+}
+
+/** What was completed on each Korean day, earliest first. */
+export function completedByDay(parcels: Iterable<Counted & Pick<Parcel, 'completedAt'>>) {
+  const days = groupBy(parcels, (parcel) => parcel.completedAt && koreanDay(parcel.completedAt));
+  return [...days]
+    .flatMap(([day, done]) => (day ? [{ day, ...progressOf(done).byStatus.completed }] : []))
+    .sort((a, b) => (a.day < b.day ? -1 : 1));
+}

@@ -1,0 +1,80 @@
+import js from '@eslint/js';
+import reactHooks from 'eslint-plugin-react-hooks';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+import typescript from 'typescript-eslint';
+
+const tests = ['**/*.test.{ts,tsx}', '**/{testing,test-support,__mocks__}/**', 'mobile/jest*', 'e2e/**'];
+
+/** A layer may import those after it, never one before it. */
+const appLayers = ['app', 'components', 'hooks', 'store', 'services', 'storage'];
+
+const forbid = (files, ...patterns) => ({
+  files: [files],
+  ignores: tests,
+  rules: { 'no-restricted-imports': ['error', { patterns }] },
+});
+
+const otherWorkspaces = {
+  regex: '^@pestwork/(?!core$)|^(\\.\\./)+(core|server|mobile|e2e|bench|scripts)/',
+  message: 'Workspaces share code only through @pestwork/core.',
+};
+
+const layersAbove = (layer) => ({
+  regex: `^(@/|(\\.\\./)+)(${appLayers.slice(0, appLayers.indexOf(layer)).join('|')})(/|$)`,
+  message: `Imports run one way: ${appLayers.join(' → ')} → core.`,
+});
+
+const rawIo = {
+  group: ['axios', '@react-native-async-storage/*', 'expo-secure-store'],
+  message: 'Only services and storage touch the network, the token and the phone’s storage.',
+};
+
+const impure = { regex: '^(?!\\.|zod$)', message: 'core is pure: it imports only zod and itself.' };
+
+export default defineConfig(
+  globalIgnores(['**/dist/', '**/.expo/', 'data*/', 'test-results/', 'mobile/{android,ios}/']),
+  js.configs.recommended,
+  { languageOptions: { globals: globals.node }, linterOptions: { reportUnusedDisableDirectives: 'error' } },
+  {
+    files: ['**/*.{ts,tsx}'],
+    extends: [typescript.configs.strictTypeChecked],
+    languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname } },
+    rules: {
+      '@typescript-eslint/no-confusing-void-expression': ['error', { ignoreArrowShorthand: true }],
+      '@typescript-eslint/no-invalid-void-type': 'off',
+      '@typescript-eslint/no-misused-promises': ['error', { checksVoidReturn: { attributes: false } }],
+      '@typescript-eslint/no-misused-spread': ['error', { allow: ['string'] }],
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
+      '@typescript-eslint/restrict-template-expressions': ['error', { allowNumber: true }],
+    },
+  },
+  {
+    files: tests,
+    extends: [typescript.configs.disableTypeChecked],
+    languageOptions: { globals: globals.jest },
+    rules: {
+      '@typescript-eslint/no-non-null-assertion': 'off',
+      '@typescript-eslint/no-require-imports': 'off',
+    },
+  },
+  {
+    files: ['mobile/**/*.{ts,tsx}'],
+    plugins: { 'react-hooks': reactHooks },
+    rules: {
+      'react-hooks/rules-of-hooks': 'error',
+      'react-hooks/exhaustive-deps': 'error',
+      '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.(otf|ttf|png)$'] }],
+    },
+  },
+  forbid('core/**', otherWorkspaces, impure),
+  forbid('server/**', otherWorkspaces),
+  forbid('mobile/**', otherWorkspaces),
+  forbid('mobile/{i18n,theme}/**', otherWorkspaces, layersAbove('services')),
+  ...['components', 'hooks', 'store'].map((layer) =>
+    forbid(`mobile/${layer}/**`, otherWorkspaces, layersAbove(layer), rawIo),
+  ),
+  ...['services', 'storage'].map((layer) =>
+    forbid(`mobile/${layer}/**`, otherWorkspaces, layersAbove(layer)),
+  ),
+);

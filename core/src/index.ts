@@ -7,5 +7,6 @@ export * from './rules/join-code';
 export * from './rules/korean-time';
 export * from './rules/presence';
 export * from './rules/progress';
+export * from './rules/split';
 export * from './rules/status-change';
 export * from './rules/transitions';

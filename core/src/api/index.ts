@@ -12,9 +12,11 @@ export * from './changes';
 export * from './endpoint';
 export * from './fields';
 export * from './history';
+export * from './import';
 export * from './parcels';
 export * from './problems';
 export * from './projects';
+export * from './reports';
 export * from './team';
 
 /** The JSON API. The server's routes, the HTTP client and the stand-in are all built from this table. */

@@ -1,0 +1,134 @@
+import { z } from 'zod';
+import { areaUnits } from '../rules/area';
+import type { Endpoint } from './endpoint';
+import { fieldProblems } from './problems';
+
+export const importFields = ['code', 'address', 'area', 'lat', 'lng', 'polygon', 'assignee'] as const;
+export type ImportField = (typeof importFields)[number];
+
+/** Why a row is refused. Each text follows the name of the field at fault. */
+export const rowProblems = {
+  ...fieldProblems,
+  duplicate_code: 'is also in row {{otherRow}}, and either row may be the right one',
+  digits_lost: 'was stored as a number, so Excel dropped its last digits; enter it again as text',
+  became_date: 'was turned into a date by Excel; format the column as text and enter it again',
+  cell_error: 'holds a formula error',
+  no_formula_result: 'is a formula with no saved result; open the file, let it calculate and save it again',
+  merged_cell: 'is merged across several parcels; give each row its own value',
+  hidden_row: 'is in a hidden row; show the row to import it',
+  ambiguous_number: 'can be read in two ways; use a point for decimals and commas for thousands',
+  unknown_unit: 'is not a number in m², pyeong or hectares',
+  swapped_position: 'has latitude and longitude swapped',
+  projected_position: 'is in projected metres or another coordinate system, not in WGS 84 degrees',
+  polygon_unreadable: 'is not a whole WKT POLYGON or MULTIPOLYGON',
+  polygon_open: 'is not closed: each ring must end at its first corner',
+  polygon_crosses: 'crosses itself',
+  polygon_invalid: 'encloses no area, or has a misplaced hole or part',
+} as const;
+export type RowProblem = keyof typeof rowProblems;
+
+/** What the user must settle before the rows can be checked. */
+export const mappingProblems = {
+  missing: 'has no column',
+  ambiguous: 'could be in column {{columns}}',
+  unit_unknown: 'is in an unknown unit; choose m², pyeong or hectares',
+} as const;
+
+/** What saving would change that the owner may not expect. */
+export const importNotices = ['assignee_changes', 'completed_area_changes', 'position_kept'] as const;
+
+const keysOf = <Key extends string>(record: Record<Key, unknown>) => Object.keys(record) as Key[];
+
+const fieldName = z.enum(importFields);
+const columnLetter = z.string().regex(/^[A-Z]{1,3}$/, 'is not a column letter');
+
+export const importMappingSchema = z.strictObject({
+  sheet: z.string().max(200),
+  headerRow: z.int().min(1).describe("Excel's own row number"),
+  columns: z.partialRecord(fieldName, columnLetter).describe('The column letter of each field to import'),
+  areaUnit: z.enum(areaUnits).nullable().describe('For area cells that name no unit of their own'),
+});
+export type ImportMapping = z.infer<typeof importMappingSchema>;
+
+/** Whatever is left out is suggested from the file. */
+export const mappingChoiceSchema = importMappingSchema.partial();
+export type MappingChoice = z.infer<typeof mappingChoiceSchema>;
+
+const rowErrorSchema = z.object({
+  row: z.number().describe("Excel's own row number"),
+  code: z.enum(keysOf(rowProblems)),
+  message: z.string(),
+  field: fieldName,
+  value: z.string().describe('The start of the cell at fault'),
+  limit: z.number().optional(),
+  otherRow: z.number().optional(),
+});
+export type RowError = z.infer<typeof rowErrorSchema>;
+
+const mappingProblemSchema = z.object({
+  field: fieldName,
+  code: z.enum(keysOf(mappingProblems)),
+  columns: z.array(z.string()).describe('The candidates'),
+});
+export type MappingProblem = z.infer<typeof mappingProblemSchema>;
+
+const previewSchema = z.object({
+  sheets: z.array(z.string()),
+  otherLists: z.array(z.string()).describe('Other sheets that look like parcel lists, and are not imported'),
+  columns: z.array(
+    z.object({ letter: z.string(), heading: z.string(), areaUnit: z.enum(areaUnits).nullable() }),
+  ),
+  rows: z
+    .array(z.object({ row: z.number(), cells: z.array(z.string()) }))
+    .describe('The first rows under the header, with a cell for each of `columns`'),
+  parcels: z
+    .array(
+      z.object({
+        row: z.number(),
+        code: z.string(),
+        address: z.string().optional(),
+        areaM2: z.number().optional(),
+      }),
+    )
+    .describe('The first valid rows, as they would be saved'),
+});
+export type ImportPreview = z.infer<typeof previewSchema>;
+
+export const importResultSchema = z.object({
+  preview: previewSchema,
+  mapping: importMappingSchema,
+  mappingProblems: z.array(mappingProblemSchema).describe('While there are any, no row is checked or saved'),
+  errors: z.array(rowErrorSchema).describe('One for each refused row'),
+  notices: z.array(z.object({ kind: z.enum(importNotices), row: z.number(), parcelCode: z.string() })),
+  created: z.number(),
+  updated: z.number(),
+  skipped: z.number().describe('Title, blank, note and total rows'),
+});
+export type ImportResult = z.infer<typeof importResultSchema>;
+export type ImportNotice = ImportResult['notices'][number];
+
+/** Fields that still need a column. A list that only updates known parcels needs just their codes. */
+export function unmappedFields(columns: ImportMapping['columns'], addsParcels: boolean): ImportField[] {
+  const needsPoint = columns.lat ?? columns.lng ?? (addsParcels && !columns.polygon);
+  const needed: ImportField[] = ['code'];
+  if (addsParcels) needed.push('area');
+  if (needsPoint) needed.push('lat', 'lng');
+  return needed.filter((field) => !columns[field]);
+}
+
+export const importEndpoints = {
+  importParcels: {
+    method: 'POST',
+    path: '/projects/:projectId/import',
+    access: 'owner',
+    summary:
+      'Check a parcel list. Multipart fields: `file` (.xlsx), `mapping` (optional JSON, shaped as in the reply), and `commit` (`true` saves the valid rows).',
+    reply: importResultSchema,
+  },
+  readImportTemplate: {
+    method: 'GET',
+    path: '/import-template.xlsx',
+    access: 'signed_in',
+    summary: 'A blank parcel list.',
+  },
+} as const satisfies Record<string, Endpoint>;

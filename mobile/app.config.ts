@@ -1,0 +1,61 @@
+import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, withGradleProperties, type ConfigPlugin } from 'expo/config-plugins';
+
+const appId = process.env.APP_ID ?? 'org.pestwork.app';
+
+const locationPurpose = {
+  en: 'While Work mode is open, your position is shown on the map, shared with the project’s members and saved with the work you record.',
+  ko: '작업 모드가 열려 있는 동안 내 위치를 지도에 표시하고, 프로젝트 팀원에게 공유하며, 작업 기록에 함께 저장합니다.',
+};
+
+/** Android's default of 6 MB would not hold one large project. */
+const withRoomForParcels: ConfigPlugin = (config) =>
+  withGradleProperties(config, (gradle) => {
+    AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+      gradle.modResults,
+      'AsyncStorage_db_size_in_MB',
+      '200',
+    );
+    return gradle;
+  });
+
+export default withRoomForParcels({
+  name: 'Pest Control Work Manager',
+  slug: 'pestwork',
+  version: '0.1.0',
+  orientation: 'portrait',
+  userInterfaceStyle: 'light',
+  ios: { bundleIdentifier: appId },
+  // A restored backup would bring back waiting changes without the token that goes with them.
+  android: { package: appId, allowBackup: false },
+  web: { bundler: 'metro', output: 'single' },
+  locales: {
+    en: {
+      ios: { CFBundleDisplayName: 'Pest Work', NSLocationWhenInUseUsageDescription: locationPurpose.en },
+    },
+    ko: {
+      ios: { CFBundleDisplayName: '방제 작업 관리', NSLocationWhenInUseUsageDescription: locationPurpose.ko },
+      android: { app_name: '방제 작업 관리' },
+    },
+  },
+  plugins: [
+    [
+      'react-native-maps',
+      {
+        androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_KEY,
+        iosGoogleMapsApiKey: process.env.GOOGLE_MAPS_IOS_KEY,
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: locationPurpose.en,
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-localization', { supportedLocales: ['en', 'ko'] }],
+  ],
+} satisfies ExpoConfig);

@@ -1,0 +1,66 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConfirmDialog } from './confirm-dialog';
+
+export function DiscardDialog(props: { visible: boolean; onConfirm: () => void; onCancel: () => void }) {
+  const { t } = useTranslation();
+  return (
+    <ConfirmDialog
+      danger
+      icon="pencil-off-outline"
+      title={t('leaveForm.title')}
+      message={t('leaveForm.message')}
+      confirmLabel={t('common.discard')}
+      cancelLabel={t('leaveForm.stay')}
+      {...props}
+    />
+  );
+}
+
+/** Asks before a screen with unsaved input is left. Render `leaveDialog`; call `allowLeaving` once saved. */
+export function useLeaveGuard(isDirty: boolean) {
+  const navigation = useNavigation();
+  const allowed = useRef(false);
+  const [heldAction, setHeldAction] = useState<NavigationAction | null>(null);
+
+  usePreventRemove(isDirty, ({ data: { action } }) => {
+    // A reset closes a project whose access is gone, where nothing could be saved.
+    if (allowed.current || action.type === 'RESET') navigation.dispatch(action);
+    else setHeldAction(action);
+  });
+
+  return {
+    allowLeaving() {
+      allowed.current = true;
+    },
+    leaveDialog: (
+      <DiscardDialog
+        visible={heldAction !== null}
+        onConfirm={() => {
+          setHeldAction(null);
+          if (heldAction) navigation.dispatch(heldAction);
+        }}
+        onCancel={() => setHeldAction(null)}
+      />
+    ),
+  };
+}
+
+/** The same question for a form in a sheet: give the sheet `requestClose`, and render `closeDialog`. */
+export function useCloseGuard(isDirty: boolean, onClose: () => void) {
+  const [asking, setAsking] = useState(false);
+  return {
+    requestClose: () => (isDirty ? setAsking(true) : onClose()),
+    closeDialog: (
+      <DiscardDialog
+        visible={asking}
+        onConfirm={() => {
+          setAsking(false);
+          onClose();
+        }}
+        onCancel={() => setAsking(false)}
+      />
+    ),
+  };
+}

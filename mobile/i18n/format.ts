@@ -1,0 +1,91 @@
+import { fromM2, koreanDay, koreanWallClock, type Instant } from '@pestwork/core';
+import dayjs from 'dayjs';
+
+export type Language = 'en' | 'ko';
+
+/** Both languages group by thousands. This is many times cheaper than Intl on a phone. */
+export const formatNumber = (value: number, decimals = 0) =>
+  value.toFixed(decimals).replace(/^-?\d+/, (whole) => whole.replace(/\B(?=(\d{3})+$)/g, ','));
+
+const upTo = (value: number, decimals: number) =>
+  formatNumber(value, decimals).replace(/(\.\d*[1-9])0+$|\.0+$/, '$1');
+
+const wording = {
+  en: {
+    pyeong: ' pyeong',
+    of: ' of ',
+    day: 'D MMM YYYY',
+    shortDay: 'D MMM',
+    withinMonth: ['D', 'D MMM YYYY'],
+    withinYear: ['D MMM', 'D MMM YYYY'],
+  },
+  ko: {
+    pyeong: '평',
+    of: ' / ',
+    day: 'YYYY년 M월 D일',
+    shortDay: 'M월 D일',
+    withinMonth: ['YYYY년 M월 D일', 'D일'],
+    withinYear: ['YYYY년 M월 D일', 'M월 D일'],
+  },
+} as const;
+
+const HECTARE_M2 = 10_000;
+
+function hectares(areaM2: number, scaleM2 = areaM2) {
+  return formatNumber(fromM2(areaM2, 'ha'), scaleM2 < 10 * HECTARE_M2 ? 2 : 1);
+}
+
+function createFormat(language: Language) {
+  const words = wording[language];
+  const squareMetres = (areaM2: number) => `${upTo(areaM2, 2)} m²`;
+  const pyeong = (areaM2: number) => formatNumber(fromM2(areaM2, 'pyeong')) + words.pyeong;
+  const area = (areaM2: number) => (areaM2 < HECTARE_M2 ? squareMetres(areaM2) : `${hectares(areaM2)} ha`);
+  const day = (isoDay: string) => dayjs(isoDay).format(words.day);
+  const shortDay = (isoDay: string) => dayjs(isoDay).format(words.shortDay);
+  const clock = (instant: Instant) => koreanWallClock(instant).toISOString().slice(11, 16);
+
+  return {
+    language,
+    /** 1,240, with up to `decimals` places */
+    number: (value: number, decimals = 0) => upTo(value, decimals),
+    /** 62.4% */
+    percent: (value: number) => `${upTo(value, 1)}%`,
+    /** 3,967 m² */
+    squareMetres,
+    /** 1,200 pyeong */
+    pyeong,
+    /** m² below a hectare, then ha */
+    area,
+    /** 318.4 ha · 963,156 pyeong */
+    areaWithPyeong: (areaM2: number) => `${area(areaM2)} · ${pyeong(areaM2)}`,
+    /** 3,967 m² · 1,200 pyeong: one parcel, never rounded to hectares */
+    parcelArea: (areaM2: number) => `${squareMetres(areaM2)} · ${pyeong(areaM2)}`,
+    /** 193.4 of 309.9 ha */
+    areaOf: (partM2: number, wholeM2: number) =>
+      (wholeM2 < HECTARE_M2 ? upTo(partM2, 2) : hectares(partM2, wholeM2)) + words.of + area(wholeM2),
+    /** 14 Jul 2027, from `YYYY-MM-DD` */
+    day,
+    /** 14 Jul */
+    shortDay,
+    /** 14 – 16 Jul 2027 */
+    dayRange(first: string, last: string) {
+      if (first === last) return day(first);
+      if (first.slice(0, 4) !== last.slice(0, 4)) return `${day(first)} – ${day(last)}`;
+      const [from, to] = first.slice(0, 7) === last.slice(0, 7) ? words.withinMonth : words.withinYear;
+      return `${dayjs(first).format(from)} – ${dayjs(last).format(to)}`;
+    },
+    /** 06:12, Korean time */
+    clock,
+    /** 14 Jul 2027 06:12, Korean time */
+    dayAndClock: (instant: Instant) => `${day(koreanDay(instant))} ${clock(instant)}`,
+    /** 06:12 if it was today, else 14 Jul 06:12 */
+    moment(instant: Instant, now: Instant = Date.now()) {
+      const itsDay = koreanDay(instant);
+      return itsDay === koreanDay(now) ? clock(instant) : `${shortDay(itsDay)} ${clock(instant)}`;
+    },
+  };
+}
+
+export type Format = ReturnType<typeof createFormat>;
+
+export const formats: Record<Language, Format> = { en: createFormat('en'), ko: createFormat('ko') };

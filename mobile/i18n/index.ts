@@ -1,0 +1,29 @@
+import { getLocales } from 'expo-localization';
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { formatNumber, type Language } from './format';
+import { en, ko } from './resources';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+const deviceLanguage = (): Language => (getLocales()[0].languageCode === 'ko' ? 'ko' : 'en');
+
+export const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+  resources: { en: { translation: en }, ko: { translation: ko } },
+  lng: deviceLanguage(),
+  fallbackLng: 'en',
+  initAsync: false,
+  // React renders these as text, never as markup.
+  interpolation: { escapeValue: false },
+});
+i18n.services.formatter?.add('number', (value: number) => formatNumber(value));
+
+/** Null follows the device. */
+export const applyLanguage = (preferred: Language | null) =>
+  i18n.changeLanguage(preferred ?? deviceLanguage());

@@ -1,0 +1,1 @@
+// Jest cannot read CSS, so stylesheets resolve to this empty module.

@@ -1,0 +1,41 @@
+/** Tailwind class names, Paper's theme and the map all take their values from here. */
+export const colors = {
+  page: '#FFFFFF',
+  tint: '#F5F7FB',
+  field: '#F4F4F4',
+  track: '#E6EAF2',
+  muted: '#9DB2CE',
+  ink: '#21202B',
+  secondary: '#4E6393',
+  hint: '#646B78',
+  /** For card outlines only: too light for text. */
+  outline: '#FF1D85',
+  brand: '#DB0F6E',
+  ember: '#D23F0C',
+  danger: '#C81E1E',
+  'danger-tint': '#FEF1F1',
+  success: '#15803D',
+  warning: '#9A3412',
+  'warning-tint': '#FFF4EA',
+  backdrop: 'rgba(33, 32, 43, 0.5)',
+} as const;
+export type ColorName = keyof typeof colors;
+
+export const statusColors = {
+  pending: '#6B7280',
+  in_progress: '#2563EB',
+  completed: '#15803D',
+  interrupted: '#F97316',
+  excluded: '#DC2626',
+} as const;
+
+export const brandGradient = [colors.ember, colors.brand] as const;
+
+export const fonts = { regular: 'Pretendard-Regular', bold: 'Pretendard-Bold' } as const;
+
+export const sizes = { target: 48, field: 52, readable: 640 } as const;
+
+export const shadows = {
+  floating: { boxShadow: '0 2px 8px rgba(33, 32, 43, 0.28)' },
+  rising: { boxShadow: '0 -2px 10px rgba(33, 32, 43, 0.12)' },
+} as const;

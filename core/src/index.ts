@@ -2,6 +2,7 @@ export * from './api';
 export * from './limits';
 export * from './refusals';
 export * from './rules/area';
+export * from './rules/code-order';
 export * from './rules/geography';
 export * from './rules/join-code';
 export * from './rules/korean-time';

@@ -67,3 +67,18 @@ export const untouchedWork = {
   aircraftId: null,
   version: 1,
 } as const satisfies Partial<Parcel>;
+
+/** The fields of a parcel that status changes own. */
+export const workStateOf = (parcel: Parcel) => ({
+  status: parcel.status,
+  statusReason: parcel.statusReason,
+  note: parcel.note,
+  completedAt: parcel.completedAt,
+  completedBy: parcel.completedBy,
+  aircraftId: parcel.aircraftId,
+  updatedBy: parcel.updatedBy,
+  updatedAt: parcel.updatedAt,
+  version: parcel.version,
+});
+
+export type WorkState = ReturnType<typeof workStateOf>;

@@ -1,0 +1,26 @@
+import { POLL_INTERVAL_MS } from '@pestwork/core';
+import { useCallback } from 'react';
+import { pullParcels, selectParcelView } from '@/store/parcels';
+import { refreshProject } from '@/store/projects';
+import { usePolling } from './use-polling';
+import { useAppDispatch, useAppSelector } from './use-store';
+
+const PEOPLE_INTERVAL_MS = 30_000;
+
+/** The last server copy with the waiting changes on top. `view` is null until there is something to show. */
+export function useParcels(projectId: string) {
+  const dispatch = useAppDispatch();
+  return {
+    view: useAppSelector((state) => selectParcelView(state, projectId)),
+    failure: useAppSelector((state) => state.parcels[projectId]?.failure ?? null),
+    availableOffline: useAppSelector((state) => state.parcels[projectId]?.availableOffline ?? true),
+    refresh: useCallback(() => dispatch(pullParcels(projectId)), [dispatch, projectId]),
+  };
+}
+
+/** Keeps an open project current. A screen that shows who is online also polls `refreshProject`, faster. */
+export function useProjectPolling(projectId: string) {
+  const dispatch = useAppDispatch();
+  usePolling(() => dispatch(pullParcels(projectId)), POLL_INTERVAL_MS, true, projectId);
+  usePolling(() => dispatch(refreshProject(projectId)), PEOPLE_INTERVAL_MS, true, projectId);
+}

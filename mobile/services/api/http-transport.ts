@@ -1,0 +1,83 @@
+import { fillPath, isRefusalCode, Refusal, type Endpoint } from '@pestwork/core';
+import axios, { type AxiosResponse } from 'axios';
+import { Unreachable, type AnyCall, type Credentials } from './api-client';
+
+const DEFAULT_TIMEOUT_MS = 15_000;
+
+export interface RequestOptions {
+  timeoutMs?: number;
+  responseType?: 'arraybuffer';
+}
+
+/** Sends one request. `call` holds the path's parameters, `query`, and `body` (JSON or FormData). */
+export type HttpTransport = (
+  endpoint: Endpoint,
+  call: AnyCall,
+  options?: RequestOptions,
+) => Promise<AxiosResponse<unknown>>;
+
+const isRecord = (value: unknown): value is Record<string, unknown> => typeof value === 'object' && !!value;
+
+const isJson = (response: AxiosResponse) => String(response.headers['content-type']).includes('json');
+
+function refusalIn(response: AxiosResponse<unknown>, options: RequestOptions): Refusal | null {
+  if (!isJson(response)) return null;
+  const data: unknown = options.responseType
+    ? JSON.parse(new TextDecoder().decode(response.data as ArrayBuffer))
+    : response.data;
+  if (!isRecord(data)) return null;
+  const { error, ...beside } = data;
+  if (!isRecord(error) || typeof error.code !== 'string') return null;
+  // A newer server may know refusals that this app does not; its own words are shown then.
+  return new Refusal(isRefusalCode(error.code) ? error.code : 'invalid_input', {
+    message: String(error.message),
+    fields: error.fields as Refusal['fields'],
+    beside,
+  });
+}
+
+/** A captive portal or a proxy can answer 200 with a page of its own. */
+function isOurReply(response: AxiosResponse<unknown>, endpoint: Endpoint, options: RequestOptions) {
+  if (options.responseType) return String(response.headers['content-type']).includes('spreadsheetml');
+  if (!endpoint.reply) return response.status === 204;
+  const { data } = response;
+  return (
+    isRecord(data) &&
+    'shape' in endpoint.reply &&
+    Object.keys(endpoint.reply.shape as object).some((key) => key in data)
+  );
+}
+
+export function createHttpTransport(
+  baseURL: string,
+  { token }: Credentials,
+  defaultTimeoutMs = DEFAULT_TIMEOUT_MS,
+): HttpTransport {
+  const http = axios.create({
+    baseURL,
+    headers: token ? { Authorization: `Bearer ${token}` } : {},
+    validateStatus: null,
+  });
+
+  return async (endpoint, call, options = {}) => {
+    const response = await http
+      .request<unknown>({
+        method: endpoint.method,
+        url: fillPath(endpoint.path, call),
+        params: call.query,
+        data: call.body,
+        headers: call.body === undefined ? { 'Content-Type': false } : {},
+        timeout: options.timeoutMs ?? defaultTimeoutMs,
+        responseType: options.responseType,
+      })
+      .catch((error: Error) => {
+        throw new Unreachable(error.message);
+      });
+
+    if (response.status < 300 && isOurReply(response, endpoint, options)) return response;
+    // A gateway's own 429 is as much a request to wait as ours.
+    const refusal =
+      refusalIn(response, options) ?? (response.status === 429 ? new Refusal('too_many_tries') : null);
+    throw refusal ?? new Unreachable(`Something other than the server answered ${response.status}.`);
+  };
+}

@@ -1,0 +1,74 @@
+import { newAccountSchema, parseInput, Refusal, type accountEndpoints } from '@pestwork/core';
+import { found, saveParcel, sentFields, type Handlers, type ProjectRecord, type Records } from './records';
+import { endMembership } from './team';
+
+function openAccount(records: Records, signIn: unknown) {
+  const { email, password } = parseInput(newAccountSchema, signIn);
+  const profile = { displayName: '', organisation: null, operatorRegNo: null, sharesLocation: true };
+  const account = {
+    user: { id: records.newId('user'), email, ...profile, createdAt: records.now() },
+    password,
+  };
+  records.accounts.set(account.user.id, account);
+  return account;
+}
+
+function anonymise(project: ProjectRecord, userId: string) {
+  const others = (id: string | null) => (id === userId ? null : id);
+  if (project.members.has(userId)) endMembership(project, userId);
+  project.formerMemberIds.delete(userId);
+  for (const entry of project.log) {
+    if (entry.userId === userId) Object.assign(entry, { userId: null, lat: null, lng: null });
+    entry.subjectId = others(entry.subjectId);
+  }
+  for (const parcel of project.parcels.values()) {
+    if (![parcel.assigneeId, parcel.completedBy, parcel.updatedBy].includes(userId)) continue;
+    saveParcel(project, {
+      ...parcel,
+      assigneeId: others(parcel.assigneeId),
+      completedBy: others(parcel.completedBy),
+      updatedBy: others(parcel.updatedBy),
+    });
+  }
+}
+
+export const accountHandlers: Pick<Handlers, keyof typeof accountEndpoints> = {
+  signIn({ records }, { body }) {
+    const known = records.accountAt(body.email);
+    if (!known && !body.createAccount) throw new Refusal('unknown_account');
+    const { user, password } = known ?? openAccount(records, body);
+    if (password !== body.password) throw new Refusal('wrong_password');
+    const token = records.newId('token');
+    records.tokens.set(token, user.id);
+    return { token, user };
+  },
+
+  signOut({ records, token }) {
+    records.tokens.delete(token);
+  },
+
+  readProfile: ({ user }) => ({ user }),
+
+  editProfile({ records, user }, { body }) {
+    Object.assign(user, sentFields(body));
+    if (!user.sharesLocation) records.projects.forEach(({ locations }) => locations.delete(user.id));
+    return { user };
+  },
+
+  changePassword({ records, user, token }, { body }) {
+    const account = found(records.accounts.get(user.id));
+    if (account.password !== body.currentPassword) throw new Refusal('current_password_wrong');
+    account.password = body.newPassword;
+    for (const [other, holderId] of records.tokens) {
+      if (holderId === user.id && other !== token) records.tokens.delete(other);
+    }
+  },
+
+  deleteAccount({ records, user }) {
+    records.accounts.delete(user.id);
+    for (const [projectId, project] of records.projects) {
+      if (project.fields.ownerId === user.id) records.projects.delete(projectId);
+      else anonymise(project, user.id);
+    }
+  },
+};

@@ -1,0 +1,141 @@
+import {
+  isPresent,
+  isUnfinished,
+  parseInput,
+  progressOf,
+  projectDatesSchema,
+  Refusal,
+  tidyJoinCode,
+  type BodyOf,
+  type Endpoints,
+  type Project,
+  type projectEndpoints,
+} from '@pestwork/core';
+import { insertParcel } from './parcels';
+import { roleIn, sentFields, writeLog, type Handlers, type ProjectRecord, type SignedIn } from './records';
+import { allWorkingInvitations } from './team';
+
+function seenBy({ user }: SignedIn, project: ProjectRecord): Project {
+  const { parcelCount, totalAreaM2, percentCompleted } = progressOf(project.parcels.values());
+  return { ...project.fields, role: roleIn(project, user.id), parcelCount, totalAreaM2, percentCompleted };
+}
+
+function admit({ records }: SignedIn, project: ProjectRecord, userId: string) {
+  project.members.set(userId, { joinedAt: records.now(), lastSeen: null });
+  project.formerMemberIds.delete(userId);
+}
+
+const madeEarlier = ({ records, user }: SignedIn, requestId: string | undefined) =>
+  [...records.projects.values()].find(
+    (project) => requestId && project.requestId === requestId && project.fields.ownerId === user.id,
+  );
+
+function openProject(scope: SignedIn, body: BodyOf<Endpoints['createProject']>) {
+  const { records, user } = scope;
+  const { name, type, startDate, endDate, crop = null, defaultPesticide = null } = body;
+  const project: ProjectRecord = {
+    fields: {
+      ...{ name, type, crop, startDate, endDate, defaultPesticide },
+      id: records.newId('project'),
+      ownerId: user.id,
+      createdAt: records.now(),
+      updatedAt: records.now(),
+    },
+    requestId: body.requestId,
+    members: new Map(),
+    formerMemberIds: new Set(),
+    parcels: new Map(),
+    changeNumber: 0,
+    writtenAt: new Map(),
+    log: [],
+    unsettled: new Set(),
+    invitations: new Map(),
+    locations: new Map(),
+  };
+  records.projects.set(project.fields.id, project);
+  admit(scope, project, user.id);
+  writeLog({ ...scope, project }, 'create_project');
+  return project;
+}
+
+export const projectHandlers: Pick<Handlers, keyof typeof projectEndpoints> = {
+  listProjects(scope) {
+    const { records, user } = scope;
+    const mine = [...records.projects.values()].filter(({ members }) => members.has(user.id));
+    const invitations = allWorkingInvitations(records)
+      .filter(({ invitation, project }) => invitation.email === user.email && !project.members.has(user.id))
+      .map(({ invitation, project }) => ({
+        id: invitation.id,
+        projectName: project.fields.name,
+        inviterName: records.nameOf(invitation.createdBy) ?? '',
+      }));
+    return { ...records.stamp(), projects: mine.reverse().map((each) => seenBy(scope, each)), invitations };
+  },
+
+  createProject: (scope, { body }) => ({
+    project: seenBy(scope, madeEarlier(scope, body.requestId) ?? openProject(scope, body)),
+  }),
+
+  joinProject(scope, { body }) {
+    const { records, user } = scope;
+    const match = allWorkingInvitations(records).find(
+      ({ invitation: { code, email } }) =>
+        code === tidyJoinCode(body.code) && (email ?? user.email) === user.email,
+    );
+    if (!match) throw new Refusal('invalid_code');
+    const { project } = match;
+    if (!project.members.has(user.id)) {
+      admit(scope, project, user.id);
+      writeLog({ ...scope, project }, 'join');
+    }
+    for (const invitation of project.invitations.values()) {
+      if (invitation.email === user.email && invitation.status === 'pending') invitation.status = 'accepted';
+    }
+    return { project: seenBy(scope, project) };
+  },
+
+  readProject(scope) {
+    const { records, project } = scope;
+    const named = (userId: string) => ({ userId, displayName: records.nameOf(userId) ?? '' });
+    return {
+      project: seenBy(scope, project),
+      members: [...project.members].map(([userId, { joinedAt, lastSeen }]) => ({
+        ...named(userId),
+        organisation: records.userOf(userId)?.organisation ?? null,
+        role: roleIn(project, userId),
+        joinedAt,
+        online: lastSeen !== null && isPresent(lastSeen, records.nowMs()),
+      })),
+      formerMembers: [...project.formerMemberIds].map(named),
+    };
+  },
+
+  editProject(scope, { body }) {
+    const { records, project } = scope;
+    const edited = { ...project.fields, ...sentFields(body), updatedAt: records.now() };
+    parseInput(projectDatesSchema, edited);
+    project.fields = edited;
+    writeLog(scope, 'edit_project');
+    return { project: seenBy(scope, project) };
+  },
+
+  deleteProject({ records, project }) {
+    records.projects.delete(project.fields.id);
+  },
+
+  startNextRound(scope, { body }) {
+    const earlier = madeEarlier(scope, body.requestId);
+    if (earlier) return { project: seenBy(scope, earlier) };
+    const project = openProject(scope, { ...scope.project.fields, ...body });
+    if (body.withTeam) scope.project.members.forEach((_, userId) => admit(scope, project, userId));
+    for (const parcel of scope.project.parcels.values()) {
+      if (body.parcels === 'unfinished' && !isUnfinished(parcel.status)) continue;
+      const staysAssigned = body.withTeam && project.members.has(parcel.assigneeId ?? '');
+      insertParcel(
+        { ...scope, project },
+        { ...parcel, assigneeId: staysAssigned ? parcel.assigneeId : null },
+      );
+    }
+    return { project: seenBy(scope, project) };
+  },
+};

@@ -1,0 +1,48 @@
+import { Refusal } from '@pestwork/core';
+import Fastify, { type FastifyInstance } from 'fastify';
+import { defaultPasswordCost, type PasswordCost } from './accounts/secrets';
+import type { Database } from './database/database';
+import { serveApi } from './http/api';
+import { sendError } from './http/errors';
+import { serveWebApp } from './http/web';
+import type { Settings } from './settings';
+
+/** Holds the ids of a full project, or a full batch of changes with long notes. */
+const BODY_LIMIT_BYTES = 2 * 1024 * 1024;
+const REQUEST_TIMEOUT_MS = 300_000;
+
+export interface AppOptions extends Pick<Settings, 'webDir' | 'mapTileUrl' | 'trustProxy'> {
+  database: Database;
+  /** The server's clock, in milliseconds. */
+  now?: () => number;
+  passwordCost?: PasswordCost;
+  /** Where failures are logged; standard error by default. */
+  log?: { write(line: string): void };
+  /** Runs before any route is added, for a plugin or hook that must see them all. */
+  beforeRoutes?: (app: FastifyInstance) => unknown;
+}
+
+/** The caller owns the database, and closes it after the app. */
+export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
+  const { database, now = Date.now, passwordCost = defaultPasswordCost, trustProxy = 0 } = options;
+  const app = Fastify({
+    logger: { level: 'warn', stream: options.log ?? process.stderr },
+    // A child logger for each request would only add its id, at a cost to every poll.
+    childLoggerFactory: (logger) => logger,
+    bodyLimit: BODY_LIMIT_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: Array.isArray(trustProxy) ? trustProxy : (_address, hop) => hop < trustProxy,
+    frameworkErrors: sendError,
+  });
+  app.decorate('services', { database, now, passwordCost });
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler(() => {
+    throw new Refusal('not_found', { message: 'There is nothing at this address.' });
+  });
+
+  await options.beforeRoutes?.(app);
+  await app.register(serveApi);
+  await app.register(serveWebApp, { webDir: options.webDir, mapTileUrl: options.mapTileUrl });
+  await app.ready();
+  return app;
+}

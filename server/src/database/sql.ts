@@ -1,0 +1,73 @@
+import {
+  DummyDriver,
+  Kysely,
+  PostgresAdapter,
+  PostgresIntrospector,
+  PostgresQueryCompiler,
+  SqliteAdapter,
+  SqliteIntrospector,
+  SqliteQueryCompiler,
+  type DatabaseConnection,
+  type QueryResult,
+} from 'kysely';
+import type { Tables } from './tables';
+
+const dialects = {
+  sqlite: { Adapter: SqliteAdapter, Compiler: SqliteQueryCompiler, Introspector: SqliteIntrospector },
+  postgres: { Adapter: PostgresAdapter, Compiler: PostgresQueryCompiler, Introspector: PostgresIntrospector },
+};
+
+export type DatabaseKind = keyof typeof dialects;
+
+export interface Statement {
+  sql: string;
+  /** Set on a statement that is worth keeping prepared on a PostgreSQL connection. */
+  name?: string;
+}
+
+type RunStatement = (
+  statement: Statement,
+  parameters: readonly unknown[],
+) => QueryResult<unknown> | Promise<QueryResult<unknown>>;
+
+/** Connections and transactions belong to `Database`, so Kysely only hands its statements over. */
+class StatementDriver extends DummyDriver {
+  private readonly connection: DatabaseConnection;
+
+  constructor(run: RunStatement) {
+    super();
+    this.connection = {
+      executeQuery: async <Row>(query: { sql: string; parameters: readonly unknown[] }) =>
+        (await run(query, query.parameters)) as QueryResult<Row>,
+      streamQuery: () => {
+        throw new Error('Read long results in pages.');
+      },
+    };
+  }
+
+  override async acquireConnection() {
+    return this.connection;
+  }
+
+  override async beginTransaction() {
+    throw new Error('Open transactions with database.write.');
+  }
+}
+
+/** A Kysely handle that can also run a statement compiled earlier: see `prepared`. */
+export class Sql extends Kysely<Tables> {
+  constructor(
+    readonly kind: DatabaseKind,
+    readonly run: RunStatement,
+  ) {
+    const { Adapter, Compiler, Introspector } = dialects[kind];
+    super({
+      dialect: {
+        createAdapter: () => new Adapter(),
+        createDriver: () => new StatementDriver(run),
+        createIntrospector: (db) => new Introspector(db),
+        createQueryCompiler: () => new Compiler(),
+      },
+    });
+  }
+}

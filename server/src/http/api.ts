@@ -1,0 +1,39 @@
+import compress from '@fastify/compress';
+import { Refusal } from '@pestwork/core';
+import type { FastifyInstance } from 'fastify';
+import { routeModules } from '../routes';
+
+// Fixed, because working them out for each request would show in the cost of a poll.
+const apiHeaders = {
+  'cache-control': 'no-store',
+  'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
+  'x-content-type-options': 'nosniff',
+};
+
+/** Clients send their JSON content type on calls without a body too. */
+function parseJsonBodies(app: FastifyInstance) {
+  const parse = app.getDefaultJsonParser('remove', 'remove');
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, text, done) => {
+    if (text === '') return done(null, undefined);
+    void parse(request, text, done);
+  });
+  app.addContentTypeParser<string>('*', { parseAs: 'string' }, (_request, text, done) => {
+    const message = 'Send the body as application/json.';
+    done(text === '' ? null : new Refusal('invalid_input', { message }), undefined);
+  });
+}
+
+export async function serveApi(app: FastifyInstance) {
+  await app.register(compress, { global: false, globalDecompression: false, encodings: ['gzip'] });
+  parseJsonBodies(app);
+  // `route` parses and serialises, with the schemas that the app shares.
+  app.setValidatorCompiler(() => () => true);
+  app.setSerializerCompiler(() => JSON.stringify);
+  app.decorateRequest('admitted', null);
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.headers(apiHeaders);
+    done();
+  });
+  for (const routes of routeModules) await app.register(async (scope) => routes(scope));
+}

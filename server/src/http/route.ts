@@ -1,0 +1,102 @@
+import {
+  idField,
+  parseInput,
+  type Access,
+  type BodyOf,
+  type Endpoint,
+  type ParamsOf,
+  type QueryOf,
+  type ReplyOf,
+} from '@pestwork/core';
+import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify';
+import type { PasswordCost } from '../accounts/secrets';
+import type { Database } from '../database/database';
+import { admit, type PathParams } from './access';
+import type { Context, ProjectContext, UserContext } from './context';
+
+/** Smaller replies are sent as they are: compressing them costs more than it saves. */
+const COMPRESS_FROM_LENGTH = 8192;
+
+declare module 'fastify' {
+  interface FastifyInstance {
+    services: { database: Database; now: () => number; passwordCost: PasswordCost };
+  }
+  interface FastifyRequest {
+    admitted: Context | null;
+  }
+  interface FastifyContextConfig {
+    endpoint?: Endpoint;
+  }
+}
+
+interface Contexts extends Record<Access, Context> {
+  signed_in: UserContext;
+  member: ProjectContext;
+  owner: ProjectContext;
+}
+
+interface Input<E extends Endpoint> {
+  params: ParamsOf<E>;
+  body: BodyOf<E>;
+  query: QueryOf<E>;
+  request: FastifyRequest;
+  reply: FastifyReply;
+}
+
+/** An endpoint with no `reply` answers 204, unless its handler returns `reply.send(file)`. */
+type Handler<E extends Endpoint> = (
+  context: Contexts[E['access']],
+  input: Input<E>,
+) => Promise<ReplyOf<E>> | ReplyOf<E> | Promise<FastifyReply> | FastifyReply;
+
+/** For the OpenAPI document only: the app's compilers ignore it. */
+const describe = ({ summary, access, body, query, reply }: Endpoint) =>
+  ({
+    summary,
+    security: access === 'public' ? [] : [{ bearer: [] }],
+    ...(body && { body }),
+    ...(query && { querystring: query }),
+    ...(reply && { response: { 200: reply } }),
+  }) as FastifySchema;
+
+/** Something that is not an id names nothing, and must not reach the database. */
+function blankMalformedIds(params: PathParams) {
+  for (const name in params) if (!idField.safeParse(params[name]).success) params[name] = '';
+  return params;
+}
+
+/** Registers an endpoint. Its access rule is enforced before the body is read, then its input is parsed. */
+export function route<E extends Endpoint>(app: FastifyInstance, endpoint: E, handler: Handler<E>) {
+  const { access, method } = endpoint;
+  const { database, now } = app.services;
+
+  app.route<{ Params: PathParams }>({
+    method,
+    url: endpoint.path,
+    schema: describe(endpoint),
+    config: { endpoint },
+    async onRequest(request) {
+      const context = { database, now: new Date(now()).toISOString() };
+      const params = blankMalformedIds(request.params);
+      const { authorization } = request.headers;
+      request.admitted =
+        access === 'public'
+          ? context
+          : await admit(context, { access, authorization, params, isPoll: method === 'GET' });
+    },
+    async handler(request, reply) {
+      const body = endpoint.body && parseInput(endpoint.body, request.body ?? {});
+      const query = endpoint.query && parseInput(endpoint.query, request.query);
+      const input = { params: request.params, body, query, request, reply } as Input<E>;
+      const result = await handler(request.admitted as Contexts[E['access']], input);
+
+      if (reply.sent) return reply;
+      if (!endpoint.reply) return reply.code(204).send();
+      const json = JSON.stringify(result);
+      reply.type('application/json; charset=utf-8');
+      if (json.length < COMPRESS_FROM_LENGTH) return json;
+      reply.compress(json);
+      return reply;
+    },
+  });
+}

@@ -1,0 +1,52 @@
+import compress from '@fastify/compress';
+import helmet from '@fastify/helmet';
+import staticFiles from '@fastify/static';
+import type { FastifyInstance } from 'fastify';
+import type { Settings } from '../settings';
+
+const HASHED_NAME = /[.-][0-9a-f]{32}(@\dx)?\.\w+$/;
+
+/** Leaflet fills `{s}` with a subdomain. */
+const tileSource = (mapTileUrl: string) => mapTileUrl.split('/', 3).join('/').replace('{s}', '*');
+
+export async function serveWebApp(
+  app: FastifyInstance,
+  { webDir, mapTileUrl }: Pick<Settings, 'webDir' | 'mapTileUrl'>,
+) {
+  await app.register(helmet, {
+    contentSecurityPolicy: {
+      // Helmet's defaults would upgrade requests to HTTPS, which a server on an office network lacks.
+      useDefaults: false,
+      directives: {
+        defaultSrc: ["'self'"],
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        imgSrc: ["'self'", 'data:', 'blob:', ...(mapTileUrl ? [tileSource(mapTileUrl)] : [])],
+        fontSrc: ["'self'", 'data:'],
+        connectSrc: ["'self'", 'data:', 'blob:'],
+        objectSrc: ["'none'"],
+        baseUri: ["'self'"],
+        formAction: ["'self'"],
+        frameAncestors: ["'none'"],
+      },
+    },
+    strictTransportSecurity: { includeSubDomains: false },
+    // Tile servers ask to know which site is calling.
+    referrerPolicy: { policy: 'strict-origin' },
+  });
+
+  app.get('/web-settings.json', { schema: { hide: true } as object }, (_request, reply) =>
+    reply.header('cache-control', 'no-cache').send({ mapTileUrl: mapTileUrl ?? null }),
+  );
+  if (!webDir) return;
+
+  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await app.register(staticFiles, {
+    root: webDir,
+    cacheControl: false,
+    setHeaders: (response, path) =>
+      response.setHeader(
+        'cache-control',
+        HASHED_NAME.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache',
+      ),
+  });
+}

@@ -1,0 +1,56 @@
+import { randomUUID } from 'node:crypto';
+import { fromHundredths, toHundredths, untouchedWork, type Parcel } from '@pestwork/core';
+import type { Tables } from '../database/tables';
+import type { ProjectWrite } from '../projects/write';
+
+export type ParcelRow = Tables['parcels'];
+
+export const toParcel = (row: Omit<ParcelRow, 'assigneeEmail' | 'changeNumber'>): Parcel => ({
+  id: row.id,
+  projectId: row.projectId,
+  code: row.code,
+  address: row.address,
+  areaM2: fromHundredths(row.areaHundredths),
+  lat: row.lat,
+  lng: row.lng,
+  polygonWkt: row.polygonWkt,
+  assigneeId: row.assigneeId,
+  status: row.status,
+  statusReason: row.statusReason,
+  note: row.note,
+  completedAt: row.completedAt,
+  completedBy: row.completedBy,
+  aircraftId: row.aircraftId,
+  updatedBy: row.updatedBy,
+  updatedAt: row.updatedAt,
+  version: row.version,
+});
+
+export type NewParcel = Pick<Parcel, 'code' | 'areaM2' | 'lat' | 'lng'> &
+  Partial<Pick<ParcelRow, 'address' | 'polygonWkt' | 'assigneeId' | 'assigneeEmail'>>;
+
+const COUNTER_DIGITS = 4;
+
+/**
+ * Rows for pending parcels. Their ids share a random stem and count up, which keeps them in the order
+ * given, close together in the index, and small once compressed.
+ */
+export function newParcelRows(write: ProjectWrite, parcels: readonly NewParcel[]): ParcelRow[] {
+  const stem = randomUUID().slice(0, -COUNTER_DIGITS);
+  return parcels.map((parcel, index) => ({
+    id: stem + index.toString(16).padStart(COUNTER_DIGITS, '0'),
+    projectId: write.projectId,
+    code: parcel.code,
+    address: parcel.address ?? null,
+    areaHundredths: toHundredths(parcel.areaM2),
+    lat: parcel.lat,
+    lng: parcel.lng,
+    polygonWkt: parcel.polygonWkt ?? null,
+    assigneeId: parcel.assigneeId ?? null,
+    assigneeEmail: parcel.assigneeEmail ?? null,
+    updatedBy: write.userId,
+    updatedAt: write.now,
+    changeNumber: write.changeNumber,
+    ...untouchedWork,
+  }));
+}

@@ -1,0 +1,41 @@
+import { prepared, pick } from '../database/prepared';
+import type { Sql } from '../database/sql';
+import type { Tables } from '../database/tables';
+
+const positionColumns = ['lat', 'lng', 'accuracyM', 'heading', 'updatedAt'] as const;
+
+export const savePosition = prepared((tx, position: Tables['positions']) =>
+  tx
+    .insertInto('positions')
+    .values(pick(position, ['projectId', 'userId', ...positionColumns]))
+    .onConflict((conflict) =>
+      conflict.columns(['projectId', 'userId']).doUpdateSet(pick(position, positionColumns)),
+    ),
+);
+
+/** On PostgreSQL this holds off a change of the setting until the transaction ends. */
+export const findSharingUser = prepared((tx, { userId }: { userId: string }) =>
+  tx
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', userId)
+    .where('sharesLocation', '=', 1)
+    .$if(tx.kind === 'postgres', (query) => query.forShare()),
+);
+
+export const selectPositions = prepared((db, { projectId, since }: { projectId: string; since: string }) =>
+  db
+    .selectFrom('positions')
+    .innerJoin('users', 'users.id', 'positions.userId')
+    .select(['userId', 'displayName', ...positionColumns])
+    .where('projectId', '=', projectId)
+    .where('updatedAt', '>=', since)
+    .orderBy('userId'),
+);
+
+export const deletePositionsOf = (tx: Sql, userId: string) =>
+  tx
+    .deleteFrom('positions')
+    .where('userId', '=', userId)
+    .where('projectId', 'in', tx.selectFrom('memberships').select('projectId').where('userId', '=', userId))
+    .execute();

@@ -1,0 +1,48 @@
+import { randomUUID } from 'node:crypto';
+import { Refusal, type BodyOf, type Endpoints } from '@pestwork/core';
+import { updateUser } from '../accounts/queries';
+import type { Sql } from '../database/sql';
+import { logAction } from '../history/log';
+import type { UserContext } from '../http/context';
+import { insertMembership } from '../team/member-queries';
+import { findRequestedProject, insertProject } from './queries';
+import { projectAsSeenBy } from './read';
+import type { ProjectWrite } from './write';
+
+type NewProject = BodyOf<Endpoints['createProject']>;
+type Owner = Pick<UserContext, 'user' | 'now'>;
+
+/** Makes the project and runs `fill` on it, unless this request has made one already. */
+export async function foundProject(
+  tx: Sql,
+  { user, now }: Owner,
+  fields: NewProject,
+  fill?: (write: ProjectWrite) => Promise<void>,
+) {
+  const userId = user.id;
+  // The lock on the account makes a retry wait for the first request, and then find its project.
+  if (!(await updateUser(tx, userId))) throw new Refusal('not_signed_in');
+  const earlier = fields.requestId && (await findRequestedProject(tx, userId, fields.requestId));
+  if (earlier) return projectAsSeenBy(tx, { projectId: earlier.id, userId });
+
+  const write = { tx, projectId: randomUUID(), changeNumber: 1, userId, now };
+  const { projectId, changeNumber } = write;
+  await insertProject(tx, {
+    ...fields,
+    id: projectId,
+    ownerId: userId,
+    requestId: fields.requestId ?? null,
+    crop: fields.crop ?? null,
+    defaultPesticide: fields.defaultPesticide ?? null,
+    changeNumber,
+    createdAt: now,
+    updatedAt: now,
+  });
+  await insertMembership(tx, { projectId, userId, role: 'owner', joinedAt: now });
+  await logAction(write, 'create_project');
+  await fill?.(write);
+  return projectAsSeenBy(tx, { projectId, userId });
+}
+
+export const createProject = (context: UserContext, fields: NewProject) =>
+  context.database.write((tx) => foundProject(tx, context, fields));

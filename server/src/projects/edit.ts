@@ -1,0 +1,18 @@
+import { parseInput, projectDatesSchema, type BodyOf, type Endpoints } from '@pestwork/core';
+import { logAction } from '../history/log';
+import type { ProjectContext } from '../http/context';
+import { deleteProjectRows, findProject, updateProject } from './queries';
+import { projectAsSeenBy } from './read';
+import { writeProject } from './write';
+
+export const editProject = (context: ProjectContext, fields: BodyOf<Endpoints['editProject']>) =>
+  writeProject(context, async (write) => {
+    const { tx, projectId, now } = write;
+    parseInput(projectDatesSchema, { ...(await findProject(tx, projectId)), ...fields });
+    await updateProject(tx, projectId, { ...fields, updatedAt: now });
+    await logAction(write, 'edit_project');
+    return projectAsSeenBy(tx, write);
+  });
+
+export const deleteProject = (context: ProjectContext) =>
+  writeProject(context, ({ tx, projectId }) => deleteProjectRows(tx, projectId));

@@ -1,0 +1,70 @@
+import type { Updateable } from 'kysely';
+import { prepared } from '../database/prepared';
+import type { Sql } from '../database/sql';
+import type { Tables } from '../database/tables';
+import type { MemberKey } from '../team/member-queries';
+
+export type ProjectRow = Tables['projects'];
+
+export const takeChangeNumber = prepared((tx, { projectId }: { projectId: string }) =>
+  tx
+    .updateTable('projects')
+    .set((eb) => ({ changeNumber: eb('changeNumber', '+', 1) }))
+    .where('id', '=', projectId)
+    .returning('changeNumber'),
+);
+
+const projectsOf = (db: Sql, userId: string) =>
+  db
+    .selectFrom('memberships')
+    .innerJoin('projects', 'projects.id', 'memberships.projectId')
+    .select(['id', 'ownerId', 'name', 'type', 'crop', 'startDate', 'endDate', 'defaultPesticide'])
+    .select(['createdAt', 'updatedAt', 'role'])
+    .where('userId', '=', userId);
+
+export const selectProjects = prepared((db, { userId }: { userId: string }) =>
+  projectsOf(db, userId).orderBy('createdAt', 'desc').orderBy('id'),
+);
+
+export const selectProject = prepared((db, { projectId, userId }: MemberKey) =>
+  projectsOf(db, userId).where('projectId', '=', projectId),
+);
+
+export const selectTally = prepared((db, { projectId }: { projectId: string }) =>
+  db
+    .selectFrom('parcels')
+    .select(({ fn }) => [
+      'status',
+      fn.countAll<number>().as('count'),
+      fn.sum<number>('areaHundredths').as('hundredths'),
+    ])
+    .where('projectId', '=', projectId)
+    .groupBy('status'),
+);
+
+export const findProject = (db: Sql, projectId: string) =>
+  db.selectFrom('projects').selectAll().where('id', '=', projectId).executeTakeFirstOrThrow();
+
+export const findRequestedProject = (db: Sql, ownerId: string, requestId: string) =>
+  db
+    .selectFrom('projects')
+    .select('id')
+    .where('ownerId', '=', ownerId)
+    .where('requestId', '=', requestId)
+    .executeTakeFirst();
+
+export const insertProject = (tx: Sql, row: ProjectRow) => tx.insertInto('projects').values(row).execute();
+
+export const updateProject = (tx: Sql, projectId: string, fields: Updateable<ProjectRow>) =>
+  tx.updateTable('projects').set(fields).where('id', '=', projectId).execute();
+
+/** Leaves only the parcels' ids, so that a change still queued for one is answered `not_member`. */
+export async function deleteProjectRows(tx: Sql, projectId: string) {
+  const columns = ['id', 'projectId', 'changeNumber'] as const;
+  await tx
+    .insertInto('goneParcels')
+    .columns(columns)
+    .expression(tx.selectFrom('parcels').select(columns).where('projectId', '=', projectId))
+    .execute();
+  await tx.deleteFrom('projects').where('id', '=', projectId).execute();
+}

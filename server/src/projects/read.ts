@@ -1,0 +1,53 @@
+import {
+  emptyTally,
+  isPresent,
+  progressOfTally,
+  Refusal,
+  type Project,
+  type ProjectDetail,
+} from '@pestwork/core';
+import type { Sql } from '../database/sql';
+import type { ProjectContext, UserContext } from '../http/context';
+import { selectFormerMembers, selectMembers, type MemberKey } from '../team/member-queries';
+import { selectProject, selectProjects, selectTally } from './queries';
+
+type Figures = Pick<Project, 'parcelCount' | 'totalAreaM2' | 'percentCompleted'>;
+
+async function withProgress(db: Sql, project: Omit<Project, keyof Figures>): Promise<Project> {
+  const tally = emptyTally();
+  for (const { status, ...line } of await selectTally(db, { projectId: project.id })) tally[status] = line;
+  const { parcelCount, totalAreaM2, percentCompleted } = progressOfTally(tally);
+  return { ...project, parcelCount, totalAreaM2, percentCompleted };
+}
+
+export async function projectAsSeenBy(db: Sql, member: MemberKey) {
+  const [project] = await selectProject(db, member);
+  if (!project) throw new Refusal('not_member');
+  return withProgress(db, project);
+}
+
+export async function listProjects({ database, user }: UserContext) {
+  const projects = await selectProjects(database.read, { userId: user.id });
+  return Promise.all(projects.map((project) => withProgress(database.read, project)));
+}
+
+export async function readProject({
+  database,
+  projectId,
+  user,
+  now,
+}: ProjectContext): Promise<ProjectDetail> {
+  const [project, members, formerMembers] = await Promise.all([
+    projectAsSeenBy(database.read, { projectId, userId: user.id }),
+    selectMembers(database.read, { projectId }),
+    selectFormerMembers(database.read, { projectId }),
+  ]);
+  return {
+    project,
+    formerMembers,
+    members: members.map(({ userId, displayName, organisation, role, joinedAt, lastSeenAt }) => {
+      const online = lastSeenAt !== null && isPresent(lastSeenAt, Date.parse(now));
+      return { userId, displayName, organisation, role, joinedAt, online };
+    }),
+  };
+}

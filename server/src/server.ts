@@ -1,0 +1,43 @@
+import type { AddressInfo } from 'node:net';
+import { buildApp, type AppOptions } from './app';
+import { openDatabase } from './database/open';
+import { StartupError, type Settings } from './settings';
+
+/** How long a stopping server waits for requests under way. */
+const CLOSE_GRACE_MS = 5000;
+
+export interface RunningServer {
+  url: string;
+  close(): Promise<void>;
+}
+
+function explainListenFailure(error: NodeJS.ErrnoException, { host, port }: Settings) {
+  if (error.code === 'EADDRINUSE') return `Port ${port} is already in use. Set PORT to another one.`;
+  if (error.code === 'EACCES') return `This user may not listen on port ${port}. Set PORT to 1024 or more.`;
+  return `Cannot listen on ${host} (${error.code ?? error.message}). Set HOST to an address of this machine.`;
+}
+
+export async function startServer(
+  settings: Settings,
+  options: Omit<AppOptions, 'database'> = {},
+): Promise<RunningServer> {
+  const database = await openDatabase(settings);
+  const app = await buildApp({ ...settings, ...options, database });
+
+  async function close() {
+    const impatience = setTimeout(() => app.server.closeAllConnections(), CLOSE_GRACE_MS);
+    await app.close();
+    clearTimeout(impatience);
+    await database.close();
+  }
+
+  try {
+    await app.listen({ host: settings.host, port: settings.port });
+  } catch (error) {
+    await close();
+    throw new StartupError(explainListenFailure(error as NodeJS.ErrnoException, settings));
+  }
+  const { port } = app.server.address() as AddressInfo;
+  const host = settings.host.includes(':') ? `[${settings.host}]` : settings.host;
+  return { url: `http://${host}:${port}`, close };
+}

@@ -1,0 +1,45 @@
+import {
+  endpoints,
+  fillPath,
+  Refusal,
+  type CallOf,
+  type Endpoint,
+  type EndpointName,
+  type Endpoints,
+  type ReplyOf,
+} from '@pestwork/core';
+import type { FastifyInstance, InjectOptions } from 'fastify';
+
+type Arguments<Name extends EndpointName> =
+  object extends CallOf<Endpoints[Name]> ? [call?: CallOf<Endpoints[Name]>] : [call: CallOf<Endpoints[Name]>];
+
+/** Calls the app in process, as the holder of a token or as nobody. */
+export function clientOf(app: FastifyInstance, token?: string, remoteAddress?: string) {
+  const authorization = token ? { authorization: `Bearer ${token}` } : {};
+
+  const inject = (options: InjectOptions) =>
+    app.inject({ remoteAddress, ...options, headers: { ...authorization, ...options.headers } });
+
+  /** The raw response. */
+  function send<Name extends EndpointName>(name: Name, ...[call]: Arguments<Name>) {
+    const { method, path }: Endpoint = endpoints[name];
+    const { body, query = {}, ...params } = (call ?? {}) as { body?: object; query?: Record<string, string> };
+    const given = Object.entries(query).filter(([, value]) => value !== undefined);
+    return inject({ method, url: fillPath(path, params), query: Object.fromEntries(given), payload: body });
+  }
+
+  /** The reply, held to its schema, or a thrown `Refusal`. */
+  async function call<Name extends EndpointName>(name: Name, ...args: Arguments<Name>) {
+    const response = await send(name, ...args);
+    if (response.statusCode >= 400) {
+      const { error, ...beside } = response.json();
+      throw new Refusal(error.code, { ...error, beside });
+    }
+    const { reply }: Endpoint = endpoints[name];
+    return reply?.parse(response.json()) as ReplyOf<Endpoints[Name]>;
+  }
+
+  return { inject, send, call };
+}
+
+export type TestClient = ReturnType<typeof clientOf>;

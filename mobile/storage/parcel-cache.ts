@@ -65,7 +65,7 @@ export class ParcelCache {
       const { chunks, ...position } = header;
       const rows = await readAll<ParcelRow[]>(
         this.store,
-        chunks.map((chunk) => folder + chunk),
+        chunks.map((chunk) => `${folder}${chunk}`),
       );
       if (rows.length < chunks.length) return null;
       return { ...position, parcels: rows.flat().map((row) => fromRow(row, projectId)) };
@@ -82,7 +82,7 @@ export class ParcelCache {
 
       const chunks = groupBy(parcels, (parcel) => chunkOf(parcel.id));
       const entries = [...(changed ?? chunks.keys())].map((chunk): Entry => [
-        folder + chunk,
+        `${folder}${chunk}`,
         JSON.stringify((chunks.get(chunk) ?? []).map(toRow)),
       ]);
       entries.push([

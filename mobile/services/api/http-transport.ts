@@ -70,8 +70,8 @@ export function createHttpTransport(
         timeout: options.timeoutMs ?? defaultTimeoutMs,
         responseType: options.responseType,
       })
-      .catch((error: Error) => {
-        throw new Unreachable(error.message);
+      .catch((error: unknown) => {
+        throw new Unreachable(String(error));
       });
 
     if (response.status < 300 && isOurReply(response, endpoint, options)) return response;

@@ -38,7 +38,7 @@ export interface PlanContext {
   saved: readonly SavedChange[];
   actor: Actor;
   projectName: string;
-  newId(): string;
+  newId: () => string;
 }
 
 type Step = Omit<StatusChange, 'actionId' | 'parcelId' | 'version' | 'afterActionId'>;

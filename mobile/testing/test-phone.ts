@@ -1,0 +1,84 @@
+import { createAppStore } from '@/store';
+import { launch } from '@/store/session';
+import { MemoryDisk } from './memory-storage';
+
+let idsMade = 0;
+
+/**
+ * The app's real store and sync code on a disk in memory. `network` gives `connect`, and may replace any
+ * other service. The queue's timers run only when the test says so.
+ */
+export class TestPhone {
+  disk = new MemoryDisk();
+  clockSkewMs = 0;
+  store;
+  timers = new Set();
+  wakeListeners = new Set();
+  life = { alive: false };
+
+  constructor(network) {
+    this.network = network;
+  }
+
+  /** A fresh store on the same disk, not yet launched. */
+  boot() {
+    this.kill();
+    const life = (this.life = { alive: true });
+    const whileAlive = (client) =>
+      new Proxy(client, {
+        get: (target, name) => (call) =>
+          life.alive
+            ? target[name](call).finally(() => life.alive || new Promise(() => {}))
+            : new Promise(() => {}),
+      });
+
+    this.store = createAppStore({
+      ...this.disk.open(() => life.alive),
+      openTransport: () => () => Promise.reject(new Error('This test gave no transport for workbooks.')),
+      newId: () => `id-${Date.now().toString(36)}-${(idsMade += 1)}`,
+      random: () => 0.5,
+      schedule: (task, delayMs) => {
+        const timer = { task, delayMs };
+        if (life.alive) this.timers.add(timer);
+        return () => this.timers.delete(timer);
+      },
+      watchWakes: (listener) => {
+        this.wakeListeners.add(listener);
+        return () => this.wakeListeners.delete(listener);
+      },
+      ...this.network,
+      now: () => (this.network.now ?? Date.now)() + this.clockSkewMs,
+      connect: (credentials) => whileAlive(this.network.connect(credentials)),
+    });
+    return this.store;
+  }
+
+  /** Starts the app, or kills it and starts it again. */
+  launch() {
+    return this.boot().dispatch(launch());
+  }
+
+  kill() {
+    this.life.alive = false;
+    this.timers.clear();
+    this.wakeListeners.clear();
+  }
+
+  get state() {
+    return this.store.getState();
+  }
+
+  dispatch(action) {
+    return this.store.dispatch(action);
+  }
+
+  wake(kind) {
+    for (const listener of [...this.wakeListeners]) listener(kind);
+  }
+
+  runTimers() {
+    const due = [...this.timers];
+    this.timers.clear();
+    for (const { task } of due) task();
+  }
+}

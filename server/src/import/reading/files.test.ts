@@ -1,0 +1,87 @@
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+import { describe, expect, test } from 'vitest';
+import { workbookOf } from '../../spreadsheets/test-support/workbooks';
+import { HEADINGS, listRows } from '../test-support/lists';
+import { readList } from './read-list';
+
+const table = [HEADINGS, ...listRows(3)];
+const SHEET = 'xl/worksheets/sheet1.xml';
+
+/** Rewrites the XML of each part, as other programs would have written it. */
+async function rewritten(edit, adjust?) {
+  const parts = Object.entries(unzipSync(await workbookOf(table, adjust)));
+  const edited = parts.map(([name, bytes]) => [name, strToU8(edit(strFromU8(bytes), name))]);
+  return Buffer.from(zipSync(Object.fromEntries(edited), { level: 1 }));
+}
+
+describe('workbooks that exceljs alone cannot read', () => {
+  const prefixed = (xml, name) =>
+    /^xl\/(workbook|styles|sharedStrings|worksheets\/sheet1)\.xml/.test(name)
+      ? xml.replace(/<(\/?)(?=[a-zA-Z]+[ />])/g, '<$1x:').replace('xmlns=', 'xmlns:x=')
+      : xml;
+  const wholeColumns = (xml) =>
+    xml
+      .replace(
+        '</sheets>',
+        '$&<definedNames><definedName name="자료">필지!$A$1:$Z$1048576</definedName></definedNames>',
+      )
+      .replace(
+        '</sheetData>',
+        '$&<dataValidations><dataValidation type="list" sqref="F2:O1048576"/></dataValidations>',
+      );
+  const emptyRows = Array.from(
+    { length: 30_000 },
+    (_, i) => `<row r="${i + 5}"><c r="A${i + 5}" s="1"/></row>`,
+  );
+
+  test.each([
+    ["Hancom Cell's prefixed XML", prefixed],
+    ['whole-column names and rules', wholeColumns],
+    ['formatting far below the list', (xml) => xml.replace('</sheetData>', `${emptyRows.join('')}$&`)],
+    ['a sheet called History', (xml) => xml.replace('name="필지"', 'name="History"')],
+    [
+      'a comment in an unexpected place',
+      (xml) => xml.replace('../comments1.xml', '/xl/comments/comment1.xml'),
+    ],
+  ])('%s', async (_, edit) => {
+    const file = await rewritten(edit, (sheet) => (sheet.getCell('B2').note = '진입로 좁음'));
+    const { parcels, errors } = await readList(file);
+    expect({ parcels, errors }).toEqual({
+      parcels: (await readList(await workbookOf(table))).parcels,
+      errors: [],
+    });
+  });
+
+  test('a date in a built-in Korean format is not taken for a numeric code', async () => {
+    const file = await rewritten(
+      (xml) => xml.replace('numFmtId="14"', 'numFmtId="31"'),
+      (sheet) => (sheet.getCell('A2').value = new Date('2027-03-01')),
+    );
+    expect((await readList(file)).errors).toMatchObject([{ row: 2, code: 'became_date' }]);
+  });
+});
+
+describe('a file is refused by its kind', () => {
+  const ole = Buffer.from('d0cf11e0a1b11ae1', 'hex');
+  const farRow = '<row r="50000"><c r="A50000"><v>1</v></c></row>';
+
+  test.each([
+    ['file_empty', () => Buffer.alloc(0)],
+    ['file_empty', () => workbookOf([[' ']])],
+    ['file_is_csv', () => Buffer.from(table.join('\r\n'))],
+    ['file_is_xls', () => Buffer.concat([ole, Buffer.from('Workbook', 'utf16le')])],
+    ['file_protected', () => Buffer.concat([ole, Buffer.from('EncryptedPackage', 'utf16le')])],
+    ['file_not_xlsx', () => Buffer.from('89504e470d0a1a0a', 'hex')],
+    ['file_not_xlsx', () => Buffer.from(zipSync({ 'content.xml': strToU8('<office/>') }))],
+    ['file_damaged', async () => (await workbookOf(table)).subarray(0, 3000)],
+    ['file_damaged', () => rewritten((xml, name) => (name === SHEET ? xml.slice(0, -300) : xml))],
+    [
+      'file_too_complex',
+      () => Buffer.from(zipSync({ [SHEET]: new Uint8Array(81 * 1024 ** 2) }, { level: 0 })),
+    ],
+    ['file_too_complex', () => rewritten((xml) => xml.replace('</sheetData>', `${farRow}$&`))],
+    ['too_many_rows', () => workbookOf([HEADINGS, ...listRows(5001)])],
+  ])('%s (%#)', async (code, make) => {
+    await expect(readList(await make())).rejects.toMatchObject({ code });
+  });
+});

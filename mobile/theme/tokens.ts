@@ -29,6 +29,20 @@ export const statusColors = {
   excluded: '#DC2626',
 } as const;
 
+/** Members' shares in a proposed split. None may be taken for a status or the brand. */
+export const shareColors = [
+  '#7C3AED',
+  '#0E9AA7',
+  '#D4AF0A',
+  '#7C4A21',
+  '#C4A7F7',
+  '#1E1B4B',
+  '#7DE0EE',
+  '#D2A679',
+  '#701A75',
+  '#B5C94C',
+] as const;
+
 export const brandGradient = [colors.ember, colors.brand] as const;
 
 export const fonts = { regular: 'Pretendard-Regular', bold: 'Pretendard-Bold' } as const;

@@ -2,6 +2,7 @@ export * from './brand-fill';
 export * from './button';
 export * from './card';
 export * from './confirm-dialog';
+export * from './connection-notice';
 export * from './date-field';
 export * from './field-frame';
 export * from './form-fields';

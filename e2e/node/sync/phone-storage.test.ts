@@ -1,0 +1,103 @@
+import { DAY_MS } from '@pestwork/core';
+import { expect, test } from 'vitest';
+import { pullParcels } from '@/store/parcels';
+import { refreshProjects, selectListedProjects } from '@/store/projects';
+import { sampleProject } from '../../../server/src/testing/test-server';
+import { openCrew } from './crew';
+
+const isCached = (phone, projectId) =>
+  [...phone.disk.entries.keys()].some((key) => key.includes(`${projectId}/header`));
+
+async function openSecondProject({ pilot, phone }, parcelCount) {
+  const projectId = (await pilot.api.createProject({ body: sampleProject })).project.id;
+  for (let at = 0; at < parcelCount; at++) {
+    await pilot.api.addParcel({ projectId, body: { code: `B-${at}`, areaM2: 500, lat: 36, lng: 127 } });
+  }
+  await phone.dispatch(refreshProjects());
+  return projectId;
+}
+
+test('the app cold-starts offline into its projects and parcels, and says that figures include unsent changes', async () => {
+  const { phone, parcels } = await openCrew(4);
+  phone.loseSignal();
+  await phone.mark(parcels[0], 'completed');
+  await phone.launch();
+  await phone.pull();
+
+  expect(selectListedProjects(phone.state)).toMatchObject([
+    { parcelCount: 4, percentCompleted: 25, includesUnsent: true },
+  ]);
+  expect(phone.shown(parcels[0]).status).toBe('completed');
+});
+
+test('one change rewrites one chunk of the cache, and an idle poll none', async () => {
+  const { phone, parcels, ownerMarks } = await openCrew(100);
+  const written = [];
+  phone.disk.beforeWrite = (key) => written.push(key);
+  await phone.pull();
+  expect(written).toEqual([]);
+
+  await ownerMarks(parcels[0], 'completed');
+  await phone.pull();
+  expect(written).toEqual([expect.stringMatching(/\/\d+$/), expect.stringMatching(/\/header$/)]);
+});
+
+test('a full phone drops other caches, then the current one, and only then refuses a tap', async () => {
+  const crew = await openCrew(12);
+  const { phone, parcels, projectId } = crew;
+  const otherId = await openSecondProject(crew, 6);
+  await phone.dispatch(pullParcels(otherId));
+  await phone.pull();
+  phone.loseSignal();
+  phone.disk.fill();
+
+  await phone.mark(parcels[0], 'completed');
+  expect([isCached(phone, otherId), isCached(phone, projectId)]).toEqual([false, true]);
+
+  let saved = 1;
+  const markRest = async () => {
+    for (; ; saved++) await phone.mark(parcels[saved], 'completed');
+  };
+  await expect(markRest()).rejects.toThrow('The phone could not save this.');
+  expect(phone.state.parcels[projectId].availableOffline).toBe(false);
+  expect(phone.shown(parcels[saved]).status).toBe('pending');
+
+  await phone.launch();
+  expect(phone.lists.waiting).toHaveLength(saved);
+  await phone.findSignal();
+  expect(await crew.logOf(parcels[saved - 1])).toEqual(['completed']);
+  expect(await crew.logOf(parcels[saved])).toEqual([]);
+});
+
+test.each([
+  { size: 8, fits: true },
+  { size: 40, fits: false },
+])(
+  'opening a project of $size on a full phone pushes another out only if that helps',
+  async ({ size, fits }) => {
+    const crew = await openCrew(16);
+    const { phone, projectId } = crew;
+    const otherId = await openSecondProject(crew, size);
+    phone.disk.fill();
+    await phone.dispatch(pullParcels(otherId));
+
+    expect(phone.state.parcels[otherId]).toMatchObject({
+      availableOffline: fits,
+      copy: { parcels: { length: size } },
+    });
+    expect([isCached(phone, otherId), isCached(phone, projectId)]).toEqual([fits, !fits]);
+  },
+);
+
+test('acknowledged changes are kept for a week', async () => {
+  const { phone, parcels, clock } = await openCrew();
+  await phone.mark(parcels[0], 'completed');
+  await phone.flush();
+  const keptAfter = async (days) => {
+    clock.advance(days * DAY_MS);
+    await phone.pull();
+    await phone.flush();
+    return [...phone.disk.entries.keys()].filter((key) => key.includes('/change/')).length;
+  };
+  expect([await keptAfter(6), await keptAfter(2)]).toEqual([1, 0]);
+});

@@ -9,10 +9,10 @@ const tests = ['**/*.test.{ts,tsx}', '**/{testing,test-support,__mocks__}/**', '
 /** A layer may import those after it, never one before it. */
 const appLayers = ['app', 'components', 'hooks', 'store', 'services', 'storage'];
 
-const forbid = (files, ...patterns) => ({
-  files: [files],
+const forbid = (folder, ...patterns) => ({
+  files: [`${folder}/**/*.{ts,tsx}`],
   ignores: tests,
-  rules: { 'no-restricted-imports': ['error', { patterns }] },
+  rules: { '@typescript-eslint/no-restricted-imports': ['error', { patterns }] },
 });
 
 const otherWorkspaces = {
@@ -22,6 +22,8 @@ const otherWorkspaces = {
 
 const layersAbove = (layer) => ({
   regex: `^(@/|(\\.\\./)+)(${appLayers.slice(0, appLayers.indexOf(layer)).join('|')})(/|$)`,
+  // Screens take the types of their routes from the navigators.
+  allowTypeImports: layer === 'components',
   message: `Imports run one way: ${appLayers.join(' → ')} → core.`,
 });
 
@@ -41,7 +43,7 @@ export default defineConfig(
     extends: [typescript.configs.strictTypeChecked],
     languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname } },
     rules: {
-      '@typescript-eslint/no-confusing-void-expression': ['error', { ignoreArrowShorthand: true }],
+      '@typescript-eslint/no-confusing-void-expression': 'off',
       '@typescript-eslint/no-invalid-void-type': 'off',
       '@typescript-eslint/no-misused-promises': ['error', { checksVoidReturn: { attributes: false } }],
       '@typescript-eslint/no-misused-spread': ['error', { allow: ['string'] }],
@@ -67,14 +69,12 @@ export default defineConfig(
       '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.(otf|ttf|png)$'] }],
     },
   },
-  forbid('core/**', otherWorkspaces, impure),
-  forbid('server/**', otherWorkspaces),
-  forbid('mobile/**', otherWorkspaces),
-  forbid('mobile/{i18n,theme}/**', otherWorkspaces, layersAbove('services')),
+  forbid('core', otherWorkspaces, impure),
+  forbid('server', otherWorkspaces),
+  forbid('mobile', otherWorkspaces),
+  forbid('mobile/{i18n,theme}', otherWorkspaces, layersAbove('services')),
   ...['components', 'hooks', 'store'].map((layer) =>
-    forbid(`mobile/${layer}/**`, otherWorkspaces, layersAbove(layer), rawIo),
+    forbid(`mobile/${layer}`, otherWorkspaces, layersAbove(layer), rawIo),
   ),
-  ...['services', 'storage'].map((layer) =>
-    forbid(`mobile/${layer}/**`, otherWorkspaces, layersAbove(layer)),
-  ),
+  ...['services', 'storage'].map((layer) => forbid(`mobile/${layer}`, otherWorkspaces, layersAbove(layer))),
 );

@@ -1,0 +1,25 @@
+import { isInKorea, limits, readOutline } from '@pestwork/core';
+import WKTReader from 'jsts/org/locationtech/jts/io/WKTReader.js';
+import IsValidOp from 'jsts/org/locationtech/jts/operation/valid/IsValidOp.js';
+import { expect, test } from 'vitest';
+import { samplePaddies } from './paddies';
+
+test('a seed always gives the same parcels', () => {
+  expect(samplePaddies(300, 7)).toEqual(samplePaddies(300, 7));
+  expect(samplePaddies(300, 7)).not.toEqual(samplePaddies(300, 8));
+});
+
+test('a full project has distinct codes and addresses, all in Korea', () => {
+  const parcels = samplePaddies(limits.parcelsPerProject);
+  expect(new Set(parcels.map(({ code }) => code)).size).toBe(limits.parcelsPerProject);
+  expect(new Set(parcels.map(({ address }) => address)).size).toBe(limits.parcelsPerProject);
+  expect(parcels.every(isInKorea)).toBe(true);
+});
+
+test('outlines are valid, and include parts, holes and bare points', () => {
+  const outlines = samplePaddies(250).flatMap(({ polygonWkt }) => polygonWkt ?? []);
+  expect(outlines).toHaveLength(248);
+  expect(outlines.filter((wkt) => !IsValidOp.isValid(new WKTReader().read(wkt)))).toEqual([]);
+  expect(outlines.filter((wkt) => readOutline(wkt).length === 2)).toHaveLength(3);
+  expect(outlines.filter((wkt) => readOutline(wkt)[0].length === 2)).toHaveLength(3);
+});

@@ -1,0 +1,85 @@
+import { longitudeScale, roundDegrees, writeOutline, type Parcel, type Point } from '@pestwork/core';
+import { paddyShape, type Corner, type PaddyKind, type Plot } from './paddy-shape';
+import { inTurn, seededRandom, type Random } from './random';
+
+export type SampleParcel = Pick<Parcel, 'code' | 'address' | 'areaM2' | 'lat' | 'lng' | 'polygonWkt'>;
+
+/** On the Honam rice plain. The first parcel is beside this point. */
+export const PLAIN: Point = { lat: 35.78, lng: 126.8 };
+
+const METRES_PER_DEGREE = 111_195;
+const FIELDS_PER_ROW = 25;
+const FIELDS_PER_BLOCK = 5;
+const FIELDS_PER_VILLAGE = 250;
+const VILLAGE_SPACING_METRES = 1700;
+
+const NAME_STARTS = ['가온', '한들', '솔뫼', '여울', '미르', '도담', '늘봄', '샛별', '아라'];
+const NAME_ENDS = ['', '윗', '아랫', '안', '새', '큰', '앞', '뒷', '작은'];
+
+const villageName = (village: number) =>
+  `${inTurn(NAME_ENDS, Math.floor(village / NAME_STARTS.length))}${inTurn(NAME_STARTS, village)}리`;
+
+/** Villages fill a growing square, so that any number of them lie close together. */
+function villageCell(village: number): Corner {
+  const side = Math.floor(Math.sqrt(village));
+  const step = village - side * side;
+  return step < side ? [side, step] : [step - side, side];
+}
+
+function villageGround(village: number, random: Random) {
+  const [column, row] = villageCell(village);
+  const turn = random(-0.22, 0.22);
+  return ([across, along]: Corner): Point => {
+    const east = column * VILLAGE_SPACING_METRES + across * Math.cos(turn) - along * Math.sin(turn);
+    const north = row * VILLAGE_SPACING_METRES + across * Math.sin(turn) + along * Math.cos(turn);
+    return {
+      lat: roundDegrees(PLAIN.lat + north / METRES_PER_DEGREE),
+      lng: roundDegrees(PLAIN.lng + east / METRES_PER_DEGREE / longitudeScale(PLAIN.lat)),
+    };
+  };
+}
+
+/** Rows of fields with a dyke between neighbours, a track between blocks, and a ditch or road between rows. */
+function* villagePlots(random: Random): Generator<Plot> {
+  let near = 0;
+  for (let row = 0; row < FIELDS_PER_VILLAGE / FIELDS_PER_ROW; row++) {
+    const length = random(75, 105);
+    let left = 0;
+    for (let field = 1; field <= FIELDS_PER_ROW; field++) {
+      const width = random(24, 52);
+      yield { left, near, width, length };
+      left += width + (field % FIELDS_PER_BLOCK === 0 ? 9 : 2);
+    }
+    near += length + (row % 2 === 0 ? 4 : 12);
+  }
+}
+
+const kindOf = (number: number): PaddyKind =>
+  number % 100 === 23 ? 'two_part' : number % 100 === 47 ? 'holed' : 'plain';
+
+/**
+ * Ten-cornered paddies in made-up villages of 250, coded from A-001 in the first village and B-001 in the
+ * second. In each hundred, number 23 has two parts, 47 has a hole and 71 is only a point.
+ */
+export function samplePaddies(count: number, seed = 1): SampleParcel[] {
+  const random = seededRandom(seed);
+  const parcels: SampleParcel[] = [];
+  for (let village = 0; parcels.length < count; village++) {
+    const ground = villageGround(village, random);
+    const prefix = `${String.fromCharCode(65 + (village % 26))}${Math.floor(village / 26) || ''}`;
+    [...villagePlots(random)].forEach((plot, index) => {
+      const number = index + 1;
+      const { parts, inside, areaM2 } = paddyShape(kindOf(number), plot, random);
+      const lot = `${101 + Math.floor(index / FIELDS_PER_BLOCK)}-${(index % FIELDS_PER_BLOCK) + 1}`;
+      const outline = parts.map((part) => part.map((corners) => corners.map(ground)));
+      parcels.push({
+        code: `${prefix}-${String(number).padStart(3, '0')}`,
+        address: `새벌군 너른면 ${villageName(village)} ${lot}`,
+        areaM2,
+        ...ground(inside),
+        polygonWkt: number % 100 === 71 ? null : writeOutline(outline),
+      });
+    });
+  }
+  return parcels.slice(0, count);
+}

@@ -1,0 +1,4 @@
+import { buildServer, buildWeb } from './builds';
+
+await buildServer();
+await buildWeb();

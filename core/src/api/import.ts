@@ -3,6 +3,8 @@ import { areaUnits } from '../rules/area';
 import type { Endpoint } from './endpoint';
 import { fieldProblems } from './problems';
 
+export const WORKBOOK_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
+
 export const importFields = ['code', 'address', 'area', 'lat', 'lng', 'polygon', 'assignee'] as const;
 export type ImportField = (typeof importFields)[number];
 
@@ -10,6 +12,7 @@ export type ImportField = (typeof importFields)[number];
 export const rowProblems = {
   ...fieldProblems,
   duplicate_code: 'is also in row {{otherRow}}, and either row may be the right one',
+  new_parcel_incomplete: 'is new to this project, so it needs columns for its area and position',
   digits_lost: 'was stored as a number, so Excel dropped its last digits; enter it again as text',
   became_date: 'was turned into a date by Excel; format the column as text and enter it again',
   cell_error: 'holds a formula error',

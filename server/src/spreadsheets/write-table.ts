@@ -22,6 +22,9 @@ export interface Table<Item> {
   total?: readonly CellValue[];
 }
 
+export const TIME_FORMAT = 'yyyy-mm-dd hh:mm:ss';
+export const DELETED_ACCOUNT = '탈퇴한 사용자 Deleted account';
+
 const A4 = 9 as ExcelJS.PaperSize;
 const ROWS_PER_TURN = 100;
 

@@ -1,0 +1,61 @@
+import { koreanWallClock, type HistoryEntry, type LogAction, type Status } from '@pestwork/core';
+import { DELETED_ACCOUNT, TIME_FORMAT, type TableColumn } from '../spreadsheets/write-table';
+
+const actionLabels: Record<LogAction, string> = {
+  create_project: '프로젝트 생성 Project created',
+  edit_project: '프로젝트 수정 Project edited',
+  import: '필지 가져오기 Import',
+  add_parcel: '필지 추가 Parcel added',
+  edit_parcel: '필지 수정 Parcel edited',
+  remove_parcel: '필지 삭제 Parcel removed',
+  assign: '배정 Assignment',
+  status_change: '상태 변경 Status change',
+  refused_completion: '완료 미반영 Refused completion',
+  accept_completion: '완료 인정 Completion accepted',
+  dismiss_completion: '완료 반려 Completion dismissed',
+  invite: '초대 Invitation',
+  revoke_invitation: '초대 취소 Invitation revoked',
+  join: '참여 Joined',
+  leave: '나감 Left',
+  remove_member: '팀원 내보내기 Member removed',
+  export: '이력 내려받기 Export',
+  report: '보고서 작성 Report',
+};
+
+const statusLabels: Record<Status, string> = {
+  pending: '대기 Pending',
+  in_progress: '진행 중 In progress',
+  completed: '완료 Completed',
+  interrupted: '중단 Interrupted',
+  excluded: '제외 Excluded',
+};
+
+const DEGREES = '0.00000';
+
+export const historyColumns: TableColumn<HistoryEntry>[] = [
+  {
+    heading: ['일시', 'Time (KST)'],
+    width: 19,
+    format: TIME_FORMAT,
+    value: (e) => koreanWallClock(e.clientTime),
+  },
+  { heading: ['작업자', 'Who'], width: 14, value: (e) => e.userName ?? DELETED_ACCOUNT },
+  { heading: ['활동', 'Action'], width: 27, value: (e) => actionLabels[e.action] },
+  { heading: ['필지', 'Parcel'], width: 14, value: (e) => e.parcelCode },
+  { heading: ['이전 상태', 'From'], width: 18, value: (e) => e.fromStatus && statusLabels[e.fromStatus] },
+  { heading: ['변경 상태', 'To'], width: 18, value: (e) => e.toStatus && statusLabels[e.toStatus] },
+  { heading: ['사유', 'Reason'], width: 20, value: (e) => e.reason },
+  { heading: ['메모', 'Note'], width: 20, value: (e) => e.note },
+  { heading: ['기체번호', 'Aircraft'], width: 12, value: (e) => e.aircraftId },
+  { heading: ['대상 팀원', 'Member'], width: 12, value: (e) => e.subjectName },
+  { heading: ['건수', 'Count'], width: 8, value: (e) => e.count },
+  { heading: ['위도', 'Latitude'], width: 10, format: DEGREES, value: (e) => e.lat },
+  { heading: ['경도', 'Longitude'], width: 11, format: DEGREES, value: (e) => e.lng },
+  {
+    heading: ['서버 기록', 'Recorded (KST)'],
+    width: 19,
+    format: TIME_FORMAT,
+    value: (e) => koreanWallClock(e.serverTime),
+  },
+  { heading: ['시각 보정', 'Adjusted'], width: 10, value: (e) => (e.timeAdjusted ? '예 Yes' : null) },
+];

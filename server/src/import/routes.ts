@@ -1,0 +1,25 @@
+import multipart from '@fastify/multipart';
+import { importEndpoints, limits } from '@pestwork/core';
+import type { FastifyInstance } from 'fastify';
+import { route } from '../http/route';
+import { sendWorkbook } from '../spreadsheets/send-workbook';
+import { importParcels } from './import-parcels';
+import { createReaderPool } from './reader-pool';
+import { importTemplate } from './template';
+import { readUpload } from './upload';
+
+export async function importRoutes(app: FastifyInstance) {
+  await app.register(multipart, {
+    limits: { fileSize: limits.importBytes, files: 1, fields: 10, fieldSize: 4096 },
+  });
+  const readers = createReaderPool();
+  app.addHook('onClose', () => readers.close());
+
+  route(app, importEndpoints.importParcels, async (context, { request }) => {
+    const { file, mapping, commit } = await readUpload(request);
+    return importParcels(context, await readers.read(file, mapping), commit);
+  });
+  route(app, importEndpoints.readImportTemplate, async (_, { reply }) =>
+    sendWorkbook(reply, await importTemplate()),
+  );
+}

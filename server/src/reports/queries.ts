@@ -1,0 +1,82 @@
+import { dayEnd, dayStart, type ReportHeader } from '@pestwork/core';
+import { sql } from 'kysely';
+import type { Sql } from '../database/sql';
+import type { Tables } from '../database/tables';
+
+export type ReportRecord = Tables['reports'];
+export type ReportRow = Tables['reportRows'];
+export type Period = Pick<ReportHeader, 'periodStart' | 'periodEnd'>;
+
+const ROWS_PER_READ = 1000;
+
+const completed = (db: Sql, projectId: string) =>
+  db.selectFrom('parcels').where('projectId', '=', projectId).where('status', '=', 'completed');
+
+const completedIn = (db: Sql, projectId: string, { periodStart, periodEnd }: Period) =>
+  completed(db, projectId)
+    .where('completedAt', '>=', dayStart(periodStart))
+    .where('completedAt', '<', dayEnd(periodEnd));
+
+export const findWorkSpan = (db: Sql, projectId: string) =>
+  completed(db, projectId)
+    .select(({ fn }) => [
+      fn.min('completedAt').as('first'),
+      fn.max('completedAt').as('last'),
+      fn.countAll<number>().as('count'),
+    ])
+    .executeTakeFirstOrThrow();
+
+export const selectLines = (db: Sql, projectId: string, period: Period) =>
+  completedIn(db, projectId, period)
+    .leftJoin('users', 'users.id', 'parcels.completedBy')
+    .select(['code', 'address', 'areaHundredths', 'completedAt', 'aircraftId', 'displayName as workerName'])
+    .orderBy('completedAt')
+    .orderBy('code')
+    .$narrowType<{ completedAt: string }>()
+    .execute();
+
+export const findTotals = (db: Sql, projectId: string, period: Period) =>
+  completedIn(db, projectId, period)
+    .select(({ fn }) => [
+      fn.countAll<number>().as('parcelCount'),
+      fn.sum<number>('areaHundredths').as('totalAreaHundredths'),
+    ])
+    .executeTakeFirstOrThrow();
+
+/** Copies the rows, so that later changes to the parcels leave the report as it was filed. */
+export async function insertReport(tx: Sql, report: ReportRecord) {
+  await tx.insertInto('reports').values(report).execute();
+  const rows = completedIn(tx, report.projectId, report)
+    .leftJoin('users', 'users.id', 'parcels.completedBy')
+    .select(({ fn, val }) => [
+      val(report.id).as('reportId'),
+      sql`row_number() over (order by "completedAt", code)`.as('position'),
+      fn.coalesce('aircraftId', val(report.aircraftId)).as('aircraftId'),
+    ])
+    .select(['completedAt', 'code', 'address', 'areaHundredths', 'completedBy', 'displayName']);
+  await tx
+    .insertInto('reportRows')
+    .columns(['reportId', 'position', 'aircraftId'])
+    .columns(['completedAt', 'code', 'address', 'areaHundredths', 'sprayerId', 'sprayerName'])
+    .expression(rows)
+    .execute();
+}
+
+export const selectReports = (db: Sql, projectId: string) =>
+  db
+    .selectFrom('reports')
+    .selectAll()
+    .where('projectId', '=', projectId)
+    .orderBy('createdAt', 'desc')
+    .orderBy('id')
+    .execute();
+
+export const findReport = (db: Sql, id: string) =>
+  db.selectFrom('reports').selectAll().where('id', '=', id).executeTakeFirst();
+
+export async function* readReportRows(db: Sql, { id, parcelCount }: ReportRecord) {
+  const rows = db.selectFrom('reportRows').selectAll().where('reportId', '=', id).orderBy('position');
+  for (let taken = 0; taken < parcelCount; taken += ROWS_PER_READ) {
+    yield await rows.where('position', '>', taken).limit(ROWS_PER_READ).execute();
+  }
+}

@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmDialog } from './confirm-dialog';
+import { ConfirmDialog } from './ConfirmDialog';
 
 export function DiscardDialog(props: { visible: boolean; onConfirm: () => void; onCancel: () => void }) {
   const { t } = useTranslation();
@@ -25,8 +25,7 @@ export function useLeaveGuard(isDirty: boolean) {
   const [heldAction, setHeldAction] = useState<NavigationAction | null>(null);
 
   usePreventRemove(isDirty, ({ data: { action } }) => {
-    // A reset closes a project whose access is gone, where nothing could be saved.
-    if (allowed.current || action.type === 'RESET') navigation.dispatch(action);
+    if (allowed.current) navigation.dispatch(action);
     else setHeldAction(action);
   });
 

@@ -1,0 +1,2 @@
+/** A phone needs no preparation; see the browser's twin. */
+export function prepareHost() {}

@@ -1,0 +1,38 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+import { Icon, TabBar, type IconName } from '@/components/common';
+import { useProjectPolling } from '@/hooks/use-parcels';
+import type { ProjectTabs as Tabs, RootScreenProps } from './routes';
+
+const Tab = createBottomTabNavigator<Tabs>();
+
+const icons: Record<keyof Tabs, IconName> = {
+  Home: 'home',
+  Work: 'map',
+  Parcels: 'format-list-bulleted',
+  History: 'history',
+};
+
+export function ProjectTabs({ route }: RootScreenProps<'Project'>) {
+  const { t } = useTranslation();
+  const { projectId } = route.params;
+  useProjectPolling(projectId);
+  return (
+    <Tab.Navigator
+      key={projectId}
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={({ route: { name } }) => ({
+        headerShown: false,
+        title: t(`tabs.${name}`),
+        tabBarIcon: ({ focused, size }) => (
+          <Icon name={icons[name]} size={size} tone={focused ? 'ember' : 'secondary'} />
+        ),
+      })}
+    >
+      {/* Home */}
+      {/* Work */}
+      {/* Parcels */}
+      {/* History */}
+    </Tab.Navigator>
+  );
+}

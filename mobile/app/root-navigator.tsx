@@ -1,0 +1,41 @@
+import { createStackNavigator } from '@react-navigation/stack';
+import { ProfileSetupScreen } from '@/components/auth/ProfileSetupScreen';
+import { SignInScreen } from '@/components/auth/SignInScreen';
+import { MembersScreen } from '@/components/members/MembersScreen';
+import { ProjectsScreen } from '@/components/projects/ProjectsScreen';
+import { SettingsScreen } from '@/components/settings/SettingsScreen';
+import { useUser } from '@/hooks/use-user';
+import { ProjectTabs } from './project-tabs';
+import { ProjectGate } from './ProjectGate';
+import type { RootStack } from './routes';
+
+const Stack = createStackNavigator<RootStack>();
+
+// Without a bounded card, a list in the browser grows to its full length and draws every row.
+const screenOptions = { headerShown: false, cardStyle: { flex: 1 } };
+
+export function RootNavigator() {
+  const user = useUser();
+  return (
+    <>
+      {/* OfflineBanner */}
+      <Stack.Navigator
+        screenOptions={screenOptions}
+        screenLayout={({ route: { params }, children }) =>
+          params?.projectId ? <ProjectGate projectId={params.projectId}>{children}</ProjectGate> : children
+        }
+      >
+        {!user && <Stack.Screen name="SignIn" component={SignInScreen} />}
+        {user?.displayName === '' && <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />}
+        {!!user?.displayName && (
+          <>
+            <Stack.Screen name="Projects" component={ProjectsScreen} />
+            <Stack.Screen name="Project" component={ProjectTabs} />
+            <Stack.Screen name="Members" component={MembersScreen} />
+            <Stack.Screen name="Settings" component={SettingsScreen} />
+          </>
+        )}
+      </Stack.Navigator>
+    </>
+  );
+}

@@ -1,0 +1,13 @@
+import { useTranslation } from 'react-i18next';
+import { useAppSelector } from '@/hooks/use-store';
+import type { FailureLike } from '@/i18n/messages';
+import { selectIsOffline } from '@/store/link';
+import { FailureNotice, Notice } from './States';
+
+/** For an action that cannot wait in the queue: why it last failed, or that it would fail now. */
+export function ConnectionNotice({ failure }: { failure?: FailureLike | null }) {
+  const { t } = useTranslation();
+  const isOffline = useAppSelector(selectIsOffline);
+  if (failure) return <FailureNotice failure={failure} />;
+  return isOffline && <Notice kind="warning" icon="cloud-off-outline" message={t('connection.needed')} />;
+}

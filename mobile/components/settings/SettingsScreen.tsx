@@ -1,0 +1,113 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  Avatar,
+  Card,
+  FailureNotice,
+  Header,
+  IconButton,
+  MenuRow,
+  PillChoice,
+  Screen,
+  SectionTitle,
+  SwitchRow,
+  Text,
+} from '@/components/common';
+import { useAttempt } from '@/hooks/use-attempt';
+import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
+import { useUnappliedCount, useUser } from '@/hooks/use-user';
+import { chooseLanguage } from '@/store/preferences';
+import { saveProfile } from '@/store/session';
+import { DeleteAccountDialog } from './DeleteAccountDialog';
+import { PasswordSheet } from './PasswordSheet';
+import { ProfileSheet } from './ProfileSheet';
+import { SignOutDialog } from './SignOutDialog';
+
+// Each in its own language, so that it can be found from the other.
+const languages = [
+  { value: 'ko', label: '한국어' },
+  { value: 'en', label: 'English' },
+] as const;
+
+export function SettingsScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const user = useUser();
+  const language = useAppSelector((state) => state.preferences.language);
+  const unapplied = useUnappliedCount();
+  const sharing = useAttempt();
+  const choosing = useAttempt();
+  const [open, setOpen] = useState<'profile' | 'password' | 'sign_out' | 'delete' | null>(null);
+  const close = () => setOpen(null);
+  if (!user) return null;
+
+  return (
+    <Screen header={<Header title={t('settings.title')} />}>
+      <Card className="flex-row items-center gap-3">
+        <Avatar name={user.displayName} large />
+        <View className="flex-1">
+          <Text variant="heading">{user.displayName}</Text>
+          {[user.email, user.organisation, user.operatorRegNo].filter(Boolean).map((line, index) => (
+            <Text key={index} variant="detail" tone="secondary">
+              {line}
+            </Text>
+          ))}
+        </View>
+        <IconButton icon="pencil" label={t('profile.edit')} onPress={() => setOpen('profile')} />
+      </Card>
+
+      <View className="gap-2.5">
+        <SectionTitle title={t('settings.language')} />
+        <PillChoice
+          label={t('settings.language')}
+          options={[{ value: null, label: t('settings.deviceLanguage') }, ...languages]}
+          value={language}
+          onChange={(chosen) => void choosing.attempt(() => dispatch(chooseLanguage(chosen)))}
+        />
+        <FailureNotice failure={choosing.failure} />
+      </View>
+
+      <View className="mt-2 gap-1">
+        <SectionTitle title={t('settings.inTheField')} />
+        <SwitchRow
+          icon="map-marker-outline"
+          label={t('settings.shareLocation')}
+          detail={t('settings.shareLocationDetail')}
+          checked={user.sharesLocation}
+          onChange={(sharesLocation) => sharing.attempt(() => dispatch(saveProfile({ sharesLocation })))}
+        />
+        <FailureNotice failure={sharing.failure} />
+        <MenuRow
+          icon={unapplied > 0 ? 'cloud-upload-outline' : 'cloud-check-outline'}
+          label={t('projects.syncStatus')}
+          detail={unapplied > 0 ? t('settings.unsent', { count: unapplied }) : t('settings.allSent')}
+          onPress={() => navigation.navigate('SyncStatus')}
+        />
+      </View>
+
+      <View className="gap-1">
+        <SectionTitle title={t('settings.account')} />
+        <MenuRow
+          icon="lock-outline"
+          label={t('settings.changePassword')}
+          onPress={() => setOpen('password')}
+        />
+        <MenuRow icon="logout" label={t('settings.signOut')} onPress={() => setOpen('sign_out')} />
+        <MenuRow
+          danger
+          icon="delete-outline"
+          label={t('settings.deleteAccount')}
+          onPress={() => setOpen('delete')}
+        />
+      </View>
+
+      {open === 'profile' && <ProfileSheet onClose={close} />}
+      {open === 'password' && <PasswordSheet onClose={close} />}
+      {open === 'sign_out' && <SignOutDialog onClose={close} />}
+      {open === 'delete' && <DeleteAccountDialog onClose={close} />}
+    </Screen>
+  );
+}

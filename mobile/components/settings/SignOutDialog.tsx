@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+import { ConfirmDialog } from '@/components/common';
+import { useAttempt } from '@/hooks/use-attempt';
+import { useAppDispatch } from '@/hooks/use-store';
+import { useUnappliedCount } from '@/hooks/use-user';
+import { signOut } from '@/store/session';
+
+export function SignOutDialog({ onClose }: { onClose: () => void }) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const count = useUnappliedCount();
+  const { attempt, failure } = useAttempt();
+  return (
+    <ConfirmDialog
+      icon="logout"
+      title={t('settings.signOutTitle')}
+      message={count > 0 ? t('settings.signOutWaiting', { count }) : t('settings.signOutClean')}
+      confirmLabel={t('settings.signOut')}
+      failure={failure}
+      onConfirm={() => attempt(() => dispatch(signOut()))}
+      onCancel={onClose}
+    />
+  );
+}

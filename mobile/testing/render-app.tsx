@@ -1,0 +1,66 @@
+import { koreanDay } from '@pestwork/core';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Launcher } from '@/app/Launcher';
+import { Providers } from '@/app/Providers';
+import { RootNavigator } from '@/app/root-navigator';
+import { saveProfile, signIn } from '@/store/session';
+import { TestPhone } from './test-phone';
+
+export const PASSWORD = 'paddy-field-7';
+
+/** Someone with an account and a phone that is signed in to it. `api` calls the backend as them. */
+export async function signUp(backend, displayName, email = `${displayName.toLowerCase()}@example.com`) {
+  const phone = new TestPhone({ connect: backend.connect });
+  await phone.launch();
+  await phone.dispatch(signIn({ email, password: PASSWORD, createAccount: true }));
+  await phone.dispatch(saveProfile({ displayName }));
+  const { token, user } = await backend
+    .connect({ token: null })
+    .signIn({ body: { email, password: PASSWORD } });
+  return { phone, user, api: backend.connect({ token }) };
+}
+
+/** A joint project that runs today, unless `fields` say otherwise. */
+export async function createProject(owner, fields = {}, members = []) {
+  const today = koreanDay(Date.now());
+  const body = { name: 'Rice field spray', type: 'joint', startDate: today, endDate: today, ...fields };
+  const { project } = await owner.api.createProject({ body });
+  for (const member of members) {
+    const { invitation } = await owner.api.invite({ projectId: project.id, body: {} });
+    await member.api.joinProject({ body: { code: invitation.code } });
+  }
+  return project;
+}
+
+/** Lets promises that are already under way finish, and renders the result. */
+export const settle = () => act(() => new Promise((resolve) => setTimeout(resolve)));
+
+/** Starts the whole app on this phone, with these routes stacked on the projects list. */
+export async function renderApp(phone, ...routes) {
+  await phone.launch();
+  await new Promise((resolve) => setTimeout(resolve));
+  render(
+    <Providers
+      store={phone.store}
+      initialState={routes.length ? { routes: [{ name: 'Projects' }, ...routes] } : undefined}
+    >
+      <Launcher>
+        <RootNavigator />
+      </Launcher>
+    </Providers>,
+  );
+  await settle();
+}
+
+/** Renders one part inside the app's providers, with no navigator around it. */
+export async function renderPart(part, phone = new TestPhone({})) {
+  render(<Providers store={phone.store ?? phone.boot()}>{part}</Providers>);
+  await settle();
+}
+
+export async function press(name, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name }));
+  await settle();
+}
+
+export const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);

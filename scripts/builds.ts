@@ -59,12 +59,11 @@ export async function bundleServer(outdir: string) {
     },
     outdir,
     bundle: true,
-    splitting: true,
     format: 'esm',
     platform: 'node',
     target: 'node20',
     external: ['better-sqlite3'],
-    chunkNames: '[name]-[hash].chunk',
+    logOverride: { 'package.json': 'silent' },
     // The bundled CommonJS packages load Node's own modules with require.
     banner: {
       js: `import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);`,
@@ -75,8 +74,6 @@ export async function bundleServer(outdir: string) {
 
 /** The path of a current `pestwork` command. */
 export const buildServer = () =>
-  buildIfStale('server', inRoot('dist', 'pestwork.js'), ['server', 'package.json'], async () => {
-    const oldChunks = readdirSync(inRoot('dist')).filter((name) => name.endsWith('.chunk.js'));
-    for (const name of oldChunks) rmSync(inRoot('dist', name));
-    await bundleServer(inRoot('dist'));
-  });
+  buildIfStale('server', inRoot('dist', 'pestwork.js'), ['server', 'package.json'], () =>
+    bundleServer(inRoot('dist')),
+  );

@@ -1,6 +1,7 @@
 import { endpoints } from '@pestwork/core';
 import type { FastifyInstance } from 'fastify';
 import { route } from '../http/route';
+import { deleteAccount } from './delete-account';
 import { changePassword } from './passwords';
 import { editProfile } from './profile';
 import { signOut } from './sessions';
@@ -18,4 +19,5 @@ export function accountRoutes(app: FastifyInstance) {
   route(app, endpoints.signOut, signOut);
   route(app, endpoints.readProfile, ({ user }) => ({ user }));
   route(app, endpoints.editProfile, (context, { body }) => editProfile(context, body));
+  route(app, endpoints.deleteAccount, deleteAccount);
 }

@@ -1,21 +1,7 @@
-import type { LogAction, Parcel, ProjectType, RefusalCode, Role, Status } from '@pestwork/core';
+import type { LogAction, Parcel, ProjectType, RefusalCode, Role, Status, WorkState } from '@pestwork/core';
 
 // Times are ISO 8601 text in UTC and flags are 0 or 1, which both databases store and compare alike.
 export type Flag = 0 | 1;
-
-/** The fields of a parcel that only a status change moves. */
-export type Work = Pick<
-  Parcel,
-  | 'status'
-  | 'statusReason'
-  | 'note'
-  | 'completedAt'
-  | 'completedBy'
-  | 'aircraftId'
-  | 'updatedBy'
-  | 'updatedAt'
-  | 'version'
->;
 
 export interface Tables {
   /** One row. A restore gives it a new id, which tells phones to load everything again. */
@@ -100,7 +86,7 @@ export interface Tables {
   /** Log entries of refused completions that the owner has neither accepted nor dismissed. */
   unsettledCompletions: { projectId: string; entryNumber: number };
   /** The first answer to each status change. The work fields are null when the parcel was gone. */
-  outcomes: { [Field in keyof Work]: Work[Field] | null } & {
+  outcomes: { [Field in keyof WorkState]: WorkState[Field] | null } & {
     actionId: string;
     projectId: string;
     parcelId: string;

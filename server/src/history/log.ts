@@ -19,3 +19,9 @@ export async function logAction(write: ProjectWrite, action: LogAction, details:
     ...details,
   });
 }
+
+/** The code is kept as it was then: the parcel may later be renamed or removed. */
+export const aboutParcel = ({ id, code }: { id: string; code: string }) => ({
+  parcelId: id,
+  parcelCode: code,
+});

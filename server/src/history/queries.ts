@@ -66,3 +66,25 @@ export const toHistoryEntry = (row: NamedRow): HistoryEntry => ({
   subjectName: row.subjectName,
   timeAdjusted: row.timeAdjusted === 1,
 });
+
+export async function hasRecordedWork(db: Sql, projectId: string, parcelId: string) {
+  const entry = await db
+    .selectFrom('logEntries')
+    .select('number')
+    .where('projectId', '=', projectId)
+    .where('parcelId', '=', parcelId)
+    .where('action', 'in', ['status_change', 'refused_completion'])
+    .limit(1)
+    .executeTakeFirst();
+  return entry !== undefined;
+}
+
+export function selectEntryPage(
+  db: Sql,
+  projectId: string,
+  filter: HistoryFilter,
+  { before, limit }: { before?: number; limit: number },
+) {
+  const query = filteredEntries(db, projectId, filter).limit(limit);
+  return (before === undefined ? query : query.where('entry.number', '<', before)).execute();
+}

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { Refusal, type BodyOf, type Endpoints } from '@pestwork/core';
-import { updateUser } from '../accounts/queries';
+import type { BodyOf, Endpoints } from '@pestwork/core';
+import { lockAccount } from '../accounts/lock';
 import type { Sql } from '../database/sql';
 import { logAction } from '../history/log';
 import type { UserContext } from '../http/context';
@@ -21,7 +21,7 @@ export async function foundProject(
 ) {
   const userId = user.id;
   // The lock on the account makes a retry wait for the first request, and then find its project.
-  if (!(await updateUser(tx, userId))) throw new Refusal('not_signed_in');
+  await lockAccount(tx, userId);
   const earlier = fields.requestId && (await findRequestedProject(tx, userId, fields.requestId));
   if (earlier) return projectAsSeenBy(tx, { projectId: earlier.id, userId });
 

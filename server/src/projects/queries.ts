@@ -14,6 +14,14 @@ export const takeChangeNumber = prepared((tx, { projectId }: { projectId: string
     .returning('changeNumber'),
 );
 
+/** For a write that turned out to alter no parcel. The project stays locked. */
+export const giveBackChangeNumber = prepared((tx, { projectId }: { projectId: string }) =>
+  tx
+    .updateTable('projects')
+    .set((eb) => ({ changeNumber: eb('changeNumber', '-', 1) }))
+    .where('id', '=', projectId),
+);
+
 const projectsOf = (db: Sql, userId: string) =>
   db
     .selectFrom('memberships')

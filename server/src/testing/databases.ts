@@ -12,6 +12,7 @@ const serverUrl = process.env.TEST_DATABASE_URL ?? '';
 export const databaseKinds: DatabaseKind[] = serverUrl ? ['sqlite', 'postgres'] : ['sqlite'];
 
 export async function administerPostgres(statement: string) {
+  if (!serverUrl) throw new Error('Set TEST_DATABASE_URL to test on PostgreSQL.');
   const client = new pg.Client(serverUrl);
   await client.connect();
   await client.query(statement).finally(() => client.end());

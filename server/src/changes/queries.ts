@@ -1,0 +1,87 @@
+import { pick, prepared } from '../database/prepared';
+import type { Sql } from '../database/sql';
+import type { Tables } from '../database/tables';
+import { namedEntries } from '../history/queries';
+import { workColumns } from '../parcels/queries';
+import type { ProjectWrite } from '../projects/write';
+
+export type OutcomeRow = Tables['outcomes'];
+
+const selectOutcome = prepared((db, { actionId }: { actionId: string }) =>
+  db.selectFrom('outcomes').selectAll().where('actionId', '=', actionId),
+);
+
+export const findOutcome = async (db: Sql, actionId: string) => (await selectOutcome(db, { actionId }))[0];
+
+/** Work fields that are left out are null. */
+export const insertOutcome = prepared((tx, outcome: Partial<OutcomeRow>) =>
+  tx
+    .insertInto('outcomes')
+    .values(
+      pick(outcome as OutcomeRow, [
+        'actionId',
+        'projectId',
+        'parcelId',
+        'userId',
+        'contentHash',
+        'refusal',
+        ...workColumns,
+      ]),
+    ),
+);
+
+/** Puts the project's newest log entry before its owner. */
+export const markLatestEntryUnsettled = ({ tx, projectId }: ProjectWrite) =>
+  tx
+    .insertInto('unsettledCompletions')
+    .columns(['projectId', 'entryNumber'])
+    .expression(
+      tx
+        .selectFrom('logEntries')
+        .select(['projectId', 'number'])
+        .where('projectId', '=', projectId)
+        .orderBy('number', 'desc')
+        .limit(1),
+    )
+    .execute();
+
+export const markSettled = ({ tx, projectId }: ProjectWrite, entryNumber: number) =>
+  tx
+    .deleteFrom('unsettledCompletions')
+    .where('projectId', '=', projectId)
+    .where('entryNumber', '=', entryNumber)
+    .execute();
+
+/** Newest first, leaving out those whose pilot has completed the parcel since. */
+export const selectOpenRefusals = (db: Sql, projectId: string) =>
+  namedEntries(db, projectId)
+    .where(
+      'entry.number',
+      'in',
+      db.selectFrom('unsettledCompletions').select('entryNumber').where('projectId', '=', projectId),
+    )
+    .where(({ not, exists, selectFrom }) =>
+      not(
+        exists(
+          selectFrom('logEntries as later')
+            .select('later.number')
+            .whereRef('later.projectId', '=', 'entry.projectId')
+            .whereRef('later.parcelId', '=', 'entry.parcelId')
+            .whereRef('later.number', '>', 'entry.number')
+            .whereRef('later.userId', '=', 'entry.userId')
+            .where('later.action', '=', 'status_change')
+            .where('later.toStatus', '=', 'completed'),
+        ),
+      ),
+    )
+    .orderBy('entry.number', 'desc')
+    .execute();
+
+export const findRefusedCompletion = ({ tx, projectId }: ProjectWrite, entryId: string) =>
+  tx
+    .selectFrom('logEntries')
+    .select('number')
+    .where('projectId', '=', projectId)
+    .where('action', '=', 'refused_completion')
+    .where('id', '=', entryId)
+    .executeTakeFirst();

@@ -1,0 +1,130 @@
+import { isUnfinished, statuses, type WorkState } from '@pestwork/core';
+import type { Updateable } from 'kysely';
+import { pick, prepared } from '../database/prepared';
+import type { Sql } from '../database/sql';
+import type { ProjectWrite } from '../projects/write';
+import type { ParcelRow } from './rows';
+
+export const workColumns = [
+  'status',
+  'statusReason',
+  'note',
+  'completedAt',
+  'completedBy',
+  'aircraftId',
+  'updatedBy',
+  'updatedAt',
+  'version',
+] as const satisfies (keyof WorkState)[];
+
+const selectParcel = prepared((db, { id }: { id: string }) =>
+  db.selectFrom('parcels').selectAll().where('id', '=', id),
+);
+
+export async function findParcel({ tx, projectId }: ProjectWrite, id: string) {
+  const [row] = await selectParcel(tx, { id });
+  return row?.projectId === projectId ? row : undefined;
+}
+
+export const saveWork = prepared((tx, parcel: WorkState & Pick<ParcelRow, 'id' | 'changeNumber'>) =>
+  tx
+    .updateTable('parcels')
+    .set(pick(parcel, [...workColumns, 'changeNumber']))
+    .where('id', '=', parcel.id),
+);
+
+interface PageStart {
+  projectId: string;
+  changeNumber: number;
+  afterId: string;
+  limit: number;
+}
+
+export const selectChangedParcels = prepared((db, start: PageStart) =>
+  db
+    .selectFrom('parcels')
+    .selectAll()
+    .where('projectId', '=', start.projectId)
+    .where(({ eb, refTuple, tuple }) =>
+      eb(refTuple('changeNumber', 'id'), '>', tuple(start.changeNumber, start.afterId)),
+    )
+    .orderBy('changeNumber')
+    .orderBy('id')
+    .limit(start.limit),
+);
+
+export const selectRemovedIds = prepared((db, range: { projectId: string; after: number; upTo: number }) =>
+  db
+    .selectFrom('goneParcels')
+    .select('id')
+    .where('projectId', '=', range.projectId)
+    .where('changeNumber', '>', range.after)
+    .where('changeNumber', '<=', range.upTo),
+);
+
+export const selectAllParcels = (db: Sql, projectId: string) =>
+  db.selectFrom('parcels').selectAll().where('projectId', '=', projectId).orderBy('id').execute();
+
+export async function countParcels(db: Sql, projectId: string) {
+  const { count } = await db
+    .selectFrom('parcels')
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .where('projectId', '=', projectId)
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
+export const findParcelByCode = ({ tx, projectId }: ProjectWrite, code: string) =>
+  tx
+    .selectFrom('parcels')
+    .select('id')
+    .where('projectId', '=', projectId)
+    .where('code', '=', code)
+    .executeTakeFirst();
+
+export const selectAssignees = (db: Sql, ids: string[]) =>
+  db
+    .selectFrom('parcels')
+    .select(['id', 'projectId', 'code', 'assigneeId', 'assigneeEmail'])
+    .where('id', 'in', ids)
+    .execute();
+
+/** The caller has checked that the parcels are in the project. */
+export const updateParcels = (
+  { tx, changeNumber }: ProjectWrite,
+  ids: string[],
+  fields: Updateable<ParcelRow>,
+) =>
+  tx
+    .updateTable('parcels')
+    .set({ ...fields, changeNumber })
+    .where('id', 'in', ids)
+    .execute();
+
+export const assignRememberedParcels = (
+  { tx, projectId, changeNumber, userId }: ProjectWrite,
+  email: string,
+) =>
+  tx
+    .updateTable('parcels')
+    .set({ assigneeId: userId, assigneeEmail: null, changeNumber })
+    .where('projectId', '=', projectId)
+    .where('assigneeEmail', '=', email)
+    .execute();
+
+export const unassignUnfinishedParcels = (
+  { tx, projectId, changeNumber }: ProjectWrite,
+  assigneeId: string,
+) =>
+  tx
+    .updateTable('parcels')
+    .set({ assigneeId: null, changeNumber })
+    .where('projectId', '=', projectId)
+    .where('assigneeId', '=', assigneeId)
+    .where('status', 'in', statuses.filter(isUnfinished))
+    .execute();
+
+export async function deleteParcel({ tx, projectId, changeNumber }: ProjectWrite, id: string) {
+  await tx.deleteFrom('parcels').where('id', '=', id).execute();
+  await tx.insertInto('goneParcels').values({ id, projectId, changeNumber }).execute();
+}

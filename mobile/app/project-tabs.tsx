@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { Icon, TabBar, type IconName } from '@/components/common';
+import { HistoryScreen } from '@/components/history/HistoryScreen';
 import { useProjectPolling } from '@/hooks/use-parcels';
 import type { ProjectTabs as Tabs, RootScreenProps } from './routes';
 
@@ -32,7 +33,7 @@ export function ProjectTabs({ route }: RootScreenProps<'Project'>) {
       {/* Home */}
       {/* Work */}
       {/* Parcels */}
-      {/* History */}
+      <Tab.Screen name="History" component={HistoryScreen} initialParams={{ projectId }} />
     </Tab.Navigator>
   );
 }

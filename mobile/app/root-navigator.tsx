@@ -1,8 +1,10 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import { ProfileSetupScreen } from '@/components/auth/ProfileSetupScreen';
 import { SignInScreen } from '@/components/auth/SignInScreen';
+import { ImportScreen } from '@/components/import/ImportScreen';
 import { MembersScreen } from '@/components/members/MembersScreen';
 import { ProjectsScreen } from '@/components/projects/ProjectsScreen';
+import { ReportScreen } from '@/components/report/ReportScreen';
 import { SettingsScreen } from '@/components/settings/SettingsScreen';
 import { useUser } from '@/hooks/use-user';
 import { ProjectTabs } from './project-tabs';
@@ -31,6 +33,8 @@ export function RootNavigator() {
           <>
             <Stack.Screen name="Projects" component={ProjectsScreen} />
             <Stack.Screen name="Project" component={ProjectTabs} />
+            <Stack.Screen name="Import" component={ImportScreen} />
+            <Stack.Screen name="Report" component={ReportScreen} />
             <Stack.Screen name="Members" component={MembersScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
           </>

@@ -19,6 +19,7 @@ void i18n.use(initReactI18next).init({
   lng: deviceLanguage(),
   fallbackLng: 'en',
   initAsync: false,
+  showSupportNotice: false,
   // React renders these as text, never as markup.
   interpolation: { escapeValue: false },
 });

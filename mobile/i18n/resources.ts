@@ -4,15 +4,19 @@ import enCommon from './en/common.json';
 import enOrganising from './en/organising.json';
 import koCommon from './ko/common.json';
 import koOrganising from './ko/organising.json';
+import enRecords from './en/records.json';
+import koRecords from './ko/records.json';
 
 export const en = {
   ...enCommon,
   ...enOrganising,
   ...enAccount,
+  ...enRecords,
 };
 
 export const ko: typeof en = {
   ...koCommon,
   ...koOrganising,
   ...koAccount,
+  ...koRecords,
 };

@@ -44,3 +44,12 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: box(80),
   };
 });
+
+// The stack navigator still imports this, and React Native would warn of it in every test file.
+jest.mock('react-native/Libraries/Utilities/warnOnce', () => {
+  const warnOnce = jest.requireActual('react-native/Libraries/Utilities/warnOnce').default;
+  return {
+    __esModule: true,
+    default: (key, message) => key === 'interaction-manager-deprecated' || warnOnce(key, message),
+  };
+});

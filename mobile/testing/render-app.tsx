@@ -1,12 +1,25 @@
 import { koreanDay } from '@pestwork/core';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
 import { Launcher } from '@/app/Launcher';
 import { Providers } from '@/app/Providers';
 import { RootNavigator } from '@/app/root-navigator';
+import { pullParcels } from '@/store/parcels';
+import { refreshProject, refreshProjects } from '@/store/projects';
+import { recordStatus } from '@/store/queue';
+import { serverApi } from '@/store/server';
 import { saveProfile, signIn } from '@/store/session';
 import { TestPhone } from './test-phone';
 
 export const PASSWORD = 'paddy-field-7';
+
+let shownPhone;
+
+// Cached replies are otherwise kept on a one-minute timer, which holds Jest open.
+afterEach(() => {
+  cleanup();
+  shownPhone?.dispatch(serverApi.util.resetApiState());
+  shownPhone?.kill();
+});
 
 /** Someone with an account and a phone that is signed in to it. `api` calls the backend as them. */
 export async function signUp(backend, displayName, email = `${displayName.toLowerCase()}@example.com`) {
@@ -37,6 +50,7 @@ export const settle = () => act(() => new Promise((resolve) => setTimeout(resolv
 
 /** Starts the whole app on this phone, with these routes stacked on the projects list. */
 export async function renderApp(phone, ...routes) {
+  shownPhone = phone;
   await phone.launch();
   await new Promise((resolve) => setTimeout(resolve));
   render(
@@ -54,6 +68,7 @@ export async function renderApp(phone, ...routes) {
 
 /** Renders one part inside the app's providers, with no navigator around it. */
 export async function renderPart(part, phone = new TestPhone({})) {
+  shownPhone = phone;
   render(<Providers store={phone.store ?? phone.boot()}>{part}</Providers>);
   await settle();
 }
@@ -64,3 +79,16 @@ export async function press(name, role = 'button') {
 }
 
 export const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
+
+/** Gives the project two equal parcels, then loses the connection and completes one on this person's phone. */
+export async function completeOneOffline(backend, { phone }, projectId) {
+  const paddies = ['A-1', 'A-2'].map((code) => ({ code, areaM2: 3000, lat: 35.78, lng: 126.8 }));
+  const [parcel] = backend.seedParcels(projectId, paddies);
+  await phone.dispatch(refreshProjects());
+  await phone.dispatch(refreshProject(projectId));
+  await phone.dispatch(pullParcels(projectId));
+  backend.faults.fail('offline', { times: Infinity });
+  await phone.dispatch(
+    recordStatus({ projectId, parcelIds: [parcel.id], status: 'completed', source: 'sheet' }),
+  );
+}

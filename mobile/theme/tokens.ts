@@ -7,7 +7,7 @@ export const colors = {
   muted: '#9DB2CE',
   ink: '#21202B',
   secondary: '#4E6393',
-  hint: '#646B78',
+  hint: '#5F6673',
   /** For card outlines only: too light for text. */
   outline: '#FF1D85',
   brand: '#DB0F6E',

@@ -2,6 +2,8 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { Icon, TabBar, type IconName } from '@/components/common';
 import { HistoryScreen } from '@/components/history/HistoryScreen';
+import { ParcelsScreen } from '@/components/parcels/ParcelsScreen';
+import { WorkScreen } from '@/components/work-mode/WorkScreen';
 import { useProjectPolling } from '@/hooks/use-parcels';
 import type { ProjectTabs as Tabs, RootScreenProps } from './routes';
 
@@ -31,8 +33,8 @@ export function ProjectTabs({ route }: RootScreenProps<'Project'>) {
       })}
     >
       {/* Home */}
-      {/* Work */}
-      {/* Parcels */}
+      <Tab.Screen name="Work" component={WorkScreen} initialParams={{ projectId }} />
+      <Tab.Screen name="Parcels" component={ParcelsScreen} initialParams={{ projectId }} />
       <Tab.Screen name="History" component={HistoryScreen} initialParams={{ projectId }} />
     </Tab.Navigator>
   );

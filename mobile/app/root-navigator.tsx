@@ -6,6 +6,8 @@ import { MembersScreen } from '@/components/members/MembersScreen';
 import { ProjectsScreen } from '@/components/projects/ProjectsScreen';
 import { ReportScreen } from '@/components/report/ReportScreen';
 import { SettingsScreen } from '@/components/settings/SettingsScreen';
+import { OfflineBanner } from '@/components/sync-status/OfflineBanner';
+import { SyncStatusScreen } from '@/components/sync-status/SyncStatusScreen';
 import { useUser } from '@/hooks/use-user';
 import { ProjectTabs } from './project-tabs';
 import { ProjectGate } from './ProjectGate';
@@ -20,7 +22,7 @@ export function RootNavigator() {
   const user = useUser();
   return (
     <>
-      {/* OfflineBanner */}
+      {!!user?.displayName && <OfflineBanner />}
       <Stack.Navigator
         screenOptions={screenOptions}
         screenLayout={({ route: { params }, children }) =>
@@ -37,6 +39,7 @@ export function RootNavigator() {
             <Stack.Screen name="Report" component={ReportScreen} />
             <Stack.Screen name="Members" component={MembersScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
           </>
         )}
       </Stack.Navigator>

@@ -3,12 +3,15 @@ import koAccount from './ko/account.json';
 import enCommon from './en/common.json';
 import enOrganising from './en/organising.json';
 import koCommon from './ko/common.json';
+import enWork from './en/work.json';
+import koWork from './ko/work.json';
 import koOrganising from './ko/organising.json';
 import enRecords from './en/records.json';
 import koRecords from './ko/records.json';
 
 export const en = {
   ...enCommon,
+  ...enWork,
   ...enOrganising,
   ...enAccount,
   ...enRecords,
@@ -16,6 +19,7 @@ export const en = {
 
 export const ko: typeof en = {
   ...koCommon,
+  ...koWork,
   ...koOrganising,
   ...koAccount,
   ...koRecords,

@@ -6,6 +6,8 @@ import { dayField, daysInOrder, positiveField, requiredText } from './fields';
 const periodFields = z.object({ periodStart: dayField, periodEnd: dayField });
 const periodInOrder = daysInOrder('periodStart', 'periodEnd');
 
+export const reportPeriodSchema = periodFields.check(periodInOrder);
+
 export const reportHeaderSchema = periodFields
   .extend({
     operatorRegNo: requiredText(limits.shortText),

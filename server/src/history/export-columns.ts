@@ -18,13 +18,13 @@ const actionLabels: Record<LogAction, string> = {
   join: '참여 Joined',
   leave: '나감 Left',
   remove_member: '팀원 내보내기 Member removed',
-  export: '이력 내려받기 Export',
+  export: '이력 내보내기 Export',
   report: '보고서 작성 Report',
 };
 
 const statusLabels: Record<Status, string> = {
   pending: '대기 Pending',
-  in_progress: '진행 중 In progress',
+  in_progress: '작업 중 In progress',
   completed: '완료 Completed',
   interrupted: '중단 Interrupted',
   excluded: '제외 Excluded',

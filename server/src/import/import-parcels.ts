@@ -3,11 +3,12 @@ import { insertRows } from '../database/bulk';
 import type { Sql } from '../database/sql';
 import { logAction } from '../history/log';
 import type { ProjectContext } from '../http/context';
+import { countParcels } from '../parcels/queries';
 import { newParcelRows, type ParcelRow } from '../parcels/rows';
 import { writeProject, type ProjectWrite } from '../projects/write';
 import { selectMembers } from '../team/member-queries';
 import { planImport, type ImportPlan } from './plan';
-import { countParcels, refreshRows, selectByCodes, updateImportedRows } from './queries';
+import { refreshRows, selectByCodes, updateImportedRows } from './queries';
 import type { ParcelList } from './reading/read-list';
 import { fieldLabels } from './reading/row-fault';
 

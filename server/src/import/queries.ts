@@ -39,11 +39,6 @@ export async function refreshRows(db: Sql, projectId: string, rows: readonly Par
   return rows.filter(({ id }) => !outdated.has(id)).concat(changed);
 }
 
-export async function countParcels(db: Sql, projectId: string) {
-  const counted = parcelsOf(db, projectId).select(({ fn }) => fn.countAll<number>().as('count'));
-  return (await counted.executeTakeFirstOrThrow()).count;
-}
-
 export const updateImportedRows = (tx: Sql, rows: readonly ParcelRow[]) =>
   insertRows(tx, 'parcels', rows, (insert) =>
     insert.onConflict((conflict) =>

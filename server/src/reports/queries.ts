@@ -46,6 +46,7 @@ export const findTotals = (db: Sql, projectId: string, period: Period) =>
 /** Copies the rows, so that later changes to the parcels leave the report as it was filed. */
 export async function insertReport(tx: Sql, report: ReportRecord) {
   await tx.insertInto('reports').values(report).execute();
+  const copied = ['completedAt', 'code', 'address', 'areaHundredths'] as const;
   const rows = completedIn(tx, report.projectId, report)
     .leftJoin('users', 'users.id', 'parcels.completedBy')
     .select(({ fn, val }) => [
@@ -53,11 +54,10 @@ export async function insertReport(tx: Sql, report: ReportRecord) {
       sql`row_number() over (order by "completedAt", code)`.as('position'),
       fn.coalesce('aircraftId', val(report.aircraftId)).as('aircraftId'),
     ])
-    .select(['completedAt', 'code', 'address', 'areaHundredths', 'completedBy', 'displayName']);
+    .select([...copied, 'completedBy', 'displayName']);
   await tx
     .insertInto('reportRows')
-    .columns(['reportId', 'position', 'aircraftId'])
-    .columns(['completedAt', 'code', 'address', 'areaHundredths', 'sprayerId', 'sprayerName'])
+    .columns(['reportId', 'position', 'aircraftId', ...copied, 'sprayerId', 'sprayerName'])
     .expression(rows)
     .execute();
 }

@@ -57,7 +57,7 @@ const factsOf = (report: ReportRecord): (readonly [Fact, Fact])[] => [
     ['방제업자 Operator', report.operatorName],
   ],
   [
-    ['등록번호 Registration no.', report.operatorRegNo],
+    ['신고번호 Registration no.', report.operatorRegNo],
     ['기체번호 Aircraft ID', report.aircraftId],
   ],
   [

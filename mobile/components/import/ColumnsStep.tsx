@@ -1,0 +1,90 @@
+import { areaUnits, importFields, unmappedFields, type ImportField } from '@pestwork/core';
+import { Fragment, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FieldFrame, Notice, PillChoice, SelectField, Text } from '@/components/common';
+import { StepFrame } from './StepFrame';
+import type { StepProps } from './use-import';
+
+export function ColumnsStep({ flow, result, isFirstList }: StepProps & { isFirstList: boolean }) {
+  const { t } = useTranslation();
+  const { preview, mappingProblems } = result;
+  const [mapping, setMapping] = useState(result.mapping);
+  const [showsErrors, setShowsErrors] = useState(false);
+  const { columns, areaUnit } = mapping;
+
+  const options = [
+    { value: undefined, label: t('import.unmapped') },
+    ...preview.columns.map(({ letter, heading }) => ({
+      value: letter,
+      label: heading ? `${letter} · ${heading}` : letter,
+    })),
+  ];
+
+  function choose(field: ImportField, letter: string | undefined) {
+    const column = preview.columns.find((candidate) => candidate.letter === letter);
+    const unit = field === 'area' ? (column?.areaUnit ?? null) : areaUnit;
+    setMapping({ ...mapping, columns: { ...columns, [field]: letter }, areaUnit: unit });
+  }
+
+  function errorOf(field: ImportField) {
+    if (unmappedFields(columns, isFirstList).includes(field)) return t('import.columnNeeded');
+    const twin = importFields.find(
+      (other) => other !== field && columns[field] && columns[other] === columns[field],
+    );
+    // A list with no codes can be keyed by its addresses.
+    const isKeyedByAddress = [field, twin].includes('code') && [field, twin].includes('address');
+    return twin && !isKeyedByAddress
+      ? t('import.columnTaken', { field: t(`import.fields.${twin}`) })
+      : undefined;
+  }
+
+  function hintOf(field: ImportField) {
+    const index = preview.columns.findIndex(({ letter }) => letter === columns[field]);
+    const example = preview.rows.map(({ cells }) => cells[index]).find(Boolean);
+    return example && t('import.example', { example });
+  }
+
+  const needsUnit = !!columns.area && !areaUnit;
+  const faulty = importFields.filter((field) => errorOf(field) ?? (field === 'area' && needsUnit));
+  const doubts = mappingProblems.filter(({ code, field }) => code === 'ambiguous' && !columns[field]);
+  const next = () => (faulty.length > 0 ? setShowsErrors(true) : flow.check(mapping));
+  const blocked =
+    showsErrors &&
+    faulty.length > 0 &&
+    t('import.settle', { fields: faulty.map((field) => t(`import.fields.${field}`)).join(', ') });
+
+  return (
+    <StepFrame flow={flow} back="preview" next={{ label: t('common.next'), onPress: next }} blocked={blocked}>
+      <Text tone="secondary">{t(isFirstList ? 'import.columnsIntro' : 'import.columnsIntroAgain')}</Text>
+      {doubts.map(({ field, columns: letters }) => (
+        <Notice
+          key={field}
+          kind="warning"
+          message={t('import.ambiguous', { field: t(`import.fields.${field}`), columns: letters.join(', ') })}
+        />
+      ))}
+      {importFields.map((field) => (
+        <Fragment key={field}>
+          <SelectField
+            label={t(`import.fields.${field}`)}
+            options={options}
+            value={columns[field]}
+            onChange={(letter) => choose(field, letter)}
+            hint={hintOf(field)}
+            error={showsErrors ? errorOf(field) : undefined}
+          />
+          {field === 'area' && !!columns.area && (
+            <FieldFrame label={t('import.unit')} error={needsUnit ? t('import.unitNeeded') : undefined}>
+              <PillChoice
+                label={t('import.unit')}
+                options={areaUnits.map((unit) => ({ value: unit, label: t(`import.units.${unit}`) }))}
+                value={areaUnit}
+                onChange={(unit) => setMapping({ ...mapping, areaUnit: unit })}
+              />
+            </FieldFrame>
+          )}
+        </Fragment>
+      ))}
+    </StepFrame>
+  );
+}

@@ -1,0 +1,37 @@
+import type { ReportLine } from '@pestwork/core';
+import { useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+import { Text } from '@/components/common';
+import { useFormat } from '@/i18n/use-format';
+import type { ReportFormState } from './use-report-form';
+
+/** One row as the report will have it, following the header fields as they are typed. */
+export function CompletedLine({
+  line,
+  control,
+}: {
+  line: ReportLine;
+  control: ReportFormState['form']['control'];
+}) {
+  const format = useFormat();
+  const [pesticide, aircraftId] = useWatch({ control, name: ['pesticide', 'aircraftId'] });
+  const facts = [
+    format.dayAndClock(line.completedAt),
+    line.workerName,
+    pesticide,
+    line.aircraftId ?? aircraftId,
+  ];
+  return (
+    <View className="border-b border-track py-2.5">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+        <Text bold className="shrink">
+          {line.code}
+        </Text>
+        <Text variant="detail">{format.parcelArea(line.areaM2)}</Text>
+      </View>
+      <Text variant="detail" tone="secondary">
+        {facts.filter(Boolean).join(' · ')}
+      </Text>
+    </View>
+  );
+}

@@ -4,6 +4,7 @@ import { Icon, TabBar, type IconName } from '@/components/common';
 import { HistoryScreen } from '@/components/history/HistoryScreen';
 import { ParcelsScreen } from '@/components/parcels/ParcelsScreen';
 import { WorkScreen } from '@/components/work-mode/WorkScreen';
+import { ProjectHomeScreen } from '@/components/project-home/ProjectHomeScreen';
 import { useProjectPolling } from '@/hooks/use-parcels';
 import type { ProjectTabs as Tabs, RootScreenProps } from './routes';
 
@@ -32,7 +33,7 @@ export function ProjectTabs({ route }: RootScreenProps<'Project'>) {
         ),
       })}
     >
-      {/* Home */}
+      <Tab.Screen name="Home" component={ProjectHomeScreen} initialParams={{ projectId }} />
       <Tab.Screen name="Work" component={WorkScreen} initialParams={{ projectId }} />
       <Tab.Screen name="Parcels" component={ParcelsScreen} initialParams={{ projectId }} />
       <Tab.Screen name="History" component={HistoryScreen} initialParams={{ projectId }} />

@@ -1,8 +1,12 @@
 import { createStackNavigator } from '@react-navigation/stack';
+import { SplitScreen } from '@/components/assignment/SplitScreen';
 import { ProfileSetupScreen } from '@/components/auth/ProfileSetupScreen';
 import { SignInScreen } from '@/components/auth/SignInScreen';
 import { ImportScreen } from '@/components/import/ImportScreen';
 import { MembersScreen } from '@/components/members/MembersScreen';
+import { ParcelFormScreen } from '@/components/parcel-form/ParcelFormScreen';
+import { NextRoundScreen } from '@/components/project-form/NextRoundScreen';
+import { ProjectFormScreen } from '@/components/project-form/ProjectFormScreen';
 import { ProjectsScreen } from '@/components/projects/ProjectsScreen';
 import { ReportScreen } from '@/components/report/ReportScreen';
 import { SettingsScreen } from '@/components/settings/SettingsScreen';
@@ -37,6 +41,10 @@ export function RootNavigator() {
             <Stack.Screen name="Project" component={ProjectTabs} />
             <Stack.Screen name="Import" component={ImportScreen} />
             <Stack.Screen name="Report" component={ReportScreen} />
+            <Stack.Screen name="ProjectForm" component={ProjectFormScreen} />
+            <Stack.Screen name="NextRound" component={NextRoundScreen} />
+            <Stack.Screen name="ParcelForm" component={ParcelFormScreen} />
+            <Stack.Screen name="Split" component={SplitScreen} />
             <Stack.Screen name="Members" component={MembersScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />

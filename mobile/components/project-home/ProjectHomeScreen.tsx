@@ -1,0 +1,83 @@
+import { POLL_INTERVAL_MS } from '@pestwork/core';
+import { useIsFocused } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { TabScreenProps } from '@/app/routes';
+import { Button, FailureNotice, Header, Notice, Screen } from '@/components/common';
+import { useFrontSelector } from '@/hooks/use-front-selector';
+import { useParcels } from '@/hooks/use-parcels';
+import { usePolling } from '@/hooks/use-polling';
+import { useProject } from '@/hooks/use-projects';
+import { useAppDispatch } from '@/hooks/use-store';
+import { selectParcelView } from '@/store/parcels';
+import { refreshProject } from '@/store/projects';
+import { refreshAfterWrite } from '@/store/server';
+import { Checklist } from './Checklist';
+import { DailyAreas } from './DailyAreas';
+import { FirstSteps } from './FirstSteps';
+import { InterruptedParcels } from './InterruptedParcels';
+import { ProjectMenu } from './ProjectMenu';
+import { RefusedCompletions } from './RefusedCompletions';
+import type { SectionProps } from './section-props';
+import { Shortcuts } from './Shortcuts';
+import { StatusTable } from './StatusTable';
+import { Summary } from './Summary';
+import { TeamProgress } from './TeamProgress';
+import { useHomeLinks } from './use-home-links';
+import { ParcelsPending } from './WithParcels';
+
+export function ProjectHomeScreen({ route, navigation }: TabScreenProps<'Home'>) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const isFocused = useIsFocused();
+  const { projectId } = route.params;
+  const { project, isOwner } = useProject(projectId);
+  const { failure, availableOffline, refresh } = useParcels(projectId);
+  usePolling(() => dispatch(refreshProject(projectId)), POLL_INTERVAL_MS, isFocused, projectId);
+
+  const view = useFrontSelector((state) => selectParcelView(state, projectId));
+
+  if (!project) return null;
+  const header = (
+    <Header
+      title={project.name}
+      onBack={() => navigation.popTo('Projects')}
+      right={isOwner && <ProjectMenu project={project} />}
+    />
+  );
+  return (
+    <Screen header={header} onRefresh={() => dispatch(refreshAfterWrite(projectId))}>
+      {!availableOffline && (
+        <Notice kind="warning" icon="cloud-off-outline" message={t('projectHome.notOffline')} />
+      )}
+      {view && failure?.code !== 'offline' && <FailureNotice failure={failure} onRetry={refresh} />}
+      {view ? <Sections project={project} view={view} /> : <ParcelsPending projectId={projectId} />}
+    </Screen>
+  );
+}
+
+const Sections = memo(function Sections(props: SectionProps) {
+  const { t } = useTranslation();
+  const { project, view } = props;
+  const { open } = useHomeLinks(project.id);
+  const isEmpty = view.parcels.length === 0;
+  return (
+    <>
+      <Summary {...props} />
+      {isEmpty ? (
+        <FirstSteps project={project} />
+      ) : (
+        <>
+          <StatusTable {...props} />
+          <Button icon="map" label={t('projectHome.workMode')} onPress={() => open('Work')} />
+        </>
+      )}
+      <Shortcuts project={project} />
+      {project.role === 'owner' && <RefusedCompletions {...props} />}
+      {project.type === 'individual' && !isEmpty && <Checklist {...props} />}
+      <TeamProgress {...props} />
+      <InterruptedParcels {...props} />
+      <DailyAreas {...props} />
+    </>
+  );
+});

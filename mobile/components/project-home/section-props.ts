@@ -1,0 +1,7 @@
+import type { Project } from '@pestwork/core';
+import type { ParcelView } from '@/store/project-figures';
+
+export interface SectionProps {
+  project: Project;
+  view: ParcelView;
+}

@@ -8,6 +8,7 @@ import { projectsSlice } from './projects';
 import { queueSlice } from './queue';
 import { serverApi } from './server';
 import { sessionSlice } from './session';
+import { workViewSlice } from './work-view';
 
 const slices = combineSlices(
   sessionSlice,
@@ -16,6 +17,7 @@ const slices = combineSlices(
   projectsSlice,
   parcelsSlice,
   queueSlice,
+  workViewSlice,
   serverApi,
 );
 

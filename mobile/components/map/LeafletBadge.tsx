@@ -1,0 +1,42 @@
+import { divIcon, marker, type Map as LeafletMap } from 'leaflet';
+import { memo, useLayoutEffect, useState } from 'react';
+import { createPortal } from 'react-dom';
+import { MapBadge } from './MapBadge';
+import type { RendererProps } from './renderer';
+import type { Badge } from './scene/scene';
+
+type Props = Pick<RendererProps, 'onTap'> & { map: LeafletMap; badge: Badge };
+
+const FLOOR_HEIGHT = 10_000;
+const floorOf = { label: 0, own: 1, cluster: 2, teammate: 3, pin: 4 };
+
+/** React fills the marker, so a name or code is never read as HTML. */
+export const LeafletBadge = memo(
+  function LeafletBadge({ map, badge: { lat, lng, look, above }, onTap }: Props) {
+    const [host] = useState(() => document.createElement('div'));
+
+    useLayoutEffect(() => {
+      const icon = divIcon({ html: host, className: 'map-badge', iconSize: [0, 0] });
+      const placed = marker(
+        { lat, lng },
+        { icon, keyboard: false, zIndexOffset: floorOf[look.kind] * FLOOR_HEIGHT },
+      )
+        .on('click', () => onTap({ lat, lng }))
+        .addTo(map);
+      return () => void placed.remove();
+    }, [map, host, lat, lng, look.kind, onTap]);
+
+    return createPortal(
+      <div
+        style={{ position: 'absolute', width: 'max-content', translate: above ? '-50% -100%' : '-50% -50%' }}
+      >
+        <MapBadge look={look} />
+      </div>,
+      host,
+    );
+  },
+  (before, after) =>
+    before.map === after.map &&
+    before.onTap === after.onTap &&
+    JSON.stringify(before.badge) === JSON.stringify(after.badge),
+);

@@ -1,0 +1,21 @@
+import type { Ref } from 'react';
+import type { Point } from '@pestwork/core';
+import type { Camera, Size } from './scene/camera';
+import type { Badge, PaintedShape } from './scene/scene';
+
+export interface RendererHandle {
+  moveTo: (camera: Camera) => void;
+}
+
+/** A renderer only draws and reports. What is drawn, and what a tap means, is decided in `scene/`. */
+export interface RendererProps {
+  ref: Ref<RendererHandle>;
+  initialCamera: Camera;
+  size: Size;
+  /** Shapes that stay keep their order among themselves. */
+  shapes: readonly PaintedShape[];
+  badges: readonly Badge[];
+  satellite: boolean;
+  onCameraRest: (camera: Camera) => void;
+  onTap: (point: Point) => void;
+}

@@ -1,0 +1,104 @@
+import type { Parcel } from '@pestwork/core';
+import {
+  boundsInView,
+  contains,
+  FIELD_ZOOM,
+  latPerPixel,
+  metresPerPixel,
+  overlaps,
+  pixelsBetween,
+  type Bounds,
+  type Camera,
+  type Size,
+} from './camera';
+import type { Geometry } from './geometry';
+import { Grid } from './grid';
+import { budget, type Scene, type Shape } from './scene';
+
+const SMALLEST_OUTLINE = 8;
+const DOT_SPACING = 22;
+const DOTS_IN_A_CELL = 8;
+const PAN_MARGIN = 0.3;
+const LEAST_REACH_METRES = 400;
+
+interface View {
+  camera: Camera;
+  grid: Grid;
+  geometry: Geometry;
+}
+
+/** A one-piece outline is not even read when its point is much further away than the parcel is wide. */
+function mayReach(parcel: Parcel, bounds: Bounds, latPerMetre: number) {
+  const reach = Math.max(LEAST_REACH_METRES, 10 * Math.sqrt(parcel.areaM2)) * latPerMetre;
+  const isNear =
+    parcel.lat > bounds.south - reach &&
+    parcel.lat < bounds.north + reach &&
+    parcel.lng > bounds.west - reach &&
+    parcel.lng < bounds.east + reach;
+  return isNear || parcel.polygonWkt?.startsWith('MULTI');
+}
+
+const areCrowded = (dots: Parcel[], zoom: number) =>
+  dots.length > DOTS_IN_A_CELL ||
+  dots.some((dot, index) =>
+    dots.slice(0, index).some((other) => pixelsBetween(dot, other, zoom) < DOT_SPACING),
+  );
+
+function gather(parcels: Parcel[], view: View, shouldCluster: (members: Parcel[]) => boolean): Scene {
+  const scene: Scene = { shapes: [], clusters: [] };
+  for (const [cell, members] of view.grid.group(parcels)) {
+    if (shouldCluster(members)) {
+      scene.clusters.push(view.grid.cluster(cell, members));
+      continue;
+    }
+    for (const parcel of members) {
+      const rings = view.geometry.dotOf(parcel, view.camera.zoom);
+      scene.shapes.push({ key: `${parcel.id} dot`, parcel, rings, isDot: true });
+    }
+  }
+  return scene;
+}
+
+/** Outlines wherever they are large enough to see; null when that is more than a phone can draw. */
+function inDetail(parcels: readonly Parcel[], bounds: Bounds, view: View): Scene | null {
+  const { camera, geometry } = view;
+  const latPerMetre = latPerPixel(camera) / metresPerPixel(camera);
+  const leastAreaM2 = camera.zoom >= FIELD_ZOOM ? 0 : (SMALLEST_OUTLINE * metresPerPixel(camera)) ** 2;
+  const isOutlined = (parcel: Parcel) => parcel.polygonWkt !== null && parcel.areaM2 >= leastAreaM2;
+
+  const inside = parcels.filter((parcel) => contains(bounds, parcel));
+  const points = inside.filter((parcel) => !isOutlined(parcel));
+  if (inside.length - points.length > budget.parcels) return null;
+
+  const outlines: Shape[] = [];
+  for (const parcel of parcels) {
+    if (!parcel.polygonWkt || !isOutlined(parcel) || !mayReach(parcel, bounds, latPerMetre)) continue;
+    const outline = geometry.outlineOf(parcel.polygonWkt);
+    if (!overlaps(outline.bounds, bounds)) continue;
+    outline.parts.forEach((rings, part) => {
+      outlines.push({ key: `${parcel.id} ${part}`, parcel, rings, isDot: false });
+    });
+  }
+
+  const { shapes, clusters } = gather(points, view, (members) => areCrowded(members, camera.zoom));
+  const fits =
+    clusters.length <= budget.markers && outlines.length + shapes.length + clusters.length <= budget.parcels;
+  return fits ? { shapes: [...outlines, ...shapes], clusters } : null;
+}
+
+function inOverview(parcels: readonly Parcel[], bounds: Bounds, view: View) {
+  const inside = parcels.filter((parcel) => contains(bounds, parcel));
+  return gather(inside, view, (members) => members.length > 1);
+}
+
+/** Decides what stands for each parcel in view: its outline, a dot or a cluster. */
+export function arrange(parcels: readonly Parcel[], camera: Camera, size: Size, geometry: Geometry): Scene {
+  const view = { camera, geometry, grid: new Grid(camera.zoom, size) };
+  const visible = view.grid.cover(boundsInView(camera, size));
+  const withMargin = view.grid.cover(boundsInView(camera, size, PAN_MARGIN));
+  return (
+    inDetail(parcels, withMargin, view) ??
+    inDetail(parcels, visible, view) ??
+    inOverview(parcels, visible, view)
+  );
+}

@@ -1,0 +1,51 @@
+import { readOutline, type OutlinePart, type Point, type Parcel } from '@pestwork/core';
+import { boundsOf, latPerPixel, lngPerPixel, type Bounds } from './camera';
+
+const DOT_RADIUS = 10;
+const DOT_CORNERS = 16;
+
+export interface Outline {
+  parts: OutlinePart[];
+  bounds: Bounds;
+}
+
+function drawDot({ lat, lng }: Point, zoom: number): OutlinePart {
+  const north = DOT_RADIUS * latPerPixel({ lat, lng, zoom });
+  const east = DOT_RADIUS * lngPerPixel(zoom);
+  const ring = Array.from({ length: DOT_CORNERS }, (_, corner) => {
+    const angle = (2 * Math.PI * corner) / DOT_CORNERS;
+    return { lat: lat + north * Math.cos(angle), lng: lng + east * Math.sin(angle) };
+  });
+  return [ring];
+}
+
+/** Works out each parcel's rings when they are first needed, and hands back the same ones afterwards. */
+export class Geometry {
+  private readonly outlines = new Map<string, Outline>();
+  private readonly dots = new Map<string, OutlinePart>();
+  private dotZoom = 0;
+
+  outlineOf(polygonWkt: string): Outline {
+    let outline = this.outlines.get(polygonWkt);
+    if (!outline) {
+      const parts = readOutline(polygonWkt);
+      outline = { parts, bounds: boundsOf(parts.flatMap((part) => part[0] ?? [])) };
+      this.outlines.set(polygonWkt, outline);
+    }
+    return outline;
+  }
+
+  dotOf(parcel: Parcel, zoom: number): OutlinePart {
+    // A phone reports a slightly different zoom after each pan.
+    const nearestZoom = Math.round(zoom * 4) / 4;
+    if (nearestZoom !== this.dotZoom) this.dots.clear();
+    this.dotZoom = nearestZoom;
+    const place = `${parcel.lat} ${parcel.lng}`;
+    let dot = this.dots.get(place);
+    if (!dot) {
+      dot = drawDot(parcel, nearestZoom);
+      this.dots.set(place, dot);
+    }
+    return dot;
+  }
+}

@@ -1,0 +1,62 @@
+import { untouchedWork, type Parcel } from '@pestwork/core';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon, StatusBadge, Text } from '@/components/common';
+import { useProject } from '@/hooks/use-projects';
+import { useFormat } from '@/i18n/use-format';
+import { ChangeTexts } from './ChangeTexts';
+
+export function ParcelFacts({ parcel, isUnsent }: { parcel: Parcel; isUnsent: boolean }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { actor, nameOf } = useProject(parcel.projectId);
+  const name = (userId: string | null) => nameOf(userId) ?? t('parcelSheet.someone');
+
+  function assignee() {
+    if (parcel.assigneeId === null) return t('parcelFilter.unassigned');
+    if (parcel.assigneeId === actor.userId) return t('parcelSheet.assignedToMe');
+    return t('parcelSheet.assignedTo', { name: name(parcel.assigneeId) });
+  }
+
+  function lastChange() {
+    const isMine = parcel.updatedBy === actor.userId;
+    const change = t(`parcelSheet.changed.${parcel.status}`, {
+      time: format.moment(parcel.updatedAt),
+      name: isMine ? t('parcelSheet.me') : name(parcel.updatedBy),
+    });
+    if (isUnsent)
+      return { icon: 'cloud-upload-outline', text: t('parcelSheet.notSent', { change }) } as const;
+    if (parcel.version === untouchedWork.version)
+      return { icon: 'clock-outline', text: t('parcelSheet.untouched') } as const;
+    return {
+      icon: 'cloud-check-outline',
+      text: isMine ? t('parcelSheet.sent', { change }) : change,
+    } as const;
+  }
+  const { icon, text } = lastChange();
+
+  return (
+    <View className="gap-1">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+        {!!parcel.address && (
+          <Text variant="heading" selectable className="shrink">
+            {parcel.address}
+          </Text>
+        )}
+        <View aria-live="polite" testID="sheet-status">
+          <StatusBadge status={parcel.status} />
+        </View>
+      </View>
+      <Text variant="detail" tone="secondary">
+        {`${format.parcelArea(parcel.areaM2)} · ${assignee()}`}
+      </Text>
+      <View className="flex-row items-center gap-1.5">
+        <Icon name={icon} size={16} tone="secondary" />
+        <Text variant="detail" tone="secondary" className="shrink">
+          {text}
+        </Text>
+      </View>
+      <ChangeTexts reason={parcel.statusReason} note={parcel.note} />
+    </View>
+  );
+}

@@ -1,0 +1,107 @@
+import type { Parcel, Status } from '@pestwork/core';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type ViewProps } from 'react-native';
+import { Button, FailureNotice, Notice, Sheet } from '@/components/common';
+import { GiveUpButton } from '@/components/sync-status/GiveUpButton';
+import { ReviewCard } from '@/components/sync-status/ReviewCard';
+import { useProject } from '@/hooks/use-projects';
+import { useAppSelector } from '@/hooks/use-store';
+import { selectIsOffline } from '@/store/link';
+import { selectParcelView } from '@/store/parcels';
+import { selectSyncLists } from '@/store/queue';
+import { NoteField, ReasonField, ReasonPresets } from './ChangeFields';
+import { OwnerActions } from './OwnerActions';
+import { ParcelFacts } from './ParcelFacts';
+import { Settling } from './Settling';
+import { sheetObstacle, StatusActions } from './StatusActions';
+import { useChangeForm, type ChangeText, type ReasonedStatus } from './use-change-form';
+
+interface Props extends Pick<ViewProps, 'onLayout'> {
+  projectId: string;
+  /** The sheet is open while there is one. */
+  parcel: Parcel | undefined;
+  onClose: () => void;
+  modal?: boolean;
+}
+
+type OpenProps = Props & { parcel: Parcel; drafts: Map<string, ChangeText> };
+
+function OpenSheet({ projectId, parcel, drafts, ...sheet }: OpenProps) {
+  const { t } = useTranslation();
+  const { actor, isOwner } = useProject(projectId);
+  const unsent = useAppSelector((state) => selectParcelView(state, projectId)?.unsent.get(parcel.id));
+  const canWithdraw = useAppSelector((state) => selectIsOffline(state) && unsent?.neverSent);
+  const review = useAppSelector((state) =>
+    selectSyncLists(state).reviews.find(({ parcelId }) => parcelId === parcel.id),
+  );
+
+  const [asked, setAsked] = useState<ReasonedStatus | null>(null);
+  // A teammate's change can take the action away while its reason is being typed.
+  const asking = asked && !sheetObstacle(parcel, asked, actor) ? asked : null;
+  const target = { projectId, parcelIds: [parcel.id], source: 'sheet' } as const;
+  const { form, save, failure } = useChangeForm(target, asking !== null, drafts.get(parcel.id));
+  useEffect(() => () => void drafts.set(parcel.id, form.getValues()), [drafts, form, parcel.id]);
+
+  const [seenVersion, setSeenVersion] = useState(parcel.version);
+  if (review && seenVersion !== parcel.version) setSeenVersion(parcel.version);
+  const wasOvertaken = parcel.version !== seenVersion && parcel.updatedBy !== actor.userId;
+
+  const record = (status: Status) => save(status, () => setAsked(null));
+  const choose = (status: Status) =>
+    status === 'interrupted' || status === 'excluded' ? setAsked(status) : record(status);
+
+  const footer = (
+    <Settling watch={`${parcel.status} ${asking}`} className="gap-2">
+      <FailureNotice failure={failure} />
+      {asking && <ReasonField control={form.control} status={asking} />}
+      <NoteField control={form.control} />
+      {asking ? (
+        <View className="flex-row gap-2">
+          <Button
+            variant="outline"
+            label={t('common.cancel')}
+            onPress={() => setAsked(null)}
+            className="flex-1"
+          />
+          <Button label={t('common.save')} onPress={() => record(asking)} className="flex-1" />
+        </View>
+      ) : (
+        <StatusActions parcel={parcel} actor={actor} onChoose={choose} />
+      )}
+    </Settling>
+  );
+
+  return (
+    <Sheet
+      title={parcel.code}
+      actions={isOwner && <OwnerActions parcel={parcel} />}
+      footer={footer}
+      {...sheet}
+    >
+      <Settling watch={`${parcel.status} ${asking} ${review?.id}`} className="gap-3">
+        {review && <ReviewCard review={review} withinParcel />}
+        {wasOvertaken && !review && <Notice kind="warning" message={t('failures.stale_version')} />}
+        {asking ? (
+          <ReasonPresets control={form.control} status={asking} />
+        ) : (
+          <ParcelFacts parcel={parcel} isUnsent={unsent !== undefined} />
+        )}
+        {unsent && canWithdraw && !asking && (
+          <GiveUpButton how="withdraw" change={unsent} className="self-start" />
+        )}
+      </Settling>
+    </Sheet>
+  );
+}
+
+/** Keep it mounted: it holds on to text that was typed for a parcel and not saved. */
+export function ParcelSheet({ parcel, ...props }: Props) {
+  const [drafts] = useState(() => new Map<string, ChangeText>());
+  // A sheet is drawn over every screen, so it has to step aside when its own is left.
+  const isFocused = useIsFocused();
+  return parcel && isFocused ? (
+    <OpenSheet key={parcel.id} parcel={parcel} drafts={drafts} {...props} />
+  ) : null;
+}

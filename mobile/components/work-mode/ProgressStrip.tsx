@@ -1,0 +1,71 @@
+import { progressOf } from '@pestwork/core';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { Icon, ProgressBar, Text } from '@/components/common';
+import { isAssignedAs } from '@/components/parcels/filter-parcels';
+import { useAssigneeLabel } from '@/components/parcels/use-assignee-label';
+import { useAppSelector } from '@/hooks/use-store';
+import { useFormat } from '@/i18n/use-format';
+import type { ParcelView } from '@/services/sync/parcel-view';
+import { AircraftSheet } from './AircraftSheet';
+
+function AircraftButton() {
+  const { t } = useTranslation();
+  const aircraftId = useAppSelector((state) => state.preferences.account.aircraftId);
+  const [isEditing, setEditing] = useState(false);
+  return (
+    <>
+      <Pressable
+        role="button"
+        aria-label={aircraftId ? t('aircraft.spoken', { id: aircraftId }) : t('aircraft.set')}
+        onPress={() => setEditing(true)}
+        className="min-h-target min-w-target max-w-[36%] items-center justify-center rounded-2xl bg-tint px-3 active:opacity-70"
+      >
+        <Icon name="quadcopter" size={20} />
+        <Text variant="label" numberOfLines={1} className="max-w-full">
+          {aircraftId ?? t('aircraft.set')}
+        </Text>
+      </Pressable>
+      {isEditing && <AircraftSheet aircraftId={aircraftId} onClose={() => setEditing(false)} />}
+    </>
+  );
+}
+
+interface Props {
+  projectId: string;
+  view: ParcelView;
+  /** The figures follow whose parcels are shown, and no other part of the filter. */
+  assignee: string;
+}
+
+export function ProgressStrip({ projectId, view, assignee }: Props) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const labelOf = useAssigneeLabel(projectId);
+  const { percentCompleted, completedAreaM2, targetAreaM2 } = useMemo(
+    () => progressOf(view.parcels.filter(isAssignedAs(assignee))),
+    [view, assignee],
+  );
+  const whose = assignee === 'all' ? t('workMode.wholeProject') : labelOf(assignee);
+
+  return (
+    <View className="w-full max-w-readable flex-row items-center gap-3 self-center px-4 py-2">
+      <View testID="work-progress" className="flex-1 gap-1">
+        <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
+          <Text bold className="shrink">{`${whose} ${format.percent(percentCompleted)}`}</Text>
+          <Text variant="label" tone="secondary">
+            {format.areaOf(completedAreaM2, targetAreaM2)}
+          </Text>
+        </View>
+        <ProgressBar percent={percentCompleted} />
+        {view.unsent.size > 0 && (
+          <Text variant="label" tone="secondary">
+            {t('common.includesUnsent')}
+          </Text>
+        )}
+      </View>
+      <AircraftButton />
+    </View>
+  );
+}

@@ -37,7 +37,11 @@ export async function signUp(url: string, displayName: string, profile: Profile 
 }
 
 /** Every page after the cursor, and the cursor that follows them. */
-export async function loadParcels({ api }: Pick<Person, 'api'>, projectId: string, cursor?: string) {
+export async function loadParcels(
+  { api }: { api: Pick<Api, 'listParcels'> },
+  projectId: string,
+  cursor?: string,
+) {
   const parcels: Parcel[] = [];
   for (;;) {
     const page = await api.listParcels({ projectId, query: { cursor } });

@@ -1,0 +1,55 @@
+import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { afterAll, onTestFinished } from 'vitest';
+import { bundleServer } from '../../../scripts/builds';
+import { inRoot } from '../../../scripts/run';
+import { launch, launchServer } from '../../../scripts/samples/server-process';
+import { scratchStorage } from '../../../server/src/testing/databases';
+
+export const WEB_PAGE = '<title>The browser app</title>';
+
+// Inside the checkout, where the bundle finds SQLite's native module.
+mkdirSync(inRoot('dist'), { recursive: true });
+const folder = mkdtempSync(inRoot('dist', 'test-'));
+afterAll(() => rmSync(folder, { recursive: true }));
+mkdirSync(join(folder, 'web'));
+writeFileSync(join(folder, 'web', 'index.html'), WEB_PAGE);
+const program = await bundleServer(folder);
+
+/** The bundled command, set up for a new database that lasts as long as the test. */
+export async function installation(kind) {
+  const storage = await scratchStorage(kind);
+  onTestFinished(storage.remove);
+  const env = { DATA_DIR: storage.dataDir, DATABASE_URL: storage.databaseUrl };
+  let port = '0';
+
+  async function serve(settings = {}) {
+    const server = await launchServer(program, { ...env, ...settings });
+    onTestFinished(async () => void (await server.stop('SIGKILL')));
+    return server;
+  }
+
+  return {
+    storage,
+    serve,
+    /** Serves on the same port each time, so that clients carry on. */
+    async start() {
+      const server = await serve({ PORT: port });
+      port = new URL(server.url).port;
+      return server;
+    },
+    run: (args, settings = {}) => launch(program, args, { ...env, ...settings }).ended,
+    file: (name) => join(storage.dataDir, name),
+  };
+}
+
+export async function wholeHistory({ api }, projectId) {
+  const entries = [];
+  let cursor;
+  do {
+    const page = await api.listHistory({ projectId, query: { cursor } });
+    entries.push(...page.entries);
+    cursor = page.cursor;
+  } while (cursor);
+  return entries;
+}

@@ -1,0 +1,66 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { sql } from 'kysely';
+import { describe, expect, it } from 'vitest';
+import { serverForSuite } from '../testing/crew';
+import { databaseKinds } from '../testing/databases';
+import { tableNames } from './tables';
+
+describe.each(databaseKinds)('transactions on %s', (kind) => {
+  const server = serverForSuite(kind);
+  const insert = (tx, id) =>
+    tx.insertInto('goneParcels').values({ id, projectId: 'p', changeNumber: 1 }).execute();
+  const stored = async (prefix) =>
+    (
+      await server.database.read
+        .selectFrom('goneParcels')
+        .select('id')
+        .where('id', 'like', `${prefix}%`)
+        .orderBy('id')
+        .execute()
+    ).map(({ id }) => id);
+
+  it('undoes a failed write and keeps those beside it', async () => {
+    const writes = ['a1', 'a2', 'a3'].map((id) =>
+      server.database.write(async (tx) => {
+        await insert(tx, id);
+        if (id === 'a2') throw new Error('changed my mind');
+      }),
+    );
+    const results = await Promise.allSettled(writes);
+
+    expect(results.map(({ status }) => status)).toEqual(['fulfilled', 'rejected', 'fulfilled']);
+    expect(await stored('a')).toEqual(['a1', 'a3']);
+  });
+
+  it('shows a write only once it is committed, and answers it no sooner', async () => {
+    const quick = server.database.write((tx) => insert(tx, 'b1')).then(() => stored('b1'));
+    const slow = server.database.write(async (tx) => {
+      await insert(tx, 'b2');
+      await sleep(30);
+      return stored('b2');
+    });
+    const later = server.database.write((tx) => insert(tx, 'b3'));
+
+    expect(await quick).toEqual(['b1']);
+    expect(await slow).toEqual([]);
+    await later;
+    expect(await stored('b')).toEqual(['b1', 'b2', 'b3']);
+  });
+
+  it('flushes every write to disk but those that ask otherwise', async () => {
+    const setting = kind === 'sqlite' ? sql`pragma synchronous` : sql`show synchronous_commit`;
+    async function flushes(tx) {
+      const [value] = Object.values((await setting.execute(tx)).rows[0]);
+      return value === 2 || value === 'on';
+    }
+    const { write } = server.database;
+
+    expect(await write(flushes, { durable: false })).toBe(false);
+    expect((await Promise.all([write(flushes, { durable: false }), write(flushes)]))[1]).toBe(true);
+  });
+
+  it('lists every table in tableNames, which backups and the deletion scan go by', async () => {
+    const tables = await server.database.read.introspection.getTables();
+    expect(new Set(tables.map(({ name }) => name))).toEqual(new Set(tableNames));
+  });
+});

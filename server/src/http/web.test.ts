@@ -1,0 +1,51 @@
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { gunzipSync } from 'node:zlib';
+import { afterAll, describe, expect, it } from 'vitest';
+import { serverForSuite } from '../testing/crew';
+
+describe('the web app', () => {
+  const webDir = mkdtempSync(join(tmpdir(), 'pestwork-web-'));
+  const bundleName = `index-${'a1'.repeat(16)}.js`;
+  const bundle = 'console.log("필지");\n'.repeat(500);
+  writeFileSync(join(webDir, 'index.html'), '<title>Pest Control</title>');
+  writeFileSync(join(webDir, bundleName), bundle);
+  afterAll(() => rmSync(webDir, { recursive: true }));
+
+  const mapTileUrl = 'https://{s}.tiles.example.com/{z}/{x}/{y}.png';
+  const server = serverForSuite('sqlite', { webDir, mapTileUrl });
+
+  it('is served at / under a content policy that works over plain HTTP', async () => {
+    const { body, headers } = await server.app.inject('/');
+    expect(body).toContain('Pest Control');
+    expect(headers).toMatchObject({ 'cache-control': 'no-cache', 'x-content-type-options': 'nosniff' });
+    expect(headers['content-security-policy']).toContain("default-src 'self';");
+    expect(headers['content-security-policy']).not.toContain('upgrade-insecure-requests');
+  });
+
+  it('has its hashed files compressed and cached for good', async () => {
+    const response = await server.app.inject({
+      url: `/${bundleName}`,
+      headers: { 'accept-encoding': 'gzip' },
+    });
+    expect(response.headers['cache-control']).toContain('immutable');
+    expect(gunzipSync(response.rawPayload).toString()).toBe(bundle);
+  });
+
+  it("is told the operator's tile address, and allowed to load from it", async () => {
+    const response = await server.app.inject('/web-settings.json');
+    expect(response.json()).toEqual({ mapTileUrl });
+    expect(response.headers['content-security-policy']).toMatch(
+      /img-src [^;]* https:\/\/\*\.tiles\.example\.com;/,
+    );
+  });
+
+  it.each(['/missing.js', '/%00', '/..%2fdata'])('answers %s with a refusal', async (url) => {
+    expect((await server.app.inject(url)).json().error.code).toMatch(/not_found|invalid_input/);
+  });
+
+  it('keeps API replies out of caches', async () => {
+    expect((await server.app.inject('/health')).headers['cache-control']).toBe('no-store');
+  });
+});

@@ -1,5 +1,6 @@
 import { koreanWallClock, type HistoryEntry, type LogAction, type Status } from '@pestwork/core';
-import { DELETED_ACCOUNT, TIME_FORMAT, type TableColumn } from '../spreadsheets/write-table';
+import { DELETED_ACCOUNT } from '../spreadsheets/cells';
+import type { TableColumn } from '../spreadsheets/write-table';
 
 const actionLabels: Record<LogAction, string> = {
   create_project: '프로젝트 생성 Project created',
@@ -30,6 +31,7 @@ const statusLabels: Record<Status, string> = {
   excluded: '제외 Excluded',
 };
 
+const TIME_FORMAT = 'yyyy-mm-dd hh:mm:ss';
 const DEGREES = '0.00000';
 
 export const historyColumns: TableColumn<HistoryEntry>[] = [
@@ -40,12 +42,12 @@ export const historyColumns: TableColumn<HistoryEntry>[] = [
     value: (e) => koreanWallClock(e.clientTime),
   },
   { heading: ['작업자', 'Who'], width: 14, value: (e) => e.userName ?? DELETED_ACCOUNT },
-  { heading: ['활동', 'Action'], width: 27, value: (e) => actionLabels[e.action] },
+  { heading: ['활동', 'Action'], width: 31, value: (e) => actionLabels[e.action] },
   { heading: ['필지', 'Parcel'], width: 14, value: (e) => e.parcelCode },
-  { heading: ['이전 상태', 'From'], width: 18, value: (e) => e.fromStatus && statusLabels[e.fromStatus] },
-  { heading: ['변경 상태', 'To'], width: 18, value: (e) => e.toStatus && statusLabels[e.toStatus] },
-  { heading: ['사유', 'Reason'], width: 20, value: (e) => e.reason },
-  { heading: ['메모', 'Note'], width: 20, value: (e) => e.note },
+  { heading: ['이전 상태', 'From'], width: 21, value: (e) => e.fromStatus && statusLabels[e.fromStatus] },
+  { heading: ['변경 상태', 'To'], width: 21, value: (e) => e.toStatus && statusLabels[e.toStatus] },
+  { heading: ['사유', 'Reason'], width: 22, align: 'left', value: (e) => e.reason },
+  { heading: ['메모', 'Note'], width: 22, align: 'left', value: (e) => e.note },
   { heading: ['기체번호', 'Aircraft'], width: 12, value: (e) => e.aircraftId },
   { heading: ['대상 팀원', 'Member'], width: 12, value: (e) => e.subjectName },
   { heading: ['건수', 'Count'], width: 8, value: (e) => e.count },

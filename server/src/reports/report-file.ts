@@ -3,14 +3,15 @@ import type ExcelJS from 'exceljs';
 import type { ProjectContext } from '../http/context';
 import type { WorkbookFile } from '../spreadsheets/send-workbook';
 import {
+  aligned,
   bodyStyle,
   DELETED_ACCOUNT,
   headingStyle,
+  heightFor,
   literal,
-  writeTable,
   type CellValue,
-  type TableColumn,
-} from '../spreadsheets/write-table';
+} from '../spreadsheets/cells';
+import { writeTable, type TableColumn } from '../spreadsheets/write-table';
 import { findReport, readReportRows, type ReportRecord, type ReportRow } from './queries';
 
 const DAY = 'yyyy-mm-dd';
@@ -25,20 +26,22 @@ const columnsOf = (report: ReportRecord): TableColumn<ReportRow>[] => [
   { heading: ['연번', 'No.'], width: 7, value: (row) => row.position },
   { heading: ['방제일', 'Date'], width: 12, format: DAY, value: (row) => dayCell(row.completedAt) },
   { heading: ['필지번호', 'Parcel code'], width: 22, value: (row) => row.code },
-  { heading: ['소재지', 'Address'], width: 34, value: (row) => row.address },
+  { heading: ['소재지', 'Address'], width: 34, align: 'left', value: (row) => row.address },
   { heading: ['작물', 'Crop'], width: 10, value: () => report.crop },
   {
     heading: ['면적(㎡)', 'Area (m²)'],
-    width: 15,
+    width: 16,
     format: AMOUNT,
+    align: 'right',
     value: (row) => fromHundredths(row.areaHundredths),
   },
   { heading: ['농약', 'Pesticide'], width: 22, value: () => report.pesticide },
   { heading: ['살포량(L/ha)', 'Dose'], width: 13, value: () => report.doseLPerHa },
   {
     heading: ['사용량(L)', 'Amount'],
-    width: 12,
+    width: 14,
     format: AMOUNT,
+    align: 'right',
     value: (row) => litresOn(row.areaHundredths, report),
   },
   { heading: ['방제자', 'Sprayed by'], width: 14, value: (row) => row.sprayerName ?? DELETED_ACCOUNT },
@@ -80,10 +83,7 @@ const FACT_SPANS = [
   { label: [6, 7], value: [8, 11] },
 ] as const;
 const LAST_COLUMN = 11;
-
-/** Excel does not fit the height of a row to merged cells. */
-const LINE_HEIGHT = 16;
-const CHARACTERS_PER_LINE = 22;
+const FACT_VALUE_WIDTH = 44;
 
 function addHeaderBlock(sheet: ExcelJS.Worksheet, report: ReportRecord) {
   const put = (
@@ -100,18 +100,18 @@ function addHeaderBlock(sheet: ExcelJS.Worksheet, report: ReportRecord) {
     font: { ...headingStyle.font, size: 16 },
     alignment: headingStyle.alignment,
   });
-  const alignment = { ...bodyStyle.alignment, horizontal: 'left' } as const;
+  const alignment = aligned('left');
   for (const facts of factsOf(report)) {
     const row = sheet.addRow([]);
-    const longest = Math.max(...facts.map(([, value]) => (typeof value === 'string' ? value.length : 1)));
-    row.height = 4 + LINE_HEIGHT * Math.ceil(longest / CHARACTERS_PER_LINE);
+    row.height = 5 + Math.max(...facts.map(([, value]) => heightFor(value, FACT_VALUE_WIDTH)));
     FACT_SPANS.forEach((spans, side) => {
       const [label, value, numFmt] = facts[side] as Fact;
       put(row, spans.label, label, { ...headingStyle, alignment });
       put(row, spans.value, value, { ...bodyStyle, alignment, numFmt });
     });
   }
-  sheet.addRow([]);
+  const gap = Object.assign(sheet.addRow([]), { height: 12 });
+  put(gap, [1, LAST_COLUMN], null, { font: bodyStyle.font });
 }
 
 export async function reportFile({ database }: ProjectContext, reportId: string): Promise<WorkbookFile> {

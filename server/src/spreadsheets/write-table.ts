@@ -2,14 +2,23 @@ import { PassThrough } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import ExcelJS from 'exceljs';
-
-export type CellValue = string | number | Date | null;
+import {
+  aligned,
+  bodyStyle,
+  headingStyle,
+  heightFor,
+  literal,
+  ONE_LINE_HEIGHT,
+  type CellValue,
+} from './cells';
 
 export interface TableColumn<Item> {
   /** Korean, then English. */
   heading: readonly [string, string];
   width: number;
   format?: string;
+  /** Centred otherwise. */
+  align?: 'left' | 'right';
   value: (item: Item) => CellValue;
 }
 
@@ -22,30 +31,8 @@ export interface Table<Item> {
   total?: readonly CellValue[];
 }
 
-export const TIME_FORMAT = 'yyyy-mm-dd hh:mm:ss';
-export const DELETED_ACCOUNT = '탈퇴한 사용자 Deleted account';
-
 const A4 = 9 as ExcelJS.PaperSize;
-const ROWS_PER_TURN = 100;
-
-const line = { style: 'thin', color: { argb: 'FF9DB2CE' } } as const;
-
-export const bodyStyle = {
-  font: { name: '맑은 고딕', size: 10 },
-  border: { top: line, left: line, bottom: line, right: line },
-  alignment: { vertical: 'middle', wrapText: true },
-} satisfies Partial<ExcelJS.Style>;
-
-export const headingStyle = {
-  ...bodyStyle,
-  font: { ...bodyStyle.font, bold: true },
-  fill: { type: 'pattern', pattern: 'solid', fgColor: { argb: 'FFF5F7FB' } },
-  alignment: { ...bodyStyle.alignment, horizontal: 'center' },
-} satisfies Partial<ExcelJS.Style>;
-
-/** A string is always written as text, never as a formula. Only `_x0041_` would be read as an escape. */
-export const literal = (value: CellValue) =>
-  typeof value === 'string' ? value.replace(/_(?=x[\dA-Fa-f]{4}_)/g, '_x005F_') : value;
+const ROWS_PER_TURN = 50;
 
 function addStyledRow(
   sheet: ExcelJS.Worksheet,
@@ -54,10 +41,14 @@ function addStyledRow(
 ) {
   const row = sheet.addRow([]);
   styles.forEach((style, index) => {
+    const value = values[index] ?? null;
+    if (value === null && !style.fill) return;
     const cell = row.getCell(index + 1);
-    cell.value = literal(values[index] ?? null);
+    cell.value = literal(value);
     // exceljs looks a style up by identity, and is several times slower with a copy for each cell.
     cell.style = style;
+    const height = heightFor(value, sheet.getColumn(index + 1).width ?? 0);
+    if (height > (row.height || ONE_LINE_HEIGHT)) row.height = height;
   });
   return row;
 }
@@ -79,7 +70,13 @@ export async function writeTable<Item>({ sheetName, columns, batches, above, tot
       margins: { left: 0.5, right: 0.5, top: 0.6, bottom: 0.7, header: 0.3, footer: 0.3 },
     },
   });
-  sheet.columns = columns.map(({ width, format }) => ({ width, style: { numFmt: format } }));
+  const styles = columns.map(({ format, align }) => ({
+    ...bodyStyle,
+    numFmt: format,
+    alignment: aligned(align),
+  }));
+  // A blank cell is left unwritten, and takes its borders from its column.
+  sheet.columns = columns.map(({ width }, index) => ({ width, style: styles[index] }));
   above?.(sheet);
 
   const titles = columns.map(({ heading }) => heading.join('\n'));
@@ -93,7 +90,6 @@ export async function writeTable<Item>({ sheetName, columns, batches, above, tot
   if (!above) sheet.autoFilter = { from: { row: 1, column: 1 }, to: { row: 1, column: columns.length } };
   headings.commit();
 
-  const styles = columns.map(({ format }) => ({ ...bodyStyle, numFmt: format }));
   for await (const batch of batches) {
     for (const [index, item] of batch.entries()) {
       addStyledRow(

@@ -38,7 +38,7 @@ function repeatsHeader(row: SheetRow, header: Header) {
   const texts = ownCells(row);
   const same = ([letter, cell]: [string, Cell]) =>
     header.columns.some((column) => column.letter === letter && column.heading.includes(cell.text));
-  return texts.some(([, cell]) => matchHeading(cell.text)) && texts.every(same);
+  return texts.every(same) && texts.some(([, cell]) => matchHeading(cell.text));
 }
 
 /** The rows under the header that are meant as parcels, valid or not. */

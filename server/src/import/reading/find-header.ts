@@ -19,12 +19,23 @@ export interface Header {
 }
 
 /** The second line of a header holds units or sub-headings, and never a number. */
-function continuesHeader(row: SheetRow, above: number) {
-  const texts = ownCells(row).map(([, cell]) => cell.text);
-  const known = texts.filter((text) => unitNamed(text) ?? matchHeading(text));
-  const hangsFromAbove = [...row.cells.values()].some((cell) => cell.mergedFrom?.row === above);
-  const hasDigits = texts.some((text) => !known.includes(text) && /\d/.test(text));
-  return row.number === above + 1 && !hasDigits && (hangsFromAbove || known.length > 0);
+function continuesHeader(row: SheetRow, top: SheetRow) {
+  const cells = ownCells(row);
+  const isKnown = (text: string) => !!(unitNamed(text) ?? matchHeading(text));
+  if (row.number !== top.number + 1) return false;
+  if (cells.some(([, { text, fault }]) => fault ?? (/\d/.test(text) && !isKnown(text)))) return false;
+  const isUnderArea = (letter: string) => matchHeading(top.cells.get(letter)?.text ?? '')?.field === 'area';
+  const hangsFromTop = [...row.cells.values()].some((cell) => cell.mergedFrom?.row === top.number);
+  return hangsFromTop || cells.some(([letter, { text }]) => isKnown(text) || isUnderArea(letter));
+}
+
+/** The lines may make one name (농지 over 주소), or either may be the name and the other a remark on it. */
+function matchLines(upper: string, lower: string) {
+  const joined = matchHeading(`${upper} ${lower}`);
+  if (joined ?? !lower) return joined;
+  const lowerMatch = matchHeading(lower);
+  if (lowerMatch?.field === 'area') return lowerMatch;
+  return lowerMatch ? matchHeading(`${lower}(${upper})`) : matchHeading(`${upper}(${lower})`);
 }
 
 const inSheetOrder = (a: string, b: string) => a.length - b.length || a.localeCompare(b);
@@ -32,18 +43,15 @@ const inSheetOrder = (a: string, b: string) => a.length - b.length || a.localeCo
 export function headerAt({ rows }: Sheet, firstRow: number): Header {
   const top = rows.find((row) => row.number === firstRow);
   const later = rows.filter((row) => row.number > firstRow);
-  const second = later[0] && continuesHeader(later[0], firstRow) ? later[0] : undefined;
+  const second = top && later[0] && continuesHeader(later[0], top) ? later[0] : undefined;
   const letters = new Set(
     [top, ...later.slice(0, ROWS_SEARCHED)].flatMap((row) => [...(row?.cells.keys() ?? [])]),
   );
   const columns = [...letters].sort(inSheetOrder).map((letter): Column => {
-    const [upper, lower] = [top?.cells.get(letter), second?.cells.get(letter)];
-    const lowerText = lower && !lower.mergedFrom ? lower.text : '';
-    const heading = `${upper?.text ?? ''} ${lowerText}`.trim();
-    // Under a group such as 신청 내역 the lower line stands alone, but 주소 under 경영체 does not.
-    const lowerMatch = matchHeading(lowerText) && matchHeading(`${lowerText}(${upper?.text ?? ''})`);
-    const alone = lowerMatch?.field === 'area' ? matchHeading(lowerText) : lowerMatch;
-    return { letter, heading, match: matchHeading(heading) ?? alone };
+    const upper = top?.cells.get(letter)?.text ?? '';
+    const below = second?.cells.get(letter);
+    const lower = below && !below.mergedFrom ? below.text : '';
+    return { letter, heading: `${upper} ${lower}`.trim(), match: matchLines(upper, lower) };
   });
   const score = new Set(columns.flatMap((column) => column.match?.field ?? [])).size;
   return { firstRow, lastRow: second?.number ?? firstRow, columns, score };

@@ -107,6 +107,11 @@ describe('area units', () => {
     expect(list).toMatchObject({ parcels: [], mappingProblems: [{ field: 'area', code: 'unit_unknown' }] });
   });
 
+  test('are asked for when the line under the header names an unknown one', async () => {
+    const list = await read(areaHeaded('면적').toSpliced(1, 0, [null, null, '마지기', '도', '도']));
+    expect(list.mappingProblems).toMatchObject([{ field: 'area', code: 'unit_unknown' }]);
+  });
+
   test("follow the user's choice", async () => {
     expect(areasOf(await read(areaHeaded('면적'), undefined, { areaUnit: 'pyeong' }))[0]).toBe(1983.48);
   });
@@ -196,7 +201,11 @@ describe('sheets', () => {
     expect((await read([['안내']], addLists, { sheet: '새들리' })).parcels).toHaveLength(1);
     const columns = { code: 'A', address: 'B', area: 'C', lat: 'D', lng: 'E' };
     expectClean(
-      await read([['x', 'y'], ['가', '나', '다', '라', '마'], ...rows], undefined, { headerRow: 2, columns }),
+      await read([['x', 'y'], ['가', '나', '다', '라', '마'], ...rows], undefined, {
+        headerRow: 2,
+        areaUnit: 'm2',
+        columns,
+      }),
     );
   });
 });

@@ -43,7 +43,7 @@ const IGNORED_NODES = [
 
 const cleanText = (text: string) =>
   text
-    .replace(/[\u00AD\u200B-\u200F\u2060\uFEFF]/g, '')
+    .replace(/[\u00AD\u200B\u200E\u200F\u2060\uFEFF]/g, '')
     .replace(/_x000D_|\s+/g, ' ')
     .trim()
     .normalize('NFC');

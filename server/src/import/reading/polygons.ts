@@ -12,6 +12,7 @@ import GeometryFactory from 'jsts/org/locationtech/jts/geom/GeometryFactory.js';
 import IsValidOp from 'jsts/org/locationtech/jts/operation/valid/IsValidOp.js';
 import { outlineContains } from '../outline-contains';
 import { RowFault } from './row-fault';
+import { starCentre } from './star-centre';
 
 /** As much as an Excel cell holds. */
 const MOST_CHARACTERS = 32_767;
@@ -70,19 +71,26 @@ function checkRing(ring: Point[]) {
   if (ring.length < 4) throw new RowFault('polygon', 'polygon_invalid');
 }
 
-/** Corners are rounded before they are judged, so what is stored is what was found valid. */
-export function readPolygon(text: string, givenPoint?: Point): Point & { polygonWkt: string } {
-  const parts = parseWkt(text);
-  parts.flat().forEach(checkRing);
+/** A point inside any outline, or the reason why it is not a valid one. */
+export function interiorPoint(parts: readonly OutlinePart[]): Point {
   const geometry = toGeometry(parts);
   const validity = new IsValidOp(geometry);
   if (!validity.isValid()) {
     const crosses = /intersection/.test(String(validity.getValidationError().getMessage()));
     throw new RowFault('polygon', crosses ? 'polygon_crosses' : 'polygon_invalid');
   }
-  const polygonWkt = writeOutline(parts);
-  if (givenPoint && outlineContains(parts, givenPoint)) return { ...givenPoint, polygonWkt };
   const { x, y } = InteriorPointArea.getInteriorPoint(geometry) as { x: number; y: number };
   const rounded = roundPoint({ lat: y, lng: x });
-  return { ...(outlineContains(parts, rounded) ? rounded : { lat: y, lng: x }), polygonWkt };
+  return outlineContains(parts, rounded) ? rounded : { lat: y, lng: x };
+}
+
+/** Corners are rounded before they are judged, so what is stored is what was found valid. */
+export function readPolygon(text: string, givenPoint?: Point): Point & { polygonWkt: string } {
+  const parts = parseWkt(text);
+  const rings = parts.flat();
+  rings.forEach(checkRing);
+  const [ring, ...others] = rings;
+  const inside = (ring && others.length === 0 && starCentre(ring)) || interiorPoint(parts);
+  const { lat, lng } = givenPoint && outlineContains(parts, givenPoint) ? givenPoint : inside;
+  return { lat, lng, polygonWkt: writeOutline(parts) };
 }

@@ -37,12 +37,11 @@ function chooseSheet(sheets: Sheet[], name?: string) {
 
 function previewOf(sheet: Sheet, header: Header, rows: SheetRow[]) {
   const shown = rows.slice(0, limits.importPreviewRows);
-  const sample = { ...sheet, rows: sheet.rows.slice(0, 200) };
   return {
     columns: header.columns.map((column) => ({
       letter: column.letter,
       heading: shorten(column.heading),
-      areaUnit: suggestUnit(column.match?.field === 'area' ? sheet : sample, header, column),
+      areaUnit: suggestUnit(sheet, header, column),
     })),
     rows: shown.map((row) => ({
       row: row.number,

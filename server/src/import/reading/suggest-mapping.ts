@@ -26,6 +26,7 @@ export function suggestUnit(sheet: Sheet, header: Header, column: Column): AreaU
     .flatMap((row) => [...row.cells.values()]);
   const stated = column.match?.unit ?? titles.map((cell) => unitInTitle(cell.text)).findLast(Boolean);
   if (stated) return stated === 'unknown' ? null : stated;
+  if (column.match?.field !== 'area') return null;
   const cells = cellsUnder(sheet, header, column.letter).filter((cell) => /^\d/.test(cell.text));
   const bare = cells.filter((cell) => !areaSuffix(cell));
   const suffixed = cells.flatMap((cell) => unitNamed(areaSuffix(cell)) ?? []);

@@ -94,7 +94,7 @@ function MeasuredMap({
     if (selected && !isUncovered(selected, camera, size, insets))
       moveTo(cameraOn(selected, camera.zoom, insets));
   });
-  useEffect(() => revealSelected(), [selected?.id, insets.bottom]);
+  useEffect(() => revealSelected(), [selected?.id, insets.top, insets.bottom]);
 
   const onTap = useStableHandler((point: Point) => {
     if (props.onPick) return props.onPick(point);

@@ -1,4 +1,4 @@
-import { groupBy, moveObstacle, sortByCode, type Parcel } from '@pestwork/core';
+import { groupBy, moveObstacle, type Parcel } from '@pestwork/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -23,7 +23,8 @@ const CODES_NAMED = 30;
 
 function CodeList({ parcels }: { parcels: readonly Parcel[] }) {
   const { t } = useTranslation();
-  const codes = sortByCode(parcels.slice(0, CODES_NAMED))
+  const codes = parcels
+    .slice(0, CODES_NAMED)
     .map(({ code }) => code)
     .join(', ');
   const count = parcels.length - CODES_NAMED;

@@ -2,14 +2,21 @@ import { untouchedWork, type Parcel } from '@pestwork/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, StatusBadge, Text } from '@/components/common';
+import { GiveUpButton } from '@/components/sync-status/GiveUpButton';
 import { useProject } from '@/hooks/use-projects';
+import { useAppSelector } from '@/hooks/use-store';
 import { useFormat } from '@/i18n/use-format';
+import { selectIsOffline } from '@/store/link';
+import { selectParcelView } from '@/store/parcels';
 import { ChangeTexts } from './ChangeTexts';
 
-export function ParcelFacts({ parcel, isUnsent }: { parcel: Parcel; isUnsent: boolean }) {
+export function ParcelFacts({ parcel }: { parcel: Parcel }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { actor, nameOf } = useProject(parcel.projectId);
+  const unsent = useAppSelector((state) => selectParcelView(state, parcel.projectId)?.unsent.get(parcel.id));
+  // With signal a change leaves at once, and the button would only flash.
+  const isOffline = useAppSelector(selectIsOffline);
   const name = (userId: string | null) => nameOf(userId) ?? t('parcelSheet.someone');
 
   function assignee() {
@@ -24,8 +31,7 @@ export function ParcelFacts({ parcel, isUnsent }: { parcel: Parcel; isUnsent: bo
       time: format.moment(parcel.updatedAt),
       name: isMine ? t('parcelSheet.me') : name(parcel.updatedBy),
     });
-    if (isUnsent)
-      return { icon: 'cloud-upload-outline', text: t('parcelSheet.notSent', { change }) } as const;
+    if (unsent) return { icon: 'cloud-upload-outline', text: t('parcelSheet.notSent', { change }) } as const;
     if (parcel.version === untouchedWork.version)
       return { icon: 'clock-outline', text: t('parcelSheet.untouched') } as const;
     return {
@@ -52,9 +58,10 @@ export function ParcelFacts({ parcel, isUnsent }: { parcel: Parcel; isUnsent: bo
       </Text>
       <View className="flex-row items-center gap-1.5">
         <Icon name={icon} size={16} tone="secondary" />
-        <Text variant="detail" tone="secondary" className="shrink">
+        <Text variant="detail" tone="secondary" className="flex-1">
           {text}
         </Text>
+        {isOffline && unsent?.neverSent && <GiveUpButton how="withdraw" variant="link" change={unsent} />}
       </View>
       <ChangeTexts reason={parcel.statusReason} note={parcel.note} />
     </View>

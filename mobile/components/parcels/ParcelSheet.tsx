@@ -4,12 +4,9 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ViewProps } from 'react-native';
 import { Button, FailureNotice, Notice, Sheet } from '@/components/common';
-import { GiveUpButton } from '@/components/sync-status/GiveUpButton';
 import { ReviewCard } from '@/components/sync-status/ReviewCard';
 import { useProject } from '@/hooks/use-projects';
 import { useAppSelector } from '@/hooks/use-store';
-import { selectIsOffline } from '@/store/link';
-import { selectParcelView } from '@/store/parcels';
 import { selectSyncLists } from '@/store/queue';
 import { NoteField, ReasonField, ReasonPresets } from './ChangeFields';
 import { OwnerActions } from './OwnerActions';
@@ -31,8 +28,6 @@ type OpenProps = Props & { parcel: Parcel; drafts: Map<string, ChangeText> };
 function OpenSheet({ projectId, parcel, drafts, ...sheet }: OpenProps) {
   const { t } = useTranslation();
   const { actor, isOwner } = useProject(projectId);
-  const unsent = useAppSelector((state) => selectParcelView(state, projectId)?.unsent.get(parcel.id));
-  const canWithdraw = useAppSelector((state) => selectIsOffline(state) && unsent?.neverSent);
   const review = useAppSelector((state) =>
     selectSyncLists(state).reviews.find(({ parcelId }) => parcelId === parcel.id),
   );
@@ -83,14 +78,7 @@ function OpenSheet({ projectId, parcel, drafts, ...sheet }: OpenProps) {
       <Settling watch={`${parcel.status} ${asking} ${review?.id}`} className="gap-3">
         {review && <ReviewCard review={review} withinParcel />}
         {wasOvertaken && !review && <Notice kind="warning" message={t('failures.stale_version')} />}
-        {asking ? (
-          <ReasonPresets control={form.control} status={asking} />
-        ) : (
-          <ParcelFacts parcel={parcel} isUnsent={unsent !== undefined} />
-        )}
-        {unsent && canWithdraw && !asking && (
-          <GiveUpButton how="withdraw" change={unsent} className="self-start" />
-        )}
+        {asking ? <ReasonPresets control={form.control} status={asking} /> : <ParcelFacts parcel={parcel} />}
       </Settling>
     </Sheet>
   );

@@ -69,7 +69,7 @@ export function ParcelsScreen({ route, navigation }: TabScreenProps<'Parcels'>) 
             size="small"
             icon="checkbox-multiple-marked-outline"
             label={t('parcelList.selectAll', { count: shown.length })}
-            onPress={() => setTickedIds(new Set(shown.map(idOf)))}
+            onPress={() => setTickedIds(new Set([...tickedIds, ...ordered.map(idOf)]))}
           />
           <Button
             variant="link"

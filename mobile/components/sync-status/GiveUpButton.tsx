@@ -9,11 +9,12 @@ interface Props {
   how: 'withdraw' | 'discard';
   /** Its later changes to the same parcel go with it. */
   change: SavedChange;
+  variant?: 'outline' | 'link';
   className?: string;
 }
 
 /** The only way that a saved change is ever dropped, so it always asks first. */
-export function GiveUpButton({ how, change, className }: Props) {
+export function GiveUpButton({ how, change, variant = 'outline', className }: Props) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const toast = useToast();
@@ -32,7 +33,7 @@ export function GiveUpButton({ how, change, className }: Props) {
   return (
     <>
       <Button
-        variant="outline"
+        variant={variant}
         size="small"
         label={labels[how]}
         onPress={() => setAsked({ how, change })}

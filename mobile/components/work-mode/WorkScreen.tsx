@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { TabScreenProps } from '@/app/routes';
 import { Notice, Screen, useToast } from '@/components/common';
@@ -20,6 +20,7 @@ import { StackSheet } from './StackSheet';
 
 const FILTER_BAR_HEIGHT = 56;
 const TAB_BAR_HEIGHT = 64;
+const LEAST_ROOM_FOR_FILTERS = 260;
 
 function useHeight(initial = 0) {
   const [height, setHeight] = useState(initial);
@@ -53,6 +54,9 @@ export function WorkScreen({ route }: TabScreenProps<'Work'>) {
   const [sheetHeight, measureSheet] = useHeight();
   const belowMap = stripHeight + TAB_BAR_HEIGHT + useSafeAreaInsets().bottom;
   const insets = { top: topHeight, bottom: selected ? Math.max(sheetHeight - belowMap, 0) : 0 };
+
+  const roomAboveSheet = useWindowDimensions().height - (selected ? sheetHeight : 0);
+  const showsFilters = roomAboveSheet >= LEAST_ROOM_FOR_FILTERS;
 
   useEffect(() => map.current?.reveal(), [filter]);
 
@@ -88,7 +92,7 @@ export function WorkScreen({ route }: TabScreenProps<'Work'>) {
         />
         <View pointerEvents="box-none" style={StyleSheet.absoluteFill}>
           <View pointerEvents="box-none" className="gap-2 pt-2" onLayout={measureTop}>
-            {!isEmpty && <FilterBar filtered={filtered} showText />}
+            {!isEmpty && showsFilters && <FilterBar filtered={filtered} showText />}
             {!selected && (
               <View pointerEvents="box-none" className="max-w-[440px] gap-2 px-3">
                 {permission && (wantsPrompt ?? sharesLocation) && (

@@ -15,7 +15,7 @@ import type { Geometry } from './geometry';
 import { Grid } from './grid';
 import { budget, type Scene, type Shape } from './scene';
 
-const SMALLEST_OUTLINE = 8;
+const OUTLINE_SIZE = { typical: 5, alone: 40 };
 const DOT_SPACING = 22;
 const DOTS_IN_A_CELL = 8;
 const PAN_MARGIN = 0.3;
@@ -59,14 +59,22 @@ function gather(parcels: Parcel[], view: View, shouldCluster: (members: Parcel[]
   return scene;
 }
 
+/** Neighbours turn into outlines together: a rule for each parcel would strew clusters over drawn fields. */
+function outlineRule(inView: Parcel[], camera: Camera) {
+  const areaOf = (pixels: number) => (pixels * metresPerPixel(camera)) ** 2;
+  const typicalM2 = areaOf(OUTLINE_SIZE.typical);
+  const outlined = inView.filter((parcel) => parcel.polygonWkt);
+  const areMostVisible = 2 * outlined.filter(({ areaM2 }) => areaM2 >= typicalM2).length >= outlined.length;
+  const leastM2 = areMostVisible || camera.zoom >= FIELD_ZOOM ? 0 : areaOf(OUTLINE_SIZE.alone);
+  return (parcel: Parcel) => parcel.polygonWkt !== null && parcel.areaM2 >= leastM2;
+}
+
 /** Outlines wherever they are large enough to see; null when that is more than a phone can draw. */
 function inDetail(parcels: readonly Parcel[], bounds: Bounds, view: View): Scene | null {
   const { camera, geometry } = view;
   const latPerMetre = latPerPixel(camera) / metresPerPixel(camera);
-  const leastAreaM2 = camera.zoom >= FIELD_ZOOM ? 0 : (SMALLEST_OUTLINE * metresPerPixel(camera)) ** 2;
-  const isOutlined = (parcel: Parcel) => parcel.polygonWkt !== null && parcel.areaM2 >= leastAreaM2;
-
   const inside = parcels.filter((parcel) => contains(bounds, parcel));
+  const isOutlined = outlineRule(inside, camera);
   const points = inside.filter((parcel) => !isOutlined(parcel));
   if (inside.length - points.length > budget.parcels) return null;
 

@@ -28,15 +28,15 @@ export const MAX_ZOOM = 20;
 export const ZOOM_STEP = 0.25;
 
 /** Close enough to tell one paddy from the next. */
-export const FIELD_ZOOM = 17;
+export const FIELD_ZOOM = 18;
 
 const WORLD_WIDTH = 256;
-const EQUATOR_METRES = 40_075_017;
+const METRES_PER_DEGREE = 111_320;
 const EDGE_MARGIN = 32;
 
 export const lngPerPixel = (zoom: number) => 360 / (WORLD_WIDTH * 2 ** zoom);
 export const latPerPixel = ({ lat, zoom }: Camera) => lngPerPixel(zoom) * longitudeScale(lat);
-export const metresPerPixel = (camera: Camera) => (latPerPixel(camera) * EQUATOR_METRES) / 360;
+export const metresPerPixel = (camera: Camera) => latPerPixel(camera) * METRES_PER_DEGREE;
 
 export const zoomOfSpan = (lngSpan: number, width: number) => Math.log2((lngPerPixel(0) * width) / lngSpan);
 
@@ -86,9 +86,9 @@ export const centreOf = ({ south, north, west, east }: Bounds): Point => ({
   lng: (west + east) / 2,
 });
 
-export function cameraAround(bounds: Bounds, size: Size, insets: Insets): Camera {
+function cameraAround(bounds: Bounds, size: Size, insets: Insets): Camera {
   const centre = centreOf(bounds);
-  const room = (length: number) => Math.max(length - 4 * EDGE_MARGIN, length / 2, 1);
+  const room = (length: number) => Math.max(length - 2 * EDGE_MARGIN, length / 2, 1);
   const fitting = Math.min(
     zoomOfSpan(bounds.east - bounds.west, room(size.width)),
     zoomOfSpan(
@@ -100,8 +100,17 @@ export function cameraAround(bounds: Bounds, size: Size, insets: Insets): Camera
   return cameraOn(centre, zoom, insets);
 }
 
-export const cameraFitting = (points: readonly Point[], size: Size, insets: Insets) =>
-  cameraAround(points.length > 0 ? boundsOf(points) : koreaBounds, size, insets);
+/** The bounds of the parcels' points, widened by half the side of the largest one. No outline is read. */
+function groundOf(parcels: readonly (Point & { areaM2?: number })[]): Bounds {
+  const { south, north, west, east } = boundsOf(parcels);
+  const largestM2 = parcels.reduce((largest, { areaM2 = 0 }) => Math.max(largest, areaM2), 0);
+  const lat = Math.sqrt(largestM2) / 2 / METRES_PER_DEGREE;
+  const lng = lat / longitudeScale(south);
+  return { south: south - lat, north: north + lat, west: west - lng, east: east + lng };
+}
+
+export const cameraFitting = (places: readonly Point[], size: Size, insets: Insets) =>
+  cameraAround(places.length > 0 ? groundOf(places) : koreaBounds, size, insets);
 
 export function isUncovered(point: Point, camera: Camera, size: Size, insets: Insets) {
   const { x, y } = offsetOf(point, camera);

@@ -1,7 +1,7 @@
 import type { Point, Parcel } from '@pestwork/core';
 import {
   boundsOf,
-  cameraAround,
+  cameraFitting,
   cameraOn,
   centreOf,
   MAX_ZOOM,
@@ -58,7 +58,7 @@ export function cameraInto({ members }: Cluster, camera: Camera, size: Size, ins
     MAX_ZOOM,
   );
   if (spread < CLUSTER_SIZE / 2 || camera.zoom > MAX_ZOOM - 0.1) return null;
-  const fitting = cameraAround(bounds, size, insets);
+  const fitting = cameraFitting(members, size, insets);
   const leastZoom = Math.min(camera.zoom + 1, MAX_ZOOM);
   if (fitting.zoom >= leastZoom) return fitting;
   return cameraOn(centreOf(bounds), leastZoom, insets);

@@ -1,6 +1,14 @@
 import { progressOf, type Parcel } from '@pestwork/core';
 import { colors, statusColors } from '@/theme/tokens';
-import { boundsInView, contains, metresPerPixel, offsetOf, type Camera, type Size } from './camera';
+import {
+  boundsInView,
+  contains,
+  FIELD_ZOOM,
+  metresPerPixel,
+  offsetOf,
+  type Camera,
+  type Size,
+} from './camera';
 import { budget, type Badge, type Cluster, type PaintedShape, type Scene, type Shape } from './scene';
 
 /** Gives `#RRGGBB`. Without one, parcels take the colour of their status. */
@@ -14,8 +22,8 @@ const FILL_ALPHA = '99';
 const PENDING_ALPHA = '4D';
 
 const LABELLED_OUTLINE = 44;
-const LABELLED_ZOOM = { dot: 14, anything: 18 };
-const LABEL = { height: 22, perLetter: 8, frame: 24, widest: 120 };
+const LABELLED_ZOOM = { dot: 14, anything: FIELD_ZOOM };
+const LABEL = { height: 22, perLetter: 7, frame: 16, widest: 120 };
 
 const byKey = (a: { key: string }, b: { key: string }) => (a.key < b.key ? -1 : 1);
 
@@ -75,7 +83,8 @@ export function labelBadges(scene: Scene, camera: Camera, size: Size, showStatus
     camera.zoom >= (isDot ? LABELLED_ZOOM.dot : LABELLED_ZOOM.anything) || parcel.areaM2 >= leastAreaM2;
   const close = scene.shapes.filter((shape) => isClose(shape) && contains(bounds, shape.parcel));
   const candidates = [...new Map(close.map((shape) => [shape.parcel.id, shape])).values()];
-  if (candidates.length + scene.clusters.length > budget.markers) return [];
+  const markers = candidates.length + scene.clusters.length;
+  if (markers > budget.markers || markers + scene.shapes.length > budget.parcels) return [];
 
   const taken: { x: number; y: number; width: number }[] = [];
   return candidates.sort(byKey).flatMap(({ parcel: { id, code, status, lat, lng }, isDot }): Badge[] => {

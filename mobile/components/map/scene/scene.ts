@@ -50,8 +50,8 @@ export interface Badge extends Point {
 
 /** With the own position and the pin, these come to 500 pieces. */
 export const budget = {
-  /** Outline parts, dots and clusters. */
-  parcels: 370,
+  /** Outline parts, dots, clusters and labels. */
+  parcels: 450,
   /** Clusters and labels. */
   markers: 80,
   teammates: 40,

@@ -1,0 +1,163 @@
+import { PRESENCE_MS, writeOutline } from '@pestwork/core';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { openSettings } from 'expo-linking';
+import { saveProfile } from '@/store/session';
+import { expoLocation, gps } from '@/testing/fake-location';
+import { animateCamera } from '@/testing/fake-maps';
+import { openJob } from '@/testing/open-job';
+import { press, settle } from '@/testing/render-app';
+import { loggedChanges, openTab, steady } from '@/testing/work-screens';
+import { statusColors } from '@/theme/tokens';
+
+jest.mock('expo-location', () => require('@/testing/fake-location').expoLocation);
+jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
+jest.mock('react-native-maps', () => require('@/testing/fake-maps'));
+
+const HERE = { lat: 36.0001, lng: 127.0002 };
+
+const map = () => screen.UNSAFE_getByType('MapView');
+const polygons = () => screen.UNSAFE_queryAllByType('Polygon').map(({ props }) => props);
+const positions = async ({ kim, projectId }) => (await kim.api.listPositions({ projectId })).locations;
+
+async function tapMap({ lat, lng }) {
+  fireEvent(map(), 'press', { nativeEvent: { coordinate: { latitude: lat, longitude: lng } } });
+  await steady();
+}
+
+async function moveTo(point) {
+  await settle();
+  act(() => gps.report(point));
+  await settle();
+}
+
+const box = (lat, lng, half) =>
+  [-1, -1, 1, 1, -1].map((x, corner) => ({
+    lng: lng + x * half,
+    lat: lat + [-1, 1, 1, -1, -1][corner] * half,
+  }));
+
+beforeEach(() => gps.reset());
+
+describe('the phone map', () => {
+  test('is Google, draws each part with its holes, and restyles only the parcel that changed', async () => {
+    const job = await openJob(2);
+    const polygonWkt = writeOutline([
+      [box(36.001, 127, 3e-4), box(36.001, 127, 1e-4)],
+      [box(36.001, 127.001, 2e-4)],
+    ]);
+    job.backend.seedParcels(job.projectId, [
+      { code: 'B-1', areaM2: 4000, lat: 36.0012, lng: 127, polygonWkt },
+    ]);
+    await openTab(job, job.park, 'Work');
+
+    expect(map().props).toMatchObject({ provider: 'google', mapType: 'standard', rotateEnabled: false });
+    expect(
+      polygons()
+        .map(({ holes }) => holes.length)
+        .sort(),
+    ).toEqual([0, 0, 0, 1]);
+    expect(polygons().flatMap(({ coordinates }) => coordinates)).toContainEqual({
+      latitude: 36.0007,
+      longitude: 126.9997,
+    });
+    expect(screen.UNSAFE_getAllByType('Marker').map(({ props }) => props.tracksViewChanges)).toEqual([
+      false,
+      false,
+      false,
+    ]);
+    await press('Show satellite view');
+    expect(map().props.mapType).toBe('hybrid');
+
+    await tapMap(job.parcels[1]);
+    const before = polygons();
+    await press('Complete');
+    expect(polygons().filter((props) => !before.includes(props))).toMatchObject([
+      { fillColor: statusColors.completed },
+    ]);
+    expect(screen.getByTestId('work-progress')).toHaveTextContent(/Project 16.7%/);
+  });
+
+  test('clusters 3,000 parcels, zooms in on a tap, and reopens where it was left', async () => {
+    const job = await openJob(3000);
+    await openTab(job, job.park, 'Work');
+    act(() => map().props.onMapReady());
+    const markers = screen.UNSAFE_getAllByType('Marker');
+    expect(markers.length + polygons().length).toBeLessThan(20);
+
+    act(() => markers[0].props.onPress());
+    expect(animateCamera.mock.lastCall[0].zoom).toBeGreaterThan(map().props.initialCamera.zoom);
+
+    const longitudeDelta = (390 * 360) / (256 * 2 ** 17);
+    act(() => map().props.onRegionChangeComplete({ latitude: 36, longitude: 127.5, longitudeDelta }));
+    expect(screen.getByText('A-501')).toBeTruthy();
+    await settle();
+    screen.unmount();
+    await openTab(job, job.park, 'Work');
+    expect(map().props.initialCamera).toMatchObject({ center: { latitude: 36, longitude: 127.5 }, zoom: 17 });
+  });
+});
+
+describe('positions', () => {
+  test('who will see it is said before the system asks, and then it is sent and logged', async () => {
+    gps.reset('undetermined');
+    const job = await openJob(1);
+    await openTab(job, job.park, 'Work');
+    expect(screen.getByText(/this project's members see your position/)).toBeTruthy();
+    expect(expoLocation.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
+
+    await press('Allow location');
+    await moveTo(HERE);
+    expect(screen.queryByTestId('location-prompt')).toBeNull();
+    expect(await positions(job)).toMatchObject([{ displayName: 'Park', ...HERE }]);
+    await tapMap(job.parcels[0]);
+    await press('Complete');
+    await steady();
+    expect(await loggedChanges(job)).toMatchObject([HERE]);
+  });
+
+  test('a refusal leads to the system settings', async () => {
+    gps.reset('undetermined');
+    gps.answer = 'denied';
+    const job = await openJob(1);
+    await openTab(job, job.park, 'Work');
+    await press('Allow location');
+    await press('Open settings');
+    expect([openSettings.mock.calls.length, gps.watchers.size]).toEqual([1, 0]);
+  });
+
+  test('none is sent once Work mode is left', async () => {
+    const job = await openJob(1);
+    await openTab(job, job.park, 'Work');
+    await moveTo(HERE);
+    await press('Parcels', 'tab');
+    await moveTo({ ...HERE, lat: 36.01 });
+    expect(await positions(job)).toMatchObject([HERE]);
+  });
+
+  test('with sharing off, the own position is shown and never leaves the phone', async () => {
+    const job = await openJob(1);
+    await job.park.phone.dispatch(saveProfile({ sharesLocation: false }));
+    await openTab(job, job.park, 'Work');
+    await moveTo(HERE);
+    expect(screen.getByLabelText('Your position')).toBeTruthy();
+    await tapMap(job.parcels[0]);
+    await press('Complete');
+    await steady();
+    expect(await positions(job)).toEqual([]);
+    expect(await loggedChanges(job)).toMatchObject([{ lat: null, lng: null }]);
+  });
+
+  test("a marker goes after 2 minutes by the server's clock, even while polls fail", async () => {
+    const job = await openJob(1);
+    await job.lee.api.sendPosition({ projectId: job.projectId, body: { ...HERE, accuracyM: 5 } });
+    job.park.phone.clockSkewMs = 365 * 86_400_000;
+    await openTab(job, job.park, 'Work');
+    await steady();
+    await steady();
+    expect(screen.getByTestId('map-teammate')).toHaveTextContent(/Lee/);
+
+    job.backend.faults.fail('offline', { times: Infinity });
+    job.park.phone.clockSkewMs += PRESENCE_MS;
+    await waitFor(() => expect(screen.queryByTestId('map-teammate')).toBeNull(), { timeout: 10_000 });
+  });
+});

@@ -60,10 +60,11 @@ export const selectOpenRefusals = (db: Sql, projectId: string) =>
       'in',
       db.selectFrom('unsettledCompletions').select('entryNumber').where('projectId', '=', projectId),
     )
-    .where(({ not, exists, selectFrom }) =>
-      not(
-        exists(
-          selectFrom('logEntries as later')
+    .where((eb) =>
+      eb.not(
+        eb.exists(
+          eb
+            .selectFrom('logEntries as later')
             .select('later.number')
             .whereRef('later.projectId', '=', 'entry.projectId')
             .whereRef('later.parcelId', '=', 'entry.parcelId')

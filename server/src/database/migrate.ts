@@ -12,11 +12,12 @@ export const migrate = (database: Database) =>
     if (tx.kind === 'postgres') await sql`select pg_advisory_xact_lock(${MIGRATION_LOCK})`.execute(tx);
 
     const migrations = { '001-first-release': { up: () => firstRelease(tx) } };
-    const provider = { getMigrations: async () => migrations };
+    const provider = { getMigrations: () => Promise.resolve(migrations) };
     const { error } = await new Migrator({ db: tx, provider, disableTransactions: true }).migrateToLatest();
 
-    if (error instanceof Error && /previously executed migration .* is missing/.test(error.message)) {
+    if (!(error instanceof Error)) return;
+    if (/previously executed migration .* is missing/.test(error.message)) {
       throw new StartupError('This database was made by a newer version. Upgrade pestwork to open it.');
     }
-    if (error) throw error;
+    throw error;
   });

@@ -1,6 +1,6 @@
 import pg from 'pg';
 import { readDatabaseId, StorageFailure, type Database } from './database';
-import { Sql, type Statement } from './sql';
+import { Sql } from './sql';
 
 const CONNECT_TIMEOUT_MS = 10_000;
 const QUERY_TIMEOUT_MS = 60_000;
@@ -26,7 +26,7 @@ types.setTypeParser(pg.types.builtins.INT8, Number);
 types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 
 const handleOn = (target: pg.Pool | pg.PoolClient) =>
-  new Sql('postgres', async ({ sql, name }: Statement, parameters) => {
+  new Sql('postgres', async ({ sql, name }, parameters) => {
     const query = { text: sql, name, values: parameters as unknown[] };
     const { rows, rowCount } = await target.query(query).catch(rethrow);
     return { rows, numAffectedRows: BigInt(rowCount ?? 0) };

@@ -45,12 +45,12 @@ class StatementDriver extends DummyDriver {
     };
   }
 
-  override async acquireConnection() {
-    return this.connection;
+  override acquireConnection() {
+    return Promise.resolve(this.connection);
   }
 
-  override async beginTransaction() {
-    throw new Error('Open transactions with database.write.');
+  override beginTransaction() {
+    return Promise.reject(new Error('Open transactions with database.write.'));
   }
 }
 

@@ -8,7 +8,7 @@ import {
   type QueryOf,
   type ReplyOf,
 } from '@pestwork/core';
-import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { PasswordCost } from '../accounts/secrets';
 import type { Database } from '../database/database';
 import { admit, type PathParams } from './access';
@@ -49,16 +49,6 @@ type Handler<E extends Endpoint> = (
   input: Input<E>,
 ) => Promise<ReplyOf<E>> | ReplyOf<E> | Promise<FastifyReply> | FastifyReply;
 
-/** For the OpenAPI document only: the app's compilers ignore it. */
-const describe = ({ summary, access, body, query, reply }: Endpoint) =>
-  ({
-    summary,
-    security: access === 'public' ? [] : [{ bearer: [] }],
-    ...(body && { body }),
-    ...(query && { querystring: query }),
-    ...(reply && { response: { 200: reply } }),
-  }) as FastifySchema;
-
 /** Something that is not an id names nothing, and must not reach the database. */
 function blankMalformedIds(params: PathParams) {
   for (const name in params) if (!idField.safeParse(params[name]).success) params[name] = '';
@@ -73,7 +63,6 @@ export function route<E extends Endpoint>(app: FastifyInstance, endpoint: E, han
   app.route<{ Params: PathParams }>({
     method,
     url: endpoint.path,
-    schema: describe(endpoint),
     config: { endpoint },
     async onRequest(request) {
       const context = { database, now: new Date(now()).toISOString() };

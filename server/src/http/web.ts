@@ -34,7 +34,7 @@ export async function serveWebApp(
     referrerPolicy: { policy: 'strict-origin' },
   });
 
-  app.get('/web-settings.json', { schema: { hide: true } as object }, (_request, reply) =>
+  app.get('/web-settings.json', (_request, reply) =>
     reply.header('cache-control', 'no-cache').send({ mapTileUrl: mapTileUrl ?? null }),
   );
   if (!webDir) return;
@@ -43,10 +43,9 @@ export async function serveWebApp(
   await app.register(staticFiles, {
     root: webDir,
     cacheControl: false,
-    setHeaders: (response, path) =>
-      response.setHeader(
-        'cache-control',
-        HASHED_NAME.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache',
-      ),
+    setHeaders(response, path) {
+      const caching = HASHED_NAME.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache';
+      void response.setHeader('cache-control', caching);
+    },
   });
 }

@@ -45,9 +45,7 @@ export const selectChangedParcels = prepared((db, start: PageStart) =>
     .selectFrom('parcels')
     .selectAll()
     .where('projectId', '=', start.projectId)
-    .where(({ eb, refTuple, tuple }) =>
-      eb(refTuple('changeNumber', 'id'), '>', tuple(start.changeNumber, start.afterId)),
-    )
+    .where((eb) => eb(eb.refTuple('changeNumber', 'id'), '>', eb.tuple(start.changeNumber, start.afterId)))
     .orderBy('changeNumber')
     .orderBy('id')
     .limit(start.limit),

@@ -23,12 +23,13 @@ export default withRoomForParcels({
   name: 'Pest Control Work Manager',
   slug: 'pestwork',
   version: '0.1.0',
+  icon: './assets/icon.png',
   orientation: 'portrait',
   userInterfaceStyle: 'light',
   ios: { bundleIdentifier: appId },
   // A restored backup would bring back waiting changes without the token that goes with them.
-  android: { package: appId, allowBackup: false },
-  web: { bundler: 'metro', output: 'single' },
+  android: { package: appId, allowBackup: false, adaptiveIcon: { foregroundImage: './assets/icon.png' } },
+  web: { bundler: 'metro', output: 'single', favicon: './assets/icon.png' },
   locales: {
     en: {
       ios: { CFBundleDisplayName: 'Pest Work', NSLocationWhenInUseUsageDescription: locationPurpose.en },

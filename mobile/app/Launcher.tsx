@@ -1,4 +1,5 @@
 import { useFonts } from 'expo-font';
+import { useLocales } from 'expo-localization';
 import { StatusBar } from 'expo-status-bar';
 import { useCallback, useEffect, useLayoutEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -17,13 +18,14 @@ export function Launcher({ children }: { children: ReactNode }) {
   const [fontsLoaded, fontError] = useFonts(fontFiles);
   const isStarting = useAppSelector((state) => state.session.phase === 'starting');
   const language = useAppSelector((state) => state.preferences.language);
+  const deviceLanguage = useLocales()[0].languageCode;
   const { attempt, failure } = useAttempt();
   const start = useCallback(() => attempt(() => dispatch(launch())), [attempt, dispatch]);
 
   useEffect(() => {
     if (isStarting) void start();
   }, [isStarting, start]);
-  useLayoutEffect(() => void applyLanguage(language), [language]);
+  useLayoutEffect(() => void applyLanguage(language), [language, deviceLanguage]);
 
   return (
     <View

@@ -1,2 +1,4 @@
-/** A phone needs no preparation; see the browser's twin. */
-export function prepareHost() {}
+import { Appearance } from 'react-native';
+
+/** The app has one look, so the system's own dialogs and bars stay light with it. */
+export const prepareHost = () => Appearance.setColorScheme('light');

@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
-import { Icon, TabBar, type IconName } from '@/components/common';
+import { Icon, TabBar, TabPage, type IconName } from '@/components/common';
 import { HistoryScreen } from '@/components/history/HistoryScreen';
 import { ParcelsScreen } from '@/components/parcels/ParcelsScreen';
 import { WorkScreen } from '@/components/work-mode/WorkScreen';
@@ -25,6 +25,7 @@ export function ProjectTabs({ route }: RootScreenProps<'Project'>) {
     <Tab.Navigator
       key={projectId}
       tabBar={(props) => <TabBar {...props} />}
+      screenLayout={({ children }) => <TabPage>{children}</TabPage>}
       screenOptions={({ route: { name } }) => ({
         headerShown: false,
         title: t(`tabs.${name}`),

@@ -3,7 +3,6 @@
   <head>
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1, interactive-widget=resizes-content" />
-    <link rel="icon" href="data:," />
     <title>%WEB_TITLE%</title>
     <style>
       html,

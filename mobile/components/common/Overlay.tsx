@@ -1,6 +1,6 @@
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
 import { createContext, useContext, useId, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Pressable, StyleSheet, View, type ViewProps } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View, type ViewProps } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { unreachable } from './unreachable';
@@ -21,7 +21,7 @@ export function OverlayHost({ children }: { children: ReactNode }) {
     <SetOpenLayers value={setLayers}>
       <OpenLayers value={layers}>
         <Portal.Host>
-          <View className="flex-1" {...unreachable(layers.some((layer) => layer.modal))}>
+          <View collapsable={false} className="flex-1" {...unreachable(layers.some((layer) => layer.modal))}>
             <KeyboardAvoidingView behavior="padding" enabled={layers.length === 0} style={{ flex: 1 }}>
               {children}
             </KeyboardAvoidingView>
@@ -57,6 +57,7 @@ function Layer({ label, onClose, place, modal = true, onLayout, children }: Prop
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      collapsable={false}
       pointerEvents="box-none"
       style={StyleSheet.absoluteFill}
       {...unreachable(isCovered)}
@@ -96,6 +97,8 @@ function Layer({ label, onClose, place, modal = true, onLayout, children }: Prop
 export function Overlay(props: Props) {
   const navigation = useContext(NavigationContext);
   const route = useContext(NavigationRouteContext);
+  // A keyboard that is already up would cover the new layer, which hears only of later ones.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
   return (
     <Portal>
       <NavigationContext value={navigation}>

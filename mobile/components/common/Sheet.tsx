@@ -18,12 +18,23 @@ interface Props {
   /** False leaves what is behind, such as the map, bright and usable. */
   modal?: boolean;
   onLayout?: ViewProps['onLayout'];
+  /** Icon buttons in the title row, before Close. */
+  actions?: ReactNode;
   /** Stays in view while the content scrolls. */
   footer?: ReactNode;
 }
 
 /** It opens without animation: a pilot does this a hundred times a day. */
-export function Sheet({ title, onClose, children, visible = true, bare, footer, ...overlay }: Props) {
+export function Sheet({
+  title,
+  onClose,
+  children,
+  visible = true,
+  bare,
+  actions,
+  footer,
+  ...overlay
+}: Props) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   if (!visible) return null;
@@ -47,10 +58,11 @@ export function Sheet({ title, onClose, children, visible = true, bare, footer, 
         ) : (
           <>
             {handle}
-            <View className="flex-row items-center gap-2 pb-1 pl-4 pr-2">
+            <View className="flex-row items-center gap-2 py-1 pl-4 pr-2">
               <Text variant="title" role="heading" aria-level={2} numberOfLines={3} className="flex-1">
                 {title}
               </Text>
+              {actions}
               <IconButton icon="close" variant="plain" label={t('common.close')} onPress={onClose} />
             </View>
           </>

@@ -8,6 +8,9 @@ import type { ListedProject } from '@/store/projects';
 
 const dotted = (...parts: (string | false | null)[]) => parts.filter(Boolean).join(' · ');
 
+/** A line may break between figures, but not between a figure and its unit. */
+const keepUnits = (text: string) => text.replace(/(\d) /g, '$1\u00A0');
+
 export const ProjectCard = memo(function ProjectCard({
   project,
   finished,
@@ -37,7 +40,7 @@ export const ProjectCard = memo(function ProjectCard({
         <Text variant="detail" tone="secondary">
           {dotted(
             t('common.parcels', { count: project.parcelCount }),
-            project.parcelCount > 0 && format.areaWithPyeong(project.totalAreaM2),
+            project.parcelCount > 0 && keepUnits(format.areaWithPyeong(project.totalAreaM2)),
           )}
         </Text>
         {project.includesUnsent && (

@@ -1,0 +1,251 @@
+import type { Page } from '@playwright/test';
+import {
+  assign,
+  changesFor,
+  createJob,
+  mark,
+  parcelWorkbook,
+  PLAIN,
+  samplePaddies,
+  signIn,
+  test,
+  type Person,
+} from './support';
+import { auditScreen, translator } from './support/screen-audit';
+
+const smallPhone = { viewport: { width: 360, height: 740 } };
+const desktop = { viewport: { width: 1280, height: 800 }, isMobile: false, hasTouch: false };
+
+const looks = [
+  { name: 'en phone', locale: 'en', device: smallPhone },
+  { name: 'ko phone', locale: 'ko', device: smallPhone },
+  { name: 'en desktop', locale: 'en', device: desktop },
+  { name: 'ko desktop', locale: 'ko', device: desktop },
+  { name: 'en large', locale: 'en', device: smallPhone, textSize: '150%' },
+];
+
+const LONG_JOB = '2027년 가온군 새들면 벼 도열병·멸구류 항공 공동방제 1차 (Saedeul cooperative, first round)';
+const LONG_REASON = '북서풍이 초속 5 m를 넘어 이웃 친환경 필지로 약제가 날릴 우려가 있어 중단함';
+
+type SignUp = (name: string, profile?: object) => Promise<Person>;
+
+/** A job in mid-season, with long names and something in every list. */
+async function busySeason(signUp: SignUp) {
+  const lead = await signUp('Maximiliana Featherstonehaugh-Kim', {
+    email: 'maximiliana.featherstonehaugh@saedeul-cooperative.example.com',
+    organisation: '가온군 새들면 농업협동조합 항공방제 영농조합법인',
+    operatorRegNo: '제2027-14호',
+  });
+  const pilot = await signUp('새들면 들녘리 드론방제단 남궁하늘 기사');
+  const parcels = samplePaddies(60).map((paddy) => ({
+    ...paddy,
+    address: `전북특별자치도 ${paddy.address} 외 2필지`,
+  }));
+  const job = await createJob(lead, { name: LONG_JOB, crop: '벼', parcels, members: [pilot] });
+  await assign(lead, job, job.parcels.slice(0, 25), pilot);
+  await assign(lead, job, job.parcels.slice(25, 50), lead);
+  for (const parcel of job.parcels.slice(3, 15))
+    await mark(pilot, parcel, { status: 'completed', aircraftId: 'C4CM0001234' });
+  await mark(pilot, job.parcels[15]!, { status: 'excluded', reason: LONG_REASON });
+  await mark(lead, job.parcels[16]!, { status: 'interrupted', reason: LONG_REASON });
+  await pilot.api.sendChanges({
+    projectId: job.id,
+    body: { changes: changesFor(job.parcels[16]!, { status: 'completed' }) },
+  });
+  await createJob(lead, { name: 'Soybean, east terrace', type: 'individual', parcels: 3 });
+  await createJob(lead, { name: 'Barley, not started' });
+  const invitedTo = await createJob(pilot, { name: '들녘리 조사료 단지 멸강나방 긴급 방제' });
+  await pilot.api.invite({ projectId: invitedTo.id, body: { email: lead.email } });
+  return { lead, pilot, job };
+}
+
+/** Steps named by translation key, so that one tour serves both languages. */
+async function guide(page: Page, { locale, textSize }: (typeof looks)[number]) {
+  const t = (await translator(locale)) as (key: string, values?: object) => string;
+  if (textSize) await page.addStyleTag({ content: `html { font-size: ${textSize} }` });
+  let stops = 0;
+  const look = (name: string) => auditScreen(page, `${String(++stops).padStart(2, '0')}-${name}`);
+  const tapText = (name: string) => page.getByRole('button', { name }).first().click();
+  const tap = (key: string, values?: object) => tapText(t(key, values));
+  return {
+    t,
+    look,
+    tap,
+    tapText,
+    tab: (name: string) => page.getByRole('tab', { name: t(`tabs.${name}`) }).click(),
+    /** Opens a sheet or dialog, looks at it and closes it. */
+    async peek(key: string, values?: object) {
+      await tap(key, values);
+      await look(key);
+      await page.keyboard.press('Escape');
+    },
+    /** Opens a screen, looks at it and comes back. */
+    async visit(key: string) {
+      await tap(key);
+      await look(key);
+      await tap('common.back');
+    },
+  };
+}
+
+for (const look of looks) {
+  test.describe(look.name, () => {
+    test.slow();
+    const options = { locale: look.locale, ...look.device };
+
+    test('account screens', async ({ openPhone, signUp }) => {
+      const { lead, pilot } = await busySeason(signUp);
+      const page = await openPhone(undefined, options);
+      const go = await guide(page, look);
+      await go.tap('signIn.submit');
+      await go.look('sign-in');
+      await page.getByLabel(go.t('signIn.email')).fill(`new.${lead.email}`);
+      await page.getByLabel(go.t('signIn.password')).fill(lead.password);
+      await go.tap('signIn.submit');
+      await page.getByRole('dialog').waitFor();
+      await go.look('new-account');
+      await go.tap('signIn.create');
+      await page.getByLabel(go.t('profile.displayName')).fill('Choi');
+      await go.look('profile-setup');
+      await go.tap('profile.continue');
+      await page.getByText(go.t('projects.empty')).waitFor();
+      await go.look('no-projects');
+      await go.tap('settings.title');
+      await go.tap('settings.signOut');
+      await go.look('sign-out');
+      await go.tap('settings.signOut');
+
+      await signIn(page, lead);
+      await go.look('projects');
+      await go.peek('joining.accept');
+      await go.peek('joining.decline');
+      await go.tap('settings.title');
+      await go.look('settings');
+      for (const key of ['profile.edit', 'settings.changePassword', 'settings.deleteAccount'])
+        await go.peek(key);
+      await go.visit('projects.syncStatus');
+      await go.tap('common.back');
+
+      await go.tapText(LONG_JOB);
+      await page.getByRole('button', { name: go.t('projectHome.members'), exact: true }).click();
+      await go.look('members');
+      await go.peek('members.shareCode');
+      await go.peek('members.inviteByEmail');
+      await go.peek('members.removeNamed', { name: pilot.displayName });
+    });
+
+    test('project screens', async ({ openPhone, signUp }) => {
+      const { lead, pilot } = await busySeason(signUp);
+      const page = await openPhone(lead, options);
+      const go = await guide(page, look);
+      await go.tap('projects.add');
+      await go.tap('projectForm.create');
+      await page.getByRole('textbox', { name: go.t('projectForm.crop') }).fill('벼');
+      await go.look('project-form');
+      await go.tap('common.back');
+      await go.look('discard');
+      await go.tap('common.discard');
+      for (const name of ['Soybean', 'Barley']) {
+        await go.tapText(name);
+        await go.look(`home-${name}`);
+        await go.tap('common.back');
+      }
+
+      await go.tapText(LONG_JOB);
+      await go.look('home');
+      await go.peek('teamProgress.handOver', { name: pilot.displayName });
+      await page.getByRole('button', { name: go.t('teamProgress.assign'), exact: true }).click();
+      await go.look('assign-the-rest');
+      await go.tap('split.title');
+      await go.look('split');
+      await go.tap('split.preview');
+      await go.look('split-preview');
+      await go.tap('common.back');
+      await go.tap('common.back');
+      await page.getByText(go.t('projectHome.perDay')).scrollIntoViewIfNeeded();
+      await go.look('home-lower');
+      await go.peek('projectHome.menu');
+      await go.tap('projectHome.menu');
+      await go.peek('projectDeletion.open');
+      await go.tap('projectHome.menu');
+      await go.visit('nextRound.title');
+      await go.tap('projectHome.menu');
+      await go.tap('projectStart.add');
+      await go.look('parcel-form');
+      await go.peek('parcelForm.onMap');
+      await go.tap('common.back');
+      await go.visit('projectHome.report');
+
+      await go.tab('History');
+      await go.look('history');
+      for (const filter of ['member', 'date', 'action']) await go.peek(`history.${filter}`);
+
+      await go.tab('Home');
+      await go.tap('projectHome.import');
+      await go.look('import');
+      const chooser = page.waitForEvent('filechooser');
+      await go.tap('import.choose');
+      const buffer = await parcelWorkbook(
+        samplePaddies(8).map((row, index) => (index === 3 ? { ...row, areaM2: 0 } : row)),
+      );
+      await (
+        await chooser
+      ).setFiles({
+        name: '새들면_공동방제_필지목록_최종_수정본.xlsx',
+        mimeType: 'application/octet-stream',
+        buffer,
+      });
+      await page.getByText(go.t('import.firstRows')).waitFor();
+      for (const next of ['common.next', 'common.next', 'import.save']) {
+        await go.look('import');
+        await go.tap(next);
+      }
+      await go.look('import');
+    });
+
+    test('work screens', async ({ openPhone, signUp }) => {
+      const { lead, pilot, job } = await busySeason(signUp);
+      const page = await openPhone(lead, { ...options, at: PLAIN });
+      const go = await guide(page, look);
+      const row = (index: number) =>
+        page.getByTestId('parcel-row').filter({ hasText: job.parcels[index]!.code });
+      await pilot.api.sendPosition({ projectId: job.id, body: { ...job.parcels[30]!, accuracyM: 5 } });
+      await go.tapText(LONG_JOB);
+      await go.tab('Work');
+      await go.look('work-first-time');
+      await go.tap('location.understood');
+      await page.getByRole('radio', { name: go.t('common.all') }).click();
+      await go.look('work');
+      for (const key of ['workMode.legend', 'aircraft.set', 'parcelFilter.status']) await go.peek(key);
+
+      await go.tab('Parcels');
+      await go.look('parcels');
+      await page.getByLabel(go.t('parcelList.search')).fill('A-00');
+      await page
+        .getByRole('checkbox', { name: go.t('parcelList.tick', { code: job.parcels[0]!.code }) })
+        .click();
+      await go.look('selection');
+      await go.peek('parcelSheet.action.excluded');
+      await go.tap('parcelList.selectNone');
+
+      await page.context().setOffline(true);
+      await row(0).click();
+      await go.look('parcel-sheet');
+      const sheetButton = (key: string) =>
+        page.getByRole('dialog').getByRole('button', { name: go.t(key), exact: true });
+      await sheetButton('parcelSheet.action.interrupted').click();
+      await go.look('reason');
+      await go.tap('common.cancel');
+      await sheetButton('parcelSheet.action.completed').click();
+      await sheetButton('common.close').click();
+      await go.tapText(go.t('syncStatus.offline', { count: 1 }));
+      await go.look('sync-waiting');
+      await go.peek('syncStatus.withdraw');
+
+      await mark(pilot, job.parcels[0]!, { status: 'interrupted', reason: LONG_REASON });
+      await page.context().setOffline(false);
+      await page.getByText(go.t('failures.stale_version')).first().waitFor();
+      await go.look('sync-review');
+    });
+  });
+}

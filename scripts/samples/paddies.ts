@@ -1,4 +1,11 @@
-import { longitudeScale, roundDegrees, writeOutline, type Parcel, type Point } from '@pestwork/core';
+import {
+  longitudeScale,
+  metresBetween,
+  roundDegrees,
+  writeOutline,
+  type Parcel,
+  type Point,
+} from '@pestwork/core';
 import { paddyShape, type Corner, type PaddyKind, type Plot } from './paddy-shape';
 import { inTurn, seededRandom, type Random } from './random';
 
@@ -7,7 +14,7 @@ export type SampleParcel = Pick<Parcel, 'code' | 'address' | 'areaM2' | 'lat' | 
 /** On the Honam rice plain. The first parcel is beside this point. */
 export const PLAIN: Point = { lat: 35.78, lng: 126.8 };
 
-const METRES_PER_DEGREE = 111_195;
+const METRES_PER_DEGREE = metresBetween(PLAIN, { ...PLAIN, lat: PLAIN.lat + 1 });
 const FIELDS_PER_ROW = 25;
 const FIELDS_PER_BLOCK = 5;
 const FIELDS_PER_VILLAGE = 250;

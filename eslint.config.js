@@ -52,21 +52,23 @@ export default defineConfig(
     },
   },
   {
+    files: ['mobile/**/*.{ts,tsx}'],
+    plugins: { 'react-hooks': reactHooks },
+    rules: {
+      'react-hooks/rules-of-hooks': 'error',
+      'react-hooks/exhaustive-deps': 'error',
+      // React Navigation declares its bound functions, such as goBack, as methods.
+      '@typescript-eslint/unbound-method': 'off',
+      '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.(otf|ttf|png)$'] }],
+    },
+  },
+  {
     files: tests,
     extends: [typescript.configs.disableTypeChecked],
     languageOptions: { globals: globals.jest },
     rules: {
       '@typescript-eslint/no-non-null-assertion': 'off',
       '@typescript-eslint/no-require-imports': 'off',
-    },
-  },
-  {
-    files: ['mobile/**/*.{ts,tsx}'],
-    plugins: { 'react-hooks': reactHooks },
-    rules: {
-      'react-hooks/rules-of-hooks': 'error',
-      'react-hooks/exhaustive-deps': 'error',
-      '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.(otf|ttf|png)$'] }],
     },
   },
   forbid('core', otherWorkspaces, impure),

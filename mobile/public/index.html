@@ -18,6 +18,15 @@
       #root {
         display: flex;
       }
+      /* Text lays out as on the phones, where it shrinks only when told to. */
+      :where([dir='auto']) {
+        flex-shrink: 0;
+        min-width: 0;
+      }
+      input,
+      select {
+        font-size: 1rem !important;
+      }
       [role='dialog']:focus {
         outline: none;
       }

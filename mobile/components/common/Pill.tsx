@@ -32,7 +32,7 @@ export function Pill({
       role={role}
       aria-checked={role === 'button' ? undefined : selected}
       aria-label={count === undefined ? label : `${label} ${formatNumber(count)}`}
-      className={`min-h-target max-w-full flex-row items-center justify-center gap-2 overflow-hidden rounded-full active:opacity-70 ${selected ? 'bg-brand px-[15px]' : 'border border-outline bg-page px-3.5'}`}
+      className={`min-h-target min-w-target max-w-full flex-row items-center justify-center gap-2 overflow-hidden rounded-full active:opacity-70 ${selected ? 'bg-brand px-[15px]' : 'border border-outline bg-page px-3.5'}`}
       {...rest}
     >
       {selected && <BrandFill />}

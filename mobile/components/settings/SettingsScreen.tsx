@@ -46,17 +46,17 @@ export function SettingsScreen() {
 
   return (
     <Screen header={<Header title={t('settings.title')} />}>
-      <Card className="flex-row items-center gap-3">
-        <Avatar name={user.displayName} large />
-        <View className="flex-1">
-          <Text variant="heading">{user.displayName}</Text>
-          {[user.email, user.organisation, user.operatorRegNo].filter(Boolean).map((line, index) => (
-            <Text key={index} variant="detail" tone="secondary">
-              {line}
-            </Text>
-          ))}
+      <Card className="gap-2.5">
+        <View className="flex-row items-center gap-3">
+          <Avatar name={user.displayName} large />
+          <Text variant="heading" className="flex-1">
+            {user.displayName}
+          </Text>
+          <IconButton icon="pencil" label={t('profile.edit')} onPress={() => setOpen('profile')} />
         </View>
-        <IconButton icon="pencil" label={t('profile.edit')} onPress={() => setOpen('profile')} />
+        <Text variant="detail" tone="secondary">
+          {[user.email, user.organisation, user.operatorRegNo].filter(Boolean).join('\n')}
+        </Text>
       </Card>
 
       <View className="gap-2.5">

@@ -1,25 +1,24 @@
 import type { Page } from '@playwright/test';
 import { createJob, expect, signIn, test } from './support';
-
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+import { press } from './support/project-home';
 
 async function submitSignIn(page: Page, email: string, password: string) {
   await page.getByLabel('E-mail').fill(email);
   await page.getByLabel('Password').fill(password);
-  await button(page, 'Sign in').click();
+  await press(page, 'Sign in');
 }
 
 test('Acceptance 1: Start from empty', async ({ openPhone }) => {
   const page = await openPhone();
   await submitSignIn(page, 'Lead@Example.com', 'first-season');
   await expect(page.getByRole('dialog')).toContainText('lead@example.com');
-  await button(page, 'Create account').click();
+  await press(page, 'Create account');
 
-  await button(page, 'Continue').click();
+  await press(page, 'Continue');
   await expect(page.getByRole('alert')).toHaveText('This is required.');
   await page.getByLabel('Display name').fill('김팀장');
   await page.getByLabel('Organisation').fill('새들 방제단');
-  await button(page, 'Continue').click();
+  await press(page, 'Continue');
 
   await expect(page.getByRole('heading', { name: 'Hello, 김팀장' })).toBeVisible();
   await expect(page.getByText('No projects yet – create one or accept an invitation.')).toBeVisible();
@@ -42,7 +41,7 @@ test('a failed sign-in says why, keeps what was typed and can be retried', async
   await submitSignIn(page, lead.email, lead.password);
   await expect(page.getByRole('alert')).toContainText('No connection to the server.');
   await server.start();
-  await button(page, 'Retry').click();
+  await press(page, 'Retry');
   await expect(page.getByRole('heading', { name: 'Hello, Kim' })).toBeVisible();
 });
 
@@ -50,21 +49,21 @@ test('a new password works, and signs the other phones out', async ({ openPhone,
   const lead = await signUp('Kim');
   const [page, otherPhone] = [await openPhone(lead), await openPhone(lead)];
 
-  await button(page, 'Settings').click();
-  await button(page, 'Change password').click();
+  await press(page, 'Settings');
+  await press(page, 'Change password');
   await page.getByLabel('Current password').fill('not-the-password');
   await page.getByLabel('New password').fill('second-season');
-  await button(page, 'Save').click();
+  await press(page, 'Save');
   await expect(page.getByRole('alert')).toHaveText('The current password is not right.');
   await page.getByLabel('Current password').fill(lead.password);
-  await button(page, 'Save').click();
+  await press(page, 'Save');
   await expect(page.getByText('Password changed')).toBeVisible();
 
   await otherPhone.reload();
   await expect(otherPhone.getByText('You were signed out.')).toBeVisible();
   await expect(otherPhone.getByLabel('E-mail')).toHaveValue(lead.email);
 
-  await button(page, 'Sign out').click();
+  await press(page, 'Sign out');
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
   await signIn(page, { email: lead.email, password: 'second-season' });
   await expect(page.getByRole('heading', { name: 'Hello, Kim' })).toBeVisible();
@@ -76,11 +75,11 @@ test('deleting an account names the projects that go with it', async ({ openPhon
   await createJob(pilot, { name: 'Lee’s orchard', members: [lead] });
   const page = await openPhone(lead);
 
-  await button(page, 'Settings').click();
-  await button(page, 'Delete my account and data').click();
+  await press(page, 'Settings');
+  await press(page, 'Delete my account and data');
   await expect(page.getByRole('dialog')).toContainText('Kim’s paddies · 2 parcels');
   await expect(page.getByRole('dialog')).not.toContainText('Lee’s orchard');
-  await button(page, 'Delete for good').click();
+  await press(page, 'Delete for good');
 
   await submitSignIn(page, lead.email, lead.password);
   await expect(page.getByRole('dialog', { name: 'Create an account?' })).toBeVisible();
@@ -92,12 +91,12 @@ test('the language follows the device until one is chosen', async ({ openPhone, 
   const page = await openPhone(await signUp('김팀장'), { locale: 'ko-KR' });
   await expect(page.locator('html')).toHaveAttribute('lang', 'ko');
 
-  await button(page, '설정').click();
+  await press(page, '설정');
   await page.getByRole('radio', { name: 'English' }).click();
   await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
 
   await page.reload();
-  await button(page, 'Settings').click();
+  await press(page, 'Settings');
   await expect(page.locator('html')).toHaveAttribute('lang', 'en');
   await page.getByRole('radio', { name: 'Device' }).click();
   await expect(page.getByRole('heading', { name: '설정' })).toBeVisible();
@@ -105,9 +104,9 @@ test('the language follows the device until one is chosen', async ({ openPhone, 
 
 test('a sheet takes the keyboard’s focus, and Escape gives it back', async ({ openPhone, signUp }) => {
   const page = await openPhone(await signUp('Kim'), { isMobile: false, hasTouch: false });
-  await button(page, 'Settings').click();
-  await button(page, 'Edit profile').press('Enter');
+  await press(page, 'Settings');
+  await page.getByRole('button', { name: 'Edit profile' }).press('Enter');
   await expect(page.getByRole('dialog', { name: 'Profile' })).toBeFocused();
   await page.keyboard.press('Escape');
-  await expect(button(page, 'Edit profile')).toBeFocused();
+  await expect(page.getByRole('button', { name: 'Edit profile' })).toBeFocused();
 });

@@ -12,6 +12,7 @@ import {
   type Person,
 } from './support';
 import { auditScreen, translator } from './support/screen-audit';
+import { spotIn } from './support/work-mode';
 
 const smallPhone = { viewport: { width: 360, height: 740 } };
 const desktop = { viewport: { width: 1280, height: 800 }, isMobile: false, hasTouch: false };
@@ -246,6 +247,31 @@ for (const look of looks) {
       await page.context().setOffline(false);
       await page.getByText(go.t('failures.stale_version')).first().waitFor();
       await go.look('sync-review');
+    });
+
+    test('a member’s screens, and the map’s sheets', async ({ openPhone, signUp }) => {
+      const { pilot } = await busySeason(signUp);
+      await createJob(pilot, { name: 'Own paddies', type: 'individual', parcels: 2 });
+      const page = await openPhone(pilot, options);
+      const go = await guide(page, look);
+      await go.tapText(LONG_JOB);
+      await go.look('member-home');
+      await page.getByRole('button', { name: go.t('projectHome.members'), exact: true }).click();
+      await go.peek('members.leaveProject');
+      await go.tap('common.back');
+      await go.tap('common.back');
+
+      await go.tapText('Own paddies');
+      await go.tab('Work');
+      await go.look('location-prompt');
+      await go.tap('location.notNow');
+      const { x, y } = await spotIn(page, 'A-001');
+      await page.mouse.click(x, y);
+      await page.getByRole('dialog').waitFor();
+      await go.look('map-sheet');
+      await go.tap('parcelSheet.edit');
+      await go.look('edit-parcel');
+      await go.peek('parcelForm.remove');
     });
   });
 }

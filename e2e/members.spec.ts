@@ -1,17 +1,17 @@
 import type { Page } from '@playwright/test';
 import { createJob, expect, test } from './support';
+import { press } from './support/project-home';
 
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const projectCard = (page: Page, name: string) => page.getByRole('button', { name });
 
 async function openMembers(page: Page, projectName: string) {
   await projectCard(page, projectName).click();
-  await button(page, 'Members').click();
+  await press(page, 'Members');
 }
 
 async function enterCode(page: Page, code: string) {
   await page.getByLabel('Join code').fill(code);
-  await button(page, 'Join').click();
+  await press(page, 'Join');
 }
 
 test('an e-mail invitation is accepted with its code, by that address alone', async ({
@@ -22,23 +22,23 @@ test('an e-mail invitation is accepted with its code, by that address alone', as
   const job = await createJob(lead);
   const owner = await openPhone(lead);
   await openMembers(owner, job.name);
-  await button(owner, 'Invite by e-mail').click();
+  await press(owner, 'Invite by e-mail');
   await owner.getByRole('textbox', { name: 'E-mail' }).fill(pilot.email);
-  await button(owner, 'Invite').click();
+  await press(owner, 'Invite');
   const code = await owner.getByTestId('join-code').innerText();
-  await button(owner, 'Close').click();
+  await press(owner, 'Close');
 
   const other = await openPhone(stranger);
-  await button(other, 'Join with a code').click();
+  await press(other, 'Join with a code');
   await enterCode(other, code);
   await expect(other.getByRole('alert')).toContainText('This code does not work.');
 
   const invited = await openPhone(pilot);
   await expect(invited.getByText('Invited by Kim')).toBeVisible();
-  await button(invited, 'Accept').click();
+  await press(invited, 'Accept');
   await enterCode(invited, ` ${code.slice(0, 3)} ${code.slice(3)}`.toLowerCase());
   await expect(invited.getByRole('heading', { name: job.name })).toBeVisible();
-  await expect(button(owner, 'Remove Lee')).toBeVisible();
+  await expect(owner.getByRole('button', { name: 'Remove Lee' })).toBeVisible();
 });
 
 test('a shared code can be copied, and stops working when revoked or after 7 days', async ({
@@ -50,22 +50,22 @@ test('a shared code can be copied, and stops working when revoked or after 7 day
   const job = await createJob(lead);
   const owner = await openPhone(lead, { permissions: ['clipboard-read', 'clipboard-write'] });
   await openMembers(owner, job.name);
-  await button(owner, 'Share a join code').click();
+  await press(owner, 'Share a join code');
   const revoked = await owner.getByTestId('join-code').innerText();
-  await button(owner, 'Send the code').click();
+  await press(owner, 'Send the code');
   await expect(owner.getByText('Copied.')).toBeVisible();
   expect(await owner.evaluate(() => navigator.clipboard.readText())).toContain(revoked);
-  await button(owner, 'Revoke this code').click();
-  await button(owner, 'Share a join code').click();
+  await press(owner, 'Revoke this code');
+  await press(owner, 'Share a join code');
   const expiring = await owner.getByTestId('join-code').innerText();
   expect(expiring).not.toBe(revoked);
 
   const page = await openPhone(pilot);
   async function expectRefusal(code: string) {
-    await button(page, 'Join with a code').click();
+    await press(page, 'Join with a code');
     await enterCode(page, code);
     await expect(page.getByRole('alert')).toContainText('This code does not work.');
-    await button(page, 'Close').click();
+    await press(page, 'Close');
   }
   await expectRefusal(revoked);
   server.clock.advance(7 * 86_400_000 + 1000);
@@ -80,8 +80,8 @@ test('removing a member closes the project on their phone', async ({ openPhone, 
 
   await openMembers(owner, job.name);
   await expect(owner.getByRole('img', { name: 'Online', exact: true })).toHaveCount(2);
-  await button(owner, 'Remove Lee').click();
-  await button(owner, 'Remove').click();
+  await press(owner, 'Remove Lee');
+  await press(owner, 'Remove');
 
   await expect(member.getByText(`You no longer have access to “${job.name}”.`)).toBeVisible();
   await expect(member.getByText('No projects yet')).toBeVisible();
@@ -96,8 +96,8 @@ test('a member can leave, and is offered none of the owner’s actions', async (
   await expect(page.getByRole('heading', { name: 'Team (2)' })).toBeVisible();
   await expect(page.getByRole('button', { name: /Remove|Invite|Share/ })).toHaveCount(0);
 
-  await button(page, 'Leave project').click();
-  await button(page, 'Leave').click();
+  await press(page, 'Leave project');
+  await press(page, 'Leave');
 
   await expect(page.getByText('No projects yet')).toBeVisible();
   expect((await lead.api.readProject({ projectId: job.id })).members).toHaveLength(1);

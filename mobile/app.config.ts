@@ -1,7 +1,9 @@
 import type { ExpoConfig } from 'expo/config';
 import { AndroidConfig, withGradleProperties, type ConfigPlugin } from 'expo/config-plugins';
 
-const appId = process.env.APP_ID ?? 'org.pestwork.app';
+const settings = process.env as Record<string, string | undefined>;
+
+const appId = settings.APP_ID ?? 'org.pestwork.app';
 
 const locationPurpose = {
   en: 'While Work mode is open, your position is shown on the map, shared with the project’s members and saved with the work you record.',
@@ -43,8 +45,8 @@ export default withRoomForParcels({
     [
       'react-native-maps',
       {
-        androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_KEY,
-        iosGoogleMapsApiKey: process.env.GOOGLE_MAPS_IOS_KEY,
+        androidGoogleMapsApiKey: settings.GOOGLE_MAPS_ANDROID_KEY,
+        iosGoogleMapsApiKey: settings.GOOGLE_MAPS_IOS_KEY,
       },
     ],
     [

@@ -7,6 +7,7 @@ import { WorkScreen } from '@/components/work-mode/WorkScreen';
 import { ProjectHomeScreen } from '@/components/project-home/ProjectHomeScreen';
 import { useProjectPolling } from '@/hooks/use-parcels';
 import type { ProjectTabs as Tabs, RootScreenProps } from './routes';
+import { WhileInFront } from './WhileInFront';
 
 const Tab = createBottomTabNavigator<Tabs>();
 
@@ -25,7 +26,11 @@ export function ProjectTabs({ route }: RootScreenProps<'Project'>) {
     <Tab.Navigator
       key={projectId}
       tabBar={(props) => <TabBar {...props} />}
-      screenLayout={({ children }) => <TabPage>{children}</TabPage>}
+      screenLayout={({ children }) => (
+        <TabPage>
+          <WhileInFront>{children}</WhileInFront>
+        </TabPage>
+      )}
       screenOptions={({ route: { name } }) => ({
         headerShown: false,
         title: t(`tabs.${name}`),

@@ -16,6 +16,7 @@ import { useUser } from '@/hooks/use-user';
 import { ProjectTabs } from './project-tabs';
 import { ProjectGate } from './ProjectGate';
 import type { RootStack } from './routes';
+import { WhileInFront } from './WhileInFront';
 
 const Stack = createStackNavigator<RootStack>();
 
@@ -29,9 +30,14 @@ export function RootNavigator() {
       {!!user?.displayName && <OfflineBanner />}
       <Stack.Navigator
         screenOptions={screenOptions}
-        screenLayout={({ route: { params }, children }) =>
-          params?.projectId ? <ProjectGate projectId={params.projectId}>{children}</ProjectGate> : children
-        }
+        screenLayout={({ route: { params }, children }) => {
+          const screen = <WhileInFront>{children}</WhileInFront>;
+          return params?.projectId ? (
+            <ProjectGate projectId={params.projectId}>{screen}</ProjectGate>
+          ) : (
+            screen
+          );
+        }}
       >
         {!user && <Stack.Screen name="SignIn" component={SignInScreen} />}
         {user?.displayName === '' && <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />}

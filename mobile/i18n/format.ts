@@ -74,8 +74,6 @@ function createFormat(language: Language) {
       const [from, to] = first.slice(0, 7) === last.slice(0, 7) ? words.withinMonth : words.withinYear;
       return `${dayjs(first).format(from)} – ${dayjs(last).format(to)}`;
     },
-    /** 06:12, Korean time */
-    clock,
     /** 14 Jul 2027 06:12, Korean time */
     dayAndClock: (instant: Instant) => `${day(koreanDay(instant))} ${clock(instant)}`,
     /** 06:12 if it was today, else 14 Jul 06:12 */

@@ -45,7 +45,7 @@ export function FieldPicture() {
               <Circle key={index} {...rotor} r={9} fill={colors.page} strokeWidth={2} />
             ))}
             <Path d="M-13 -13L13 13M13 -13L-13 13" />
-            <Rect x={-5} y={-5} width={10} height={10} rx={3} fill={colors.ink} />
+            <Circle r={5} fill={colors.ink} />
           </G>
         </G>
       </Svg>

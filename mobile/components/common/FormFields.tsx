@@ -1,11 +1,4 @@
-import {
-  useController,
-  type Control,
-  type FieldPath,
-  type FieldValues,
-  type UseFormSetError,
-} from 'react-hook-form';
-import type { FailureLike } from '@/i18n/messages';
+import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { DateField, type DateFieldProps } from './DateField';
 import { SelectField, type SelectFieldProps } from './SelectField';
 import { TextField, type TextFieldProps } from './TextField';
@@ -70,14 +63,4 @@ export function FormDateField<Values extends FieldValues, Parsed>({
       {...props}
     />
   );
-}
-
-/** Puts the server's objections beside the fields that they name. */
-export function showFieldFailures<Values extends FieldValues>(
-  failure: FailureLike,
-  setError: UseFormSetError<Values>,
-) {
-  for (const [name, message] of Object.entries(failure.fields ?? {})) {
-    setError(name as FieldPath<Values>, { message });
-  }
 }

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { CircularProgress } from 'react-native-circular-progress';
 import { useFormat } from '@/i18n/use-format';
 import { colors, statusColors } from '@/theme/tokens';
+import { Icon } from './Icon';
 import { Text } from './Text';
 
 function useSpokenProgress(percent: number) {
@@ -41,6 +42,19 @@ export function ProgressBar({ percent }: { percent: number }) {
   return (
     <View {...spoken} className="h-2 overflow-hidden rounded-full bg-track">
       <View className="h-2 rounded-full bg-status-completed" style={{ width: `${percent}%` }} />
+    </View>
+  );
+}
+
+/** Goes beside a figure that counts changes which the server does not have yet. */
+export function UnsentMark() {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row items-center gap-1">
+      <Icon name="cloud-upload-outline" size={16} tone="warning" />
+      <Text variant="label" tone="warning" className="shrink">
+        {t('common.includesUnsent')}
+      </Text>
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactNode } from 'react';
 import { RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -26,7 +26,7 @@ interface Props {
 /** The top inset and the keyboard are handled once, above the navigator. */
 export function Screen({ children, header, footer, floating, layout = 'scroll', onRefresh }: Props) {
   const insets = useSafeAreaInsets();
-  const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const hasTabBar = useContext(TabBarLayoutContext) !== undefined;
   const refresh = useSinglePress(() => onRefresh?.());
   return (
     <View className="flex-1 bg-page" style={{ paddingBottom: hasTabBar ? 0 : insets.bottom }}>

@@ -22,7 +22,7 @@ export function Skeleton({ rows = 3, rowHeight = 104 }: { rows?: number; rowHeig
         foregroundColor={colors.track}
       >
         {Array.from({ length: rows }, (_, row) => (
-          <Rect key={row} y={row * step} rx={12} width="100%" height={rowHeight} />
+          <Rect key={row} transform={`translate(0 ${row * step})`} rx={12} width="100%" height={rowHeight} />
         ))}
       </ContentLoader>
     </View>

@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from './ConfirmDialog';
 
-export function DiscardDialog(props: { visible: boolean; onConfirm: () => void; onCancel: () => void }) {
+function DiscardDialog(props: { visible: boolean; onConfirm: () => void; onCancel: () => void }) {
   const { t } = useTranslation();
   return (
     <ConfirmDialog

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, Icon, ProgressRing, Text } from '@/components/common';
+import { Card, ProgressRing, Text, UnsentMark } from '@/components/common';
 import { useFormat } from '@/i18n/use-format';
 import type { ListedProject } from '@/store/projects';
 
@@ -43,14 +43,7 @@ export const ProjectCard = memo(function ProjectCard({
             project.parcelCount > 0 && keepUnits(format.areaWithPyeong(project.totalAreaM2)),
           )}
         </Text>
-        {project.includesUnsent && (
-          <View className="flex-row items-center gap-1">
-            <Icon name="cloud-upload-outline" size={16} tone="warning" />
-            <Text variant="label" tone="warning" className="shrink">
-              {t('common.includesUnsent')}
-            </Text>
-          </View>
-        )}
+        {project.includesUnsent && <UnsentMark />}
       </View>
       <ProgressRing percent={project.percentCompleted} />
     </Card>

@@ -57,7 +57,7 @@ test('a joint job: import, three members, split, work, reassign, next round', as
     await pilot.getByRole('tab', { name: 'Parcels' }).click();
     await completeRow(pilot, done.code);
     await mark(park, stopped, { status: 'interrupted', reason: 'rotor damaged' });
-    await expect(lead.getByRole('button', { name: /^Completed, 1 parcel,/ })).toBeVisible();
+    await expect(lead.getByRole('button', { name: /^Completed 1 / })).toBeVisible();
     await expect(lead.getByText(/rotor damaged/)).toBeVisible();
     await expect(shareOf(lead, 'Park').getByRole('img', { name: 'Online', exact: true })).toBeVisible();
   });
@@ -79,7 +79,7 @@ test('a joint job: import, three members, split, work, reassign, next round', as
     await lead.getByRole('radio', { name: 'Unfinished 149' }).click();
     await press(lead, 'Create next round');
     await expect(lead.getByRole('heading', { name: 'July spray (2)' })).toBeVisible();
-    await expect(lead.getByRole('button', { name: /^Pending, 149 parcels/ })).toBeVisible();
+    await expect(lead.getByRole('button', { name: /^Pending 149 / })).toBeVisible();
     const [second] = (await lee.api.listProjects()).projects;
     expect(await heldBy(lee, second.id)).toHaveLength((await heldBy(lee)).length);
     expect(await heldBy(park)).toMatchObject([{ code: done.code, status: 'completed' }]);

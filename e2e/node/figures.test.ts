@@ -1,6 +1,7 @@
-import { moveObstacle, statuses } from '@pestwork/core';
+import { moveObstacle, progressOf, statuses } from '@pestwork/core';
 import fc from 'fast-check';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, test, vi } from 'vitest';
+import { isAssignedAs } from '@/components/parcels/filter-parcels';
 import { Unreachable } from '@/services/api/api-client';
 import { createHttpClient } from '@/services/api/http-client';
 import { createHttpTransport } from '@/services/api/http-transport';
@@ -13,6 +14,9 @@ import { TestPhone } from '@/testing/test-phone';
 import { createJob, mark, signUp, uploadWorkbook } from '../../scripts/samples/crew';
 import { parcelWorkbook } from '../../scripts/samples/parcel-workbook';
 import { openLiveServer } from '../support/server';
+
+// Work mode's filter imports the kit, which cannot load without React Native.
+vi.mock('@/components/common', () => ({}));
 
 let server;
 beforeAll(async () => void (server = await openLiveServer()));
@@ -127,6 +131,10 @@ async function openJob() {
     const byDay = daysOfView(view());
 
     expect(progressOfView(view())).toEqual(whole);
+    for (const id of holders) {
+      const inWorkMode = progressOf(view().parcels.filter(isAssignedAs(id ?? 'unassigned')));
+      expect(inWorkMode).toEqual(sharesOfView(view()).get(id));
+    }
     expect(sharesOfView(view())).toEqual(
       new Map([...holders].map((id) => [id, recount(rows.filter(({ assigneeId }) => assigneeId === id))])),
     );
@@ -165,7 +173,7 @@ const anyStep = fc.record({
   status: fc.constantFrom(...statuses),
 });
 
-test("the list, the project and each member's figures equal a recount after every step", async () => {
+test("the list, Home, Work mode and each member's figures equal a recount after every step", async () => {
   await fc.assert(
     fc.asyncProperty(anyRows, fc.array(anyStep, { minLength: 15, maxLength: 30 }), async (rows, steps) => {
       const take = await openJob();

@@ -33,6 +33,7 @@ function OpenPicker({ projectId, parcelIds, title, onClose, onAssigned }: Props)
 
   const parcels = parcelIds.flatMap((id) => view?.find(id) ?? []);
   const holders = [...groupBy(parcels, (parcel) => parcel.assigneeId)];
+  const soleHolder = holders.length === 1 ? holders[0]?.[0] : undefined;
 
   async function undo() {
     const shares = holders.map(([assigneeId, held]) => ({ assigneeId, parcelIds: held.map(({ id }) => id) }));
@@ -42,6 +43,7 @@ function OpenPicker({ projectId, parcelIds, title, onClose, onAssigned }: Props)
 
   async function assignTo(assigneeId: string | null) {
     if (isBusy) return;
+    if (assigneeId === soleHolder) return onClose();
     const shares = [{ assigneeId, parcelIds: parcels.map(({ id }) => id) }];
     if (!(await send({ projectId, body: { shares } })).ok) return;
     const outcome = assigneeId ? 'assignment.assigned' : 'assignment.unassigned';
@@ -65,7 +67,7 @@ function OpenPicker({ projectId, parcelIds, title, onClose, onAssigned }: Props)
     <PickerSheet
       title={title ?? t('assignment.title', { count: parcels.length })}
       options={options}
-      value={holders.length === 1 ? holders[0]?.[0] : undefined}
+      value={soleHolder}
       onPick={assignTo}
       onClose={onClose}
     >

@@ -68,13 +68,15 @@ export function SplitPreview({ projectId, view, shares, onBack }: Props) {
             {shares.map((share, index) => (
               <View key={share.userId} testID="share" className="flex-row items-center gap-3">
                 <View className="h-6 w-6 rounded-md" style={{ backgroundColor: colourAt(index) }} />
-                <Text bold numberOfLines={2} className="flex-1">
-                  {nameOf(share.userId)}
-                </Text>
-                <Text variant="detail" tone="secondary">
-                  {t('common.parcels', { count: share.parcels.length })} ·{' '}
-                  {format.area(sumAreaM2(share.parcels))}
-                </Text>
+                <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
+                  <Text bold className="max-w-full">
+                    {nameOf(share.userId)}
+                  </Text>
+                  <Text variant="detail" tone="secondary">
+                    {t('common.parcels', { count: share.parcels.length })} ·{' '}
+                    {format.area(sumAreaM2(share.parcels))}
+                  </Text>
+                </View>
               </View>
             ))}
           </View>

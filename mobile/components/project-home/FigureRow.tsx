@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Text } from '@/components/common';
 import { useFormat } from '@/i18n/use-format';
@@ -14,12 +13,10 @@ interface Props {
 
 /** A count of parcels and their area, which opens those parcels. */
 export function FigureRow({ label, count, areaM2, icon, onPress }: Props) {
-  const { t } = useTranslation();
   const format = useFormat();
   return (
     <Pressable
       role="button"
-      aria-label={`${label}, ${t('common.parcels', { count })}, ${format.areaWithPyeong(areaM2)}`}
       onPress={onPress}
       className="min-h-target flex-row items-center gap-2 rounded-lg active:bg-tint"
     >

@@ -30,12 +30,14 @@ function ShareRow({ name, online, progress, onPress, children }: RowProps) {
         onPress={onPress}
         className="min-h-target flex-1 justify-center gap-1.5 py-1.5 active:opacity-70"
       >
-        <View className="flex-row items-center gap-2">
-          <OnlineDot online={online} />
-          <Text bold numberOfLines={2} className="flex-1">
-            {name}
-          </Text>
-          <Text variant="detail" tone="secondary" className="max-w-[60%] text-right">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <View className="max-w-full flex-row items-center gap-2">
+            <OnlineDot online={online} />
+            <Text bold className="shrink">
+              {name}
+            </Text>
+          </View>
+          <Text variant="detail" tone="secondary">
             {progress
               ? format.areaOf(progress.completedAreaM2, progress.targetAreaM2)
               : t('teamProgress.noParcels')}

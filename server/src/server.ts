@@ -6,6 +6,9 @@ import { StartupError, type Settings } from './settings';
 /** How long a stopping server waits for requests under way. */
 const CLOSE_GRACE_MS = 5000;
 
+/** After a restart every phone reconnects at once, and one that is turned away waits seconds to try again. */
+const MOST_WAITING_CONNECTIONS = 4096;
+
 export interface RunningServer {
   url: string;
   close(): Promise<void>;
@@ -32,7 +35,7 @@ export async function startServer(
   }
 
   try {
-    await app.listen({ host: settings.host, port: settings.port });
+    await app.listen({ host: settings.host, port: settings.port, backlog: MOST_WAITING_CONNECTIONS });
   } catch (error) {
     await close();
     throw new StartupError(explainListenFailure(error as NodeJS.ErrnoException, settings));

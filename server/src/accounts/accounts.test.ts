@@ -78,6 +78,15 @@ describe.each(databaseKinds)('accounts on %s', (kind) => {
     expect(await refusalOf(signIn(user.email, 'a new password'))).toBeNull();
   });
 
+  it('lets only one of two simultaneous password changes through', async () => {
+    const user = await server.signUp();
+    const change = (newPassword) =>
+      refusalOf(user.call('changePassword', { body: { currentPassword: TEST_PASSWORD, newPassword } }));
+
+    const answers = await Promise.all(['first new password', 'second new password'].map(change));
+    expect(new Set(answers)).toEqual(new Set([null, 'current_password_wrong']));
+  });
+
   it("revokes every token and lifts a lock-out on the operator's reset", async () => {
     const user = await server.signUp();
     for (let tries = 0; tries < 10; tries++) await refusalOf(signIn(user.email, 'a wrong guess'));

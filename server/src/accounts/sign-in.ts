@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { newAccountSchema, parseInput, Refusal, type BodyOf, type Endpoints } from '@pestwork/core';
 import type { Context } from '../http/context';
 import { limitFailures } from '../limits/failed-tries';
-import { findUserByEmail, insertUser, toUser, updateUser, type UserRow } from './queries';
+import { lockCheckedAccount } from './lock';
+import { findUserByEmail, insertUser, toUser, type UserRow } from './queries';
 import { hashPassword, passwordMatches, type PasswordCost } from './secrets';
 import { openSession } from './sessions';
 
@@ -51,9 +52,7 @@ export async function signIn(context: PasswordContext, credentials: Credentials)
   });
 
   return database.write(async (tx) => {
-    // The password may have been changed while the old one was being checked.
-    const user = await updateUser(tx, checked.id);
-    if (user?.passwordHash !== checked.passwordHash) throw new Refusal('wrong_password');
+    const user = await lockCheckedAccount(tx, checked, 'wrong_password');
     return { token: await openSession(tx, user.id, now), user: toUser(user) };
   });
 }

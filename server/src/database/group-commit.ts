@@ -64,7 +64,15 @@ export class GroupCommit {
       for (const answer of answers) answer();
     } catch (error) {
       for (const job of group) job.reject(error);
+      this.rollBack();
+    }
+  }
+
+  private rollBack() {
+    try {
       if (this.connection.handle.inTransaction) this.connection.run('rollback');
+    } catch {
+      // The group has had its error. The next one will fail to begin, and so try this again.
     }
   }
 

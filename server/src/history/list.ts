@@ -1,12 +1,13 @@
-import { invalidInput, type Endpoints, type QueryOf } from '@pestwork/core';
+import type { Endpoints, QueryOf } from '@pestwork/core';
 import type { ProjectContext } from '../http/context';
+import { malformedCursor } from '../http/errors';
 import { selectEntryPage, toHistoryEntry } from './queries';
 
 export const ENTRIES_PER_PAGE = 50;
 
 function readCursor(cursor: string) {
   if (/^\d{1,9}$/.test(cursor)) return Number(cursor);
-  throw invalidInput([{ path: ['cursor'], message: 'is not one that this server gave' }]);
+  throw malformedCursor();
 }
 
 export async function listHistory(

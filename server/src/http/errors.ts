@@ -1,6 +1,9 @@
-import { Refusal } from '@pestwork/core';
+import { invalidInput, Refusal } from '@pestwork/core';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { StorageFailure } from '../database/database';
+
+export const malformedCursor = () =>
+  invalidInput([{ path: ['cursor'], message: 'is not one that this server gave' }]);
 
 function toRefusal(error: FastifyError | Refusal) {
   if (error instanceof Refusal) return error;

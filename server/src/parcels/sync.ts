@@ -1,6 +1,7 @@
-import { invalidInput, type ParcelPage } from '@pestwork/core';
+import type { ParcelPage } from '@pestwork/core';
 import { digest } from '../accounts/secrets';
 import { stampOf, type ProjectContext } from '../http/context';
+import { malformedCursor } from '../http/errors';
 import { selectChangedParcels, selectRemovedIds } from './queries';
 import { toParcel } from './rows';
 
@@ -23,7 +24,7 @@ const writeCursor = (origin: string, { changeNumber, lastId }: Position) =>
 
 function readCursor(cursor: string) {
   const [, origin, changeNumber, lastId] = CURSOR.exec(cursor) ?? [];
-  if (!origin) throw invalidInput([{ path: ['cursor'], message: 'is not one that this server gave' }]);
+  if (!origin) throw malformedCursor();
   return { origin, changeNumber: Number(changeNumber), lastId };
 }
 

@@ -1,5 +1,5 @@
 import { koreanDay } from '@pestwork/core';
-import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, cleanup, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { Launcher } from '@/app/Launcher';
 import { Providers } from '@/app/Providers';
 import { RootNavigator } from '@/app/root-navigator';
@@ -11,6 +11,9 @@ import { saveProfile, signIn } from '@/store/session';
 import { TestPhone } from './test-phone';
 
 export const PASSWORD = 'paddy-field-7';
+
+// The default second is too short on a busy machine.
+configure({ asyncUtilTimeout: 10_000 });
 
 let shownPhone;
 

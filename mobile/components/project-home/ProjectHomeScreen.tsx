@@ -1,15 +1,12 @@
 import { POLL_INTERVAL_MS } from '@pestwork/core';
 import { useIsFocused } from '@react-navigation/native';
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TabScreenProps } from '@/app/routes';
 import { Button, FailureNotice, Header, Notice, Screen } from '@/components/common';
-import { useFrontSelector } from '@/hooks/use-front-selector';
 import { useParcels } from '@/hooks/use-parcels';
 import { usePolling } from '@/hooks/use-polling';
 import { useProject } from '@/hooks/use-projects';
 import { useAppDispatch } from '@/hooks/use-store';
-import { selectParcelView } from '@/store/parcels';
 import { refreshProject } from '@/store/projects';
 import { refreshAfterWrite } from '@/store/server';
 import { Checklist } from './Checklist';
@@ -32,10 +29,8 @@ export function ProjectHomeScreen({ route, navigation }: TabScreenProps<'Home'>)
   const isFocused = useIsFocused();
   const { projectId } = route.params;
   const { project, isOwner } = useProject(projectId);
-  const { failure, availableOffline, refresh } = useParcels(projectId);
+  const { view, failure, availableOffline, refresh } = useParcels(projectId);
   usePolling(() => dispatch(refreshProject(projectId)), POLL_INTERVAL_MS, isFocused, projectId);
-
-  const view = useFrontSelector((state) => selectParcelView(state, projectId));
 
   if (!project) return null;
   const header = (
@@ -56,7 +51,7 @@ export function ProjectHomeScreen({ route, navigation }: TabScreenProps<'Home'>)
   );
 }
 
-const Sections = memo(function Sections(props: SectionProps) {
+function Sections(props: SectionProps) {
   const { t } = useTranslation();
   const { project, view } = props;
   const { open } = useHomeLinks(project.id);
@@ -80,4 +75,4 @@ const Sections = memo(function Sections(props: SectionProps) {
       <DailyAreas {...props} />
     </>
   );
-});
+}

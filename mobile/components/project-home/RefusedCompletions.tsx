@@ -1,6 +1,5 @@
 import { isTransition, POLL_INTERVAL_MS, type HistoryEntry, type Parcel } from '@pestwork/core';
 import { useIsFocused } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
@@ -17,6 +16,7 @@ import { usePolling } from '@/hooks/use-polling';
 import { useServerCall, useServerQuery } from '@/hooks/use-server';
 import { useFormat } from '@/i18n/use-format';
 import type { SectionProps } from './section-props';
+import { useShowMore } from './use-show-more';
 
 const CARDS_AT_A_TIME = 5;
 
@@ -25,9 +25,9 @@ export function RefusedCompletions({ project, view }: SectionProps) {
   const isFocused = useIsFocused();
   const { data, failure, refresh } = useServerQuery('listRefusedCompletions', { projectId: project.id });
   usePolling(async () => refresh(), POLL_INTERVAL_MS, isFocused, project.id);
-  const [shown, setShown] = useState(CARDS_AT_A_TIME);
 
   const entries = data?.entries ?? [];
+  const { shown, moreButton } = useShowMore(entries, CARDS_AT_A_TIME);
   const fault = failure?.code === 'offline' ? null : failure;
   if (entries.length === 0 && !fault) return null;
   return (
@@ -37,17 +37,10 @@ export function RefusedCompletions({ project, view }: SectionProps) {
         {t('refusedCompletions.intro')}
       </Text>
       <FailureNotice failure={fault} onRetry={refresh} />
-      {entries.slice(0, shown).map((entry) => (
+      {shown.map((entry) => (
         <RefusedCard key={entry.id} entry={entry} parcel={view.find(entry.parcelId ?? '')} />
       ))}
-      {entries.length > shown && (
-        <Button
-          variant="link"
-          size="small"
-          label={t('projectHome.showMore')}
-          onPress={() => setShown(shown + CARDS_AT_A_TIME)}
-        />
-      )}
+      {moreButton}
     </View>
   );
 }

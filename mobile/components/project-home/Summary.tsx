@@ -1,7 +1,7 @@
 import { fromM2 } from '@pestwork/core';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { Icon, ProgressRing, Text } from '@/components/common';
+import { ProgressRing, Text, UnsentMark } from '@/components/common';
 import { useFormat } from '@/i18n/use-format';
 import { progressOfView } from '@/store/parcels';
 import type { SectionProps } from './section-props';
@@ -43,14 +43,7 @@ export function Summary({ project, view }: SectionProps) {
             {line}
           </Text>
         ))}
-        {view.unsent.size > 0 && (
-          <View className="flex-row items-center gap-1">
-            <Icon name="cloud-upload-outline" size={16} tone="warning" />
-            <Text variant="detail" tone="warning" className="shrink">
-              {t('common.includesUnsent')}
-            </Text>
-          </View>
-        )}
+        {view.unsent.size > 0 && <UnsentMark />}
       </View>
     </Pressable>
   );

@@ -48,7 +48,7 @@ export function Button({ label, onPress, variant = 'primary', size = 'regular', 
       disabled={props.disabled || busy}
       onPress={press}
       testID={props.testID}
-      className={`min-w-target flex-row items-center justify-center gap-2 overflow-hidden rounded-full py-2 active:opacity-70 ${heights[size]} ${box} ${props.className ?? ''}`}
+      className={`min-w-target flex-row flex-wrap content-center items-center justify-center gap-x-2 overflow-hidden rounded-full py-2 active:opacity-70 ${heights[size]} ${box} ${props.className ?? ''}`}
     >
       {variant === 'primary' && !props.disabled && <BrandFill />}
       {busy ? (

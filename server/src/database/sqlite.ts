@@ -13,6 +13,8 @@ export function openSqlite(dataDir: string): Database {
   const writer = new SqliteConnection(file, [
     'journal_mode = WAL',
     'synchronous = FULL',
+    // A status change touches about ten pages, many of them again and again. Copy them back less often.
+    'wal_autocheckpoint = 4000',
     'foreign_keys = ON',
     'temp_store = MEMORY',
     'secure_delete = ON',

@@ -1,4 +1,4 @@
-/** Stands in for expo-location: `jest.mock('expo-location', () => require('@/testing/fake-location').expoLocation)`. */
+/** Stands in for expo-location: `jest.mock('expo-location', () => jest.requireActual('@/testing/fake-location').expoLocation)`. */
 export const gps = {
   permission: 'granted',
   /** What the user answers when the system asks. */

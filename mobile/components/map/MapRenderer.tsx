@@ -13,6 +13,9 @@ const MOVE_MS = 300;
 const CENTRE = { x: 0.5, y: 0.5 };
 const FOOT = { x: 0.5, y: 1 };
 
+// Marked deprecated for Apple Maps alone.
+const zoomRange = { minZoomLevel: MIN_ZOOM, maxZoomLevel: MAX_ZOOM };
+
 const toLatLng = ({ lat, lng }: Point): LatLng => ({ latitude: lat, longitude: lng });
 const toPoint = ({ latitude, longitude }: LatLng): Point => ({ lat: latitude, lng: longitude });
 const toGoogle = (camera: Camera) => ({ center: toLatLng(camera), zoom: camera.zoom, heading: 0, pitch: 0 });
@@ -84,8 +87,7 @@ export function MapRenderer(props: RendererProps) {
       mapType={satellite ? 'hybrid' : 'standard'}
       userInterfaceStyle="light"
       initialCamera={toGoogle(initialCamera)}
-      minZoomLevel={MIN_ZOOM}
-      maxZoomLevel={MAX_ZOOM}
+      {...zoomRange}
       rotateEnabled={false}
       pitchEnabled={false}
       toolbarEnabled={false}

@@ -18,6 +18,7 @@ import {
 } from './scene/camera';
 import { Geometry } from './scene/geometry';
 import { cameraInto, hitTest } from './scene/hit-test';
+import { mosaic } from './scene/mosaic';
 import { clusterBadge, labelBadges, paintShapes, type ColourOf } from './scene/paint';
 import { spotBadge, teammateBadges } from './scene/people';
 import type { Teammate } from './scene/scene';
@@ -69,7 +70,11 @@ function MeasuredMap({
   const [camera, setCamera] = useState(start);
   const moveTo = (target: Camera) => renderer.current?.moveTo(target);
 
-  const scene = useMemo(() => arrange(parcels, camera, size, geometry), [parcels, camera, size, geometry]);
+  const layOut = colourOf ? mosaic : arrange;
+  const scene = useMemo(
+    () => layOut(parcels, camera, size, geometry),
+    [layOut, parcels, camera, size, geometry],
+  );
   const shapes = useMemo(() => paintShapes(scene, selected?.id, colourOf), [scene, selected?.id, colourOf]);
   const parcelBadges = useMemo(
     () => [

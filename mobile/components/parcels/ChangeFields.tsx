@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -39,7 +40,7 @@ export function ReasonField({ control, status }: Props & { status: ReasonedStatu
   return <FormTextField control={control} name="reason" label={t(`parcelSheet.reason.${status}`)} />;
 }
 
-export function NoteField({ control }: Props) {
+export const NoteField = memo(function NoteField({ control }: Props) {
   const { t } = useTranslation();
   const {
     field: { value, onChange },
@@ -62,4 +63,4 @@ export function NoteField({ control }: Props) {
       )}
     </View>
   );
-}
+});

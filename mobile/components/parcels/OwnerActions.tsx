@@ -1,11 +1,11 @@
 import type { Parcel } from '@pestwork/core';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AssigneePicker } from '@/components/assignment/AssigneePicker';
 import { IconButton } from '@/components/common';
 
-export function OwnerActions({ parcel: { id, projectId } }: { parcel: Parcel }) {
+export const OwnerActions = memo(function OwnerActions({ id, projectId }: Pick<Parcel, 'id' | 'projectId'>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [isAssigning, setAssigning] = useState(false);
@@ -26,4 +26,4 @@ export function OwnerActions({ parcel: { id, projectId } }: { parcel: Parcel }) 
       )}
     </>
   );
-}
+});

@@ -1,4 +1,5 @@
 import { untouchedWork, type Parcel } from '@pestwork/core';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, StatusBadge, Text } from '@/components/common';
@@ -10,7 +11,7 @@ import { selectIsOffline } from '@/store/link';
 import { selectParcelView } from '@/store/parcels';
 import { ChangeTexts } from './ChangeTexts';
 
-export function ParcelFacts({ parcel }: { parcel: Parcel }) {
+export const ParcelFacts = memo(function ParcelFacts({ parcel }: { parcel: Parcel }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { actor, nameOf } = useProject(parcel.projectId);
@@ -66,4 +67,4 @@ export function ParcelFacts({ parcel }: { parcel: Parcel }) {
       <ChangeTexts reason={parcel.statusReason} note={parcel.note} />
     </View>
   );
-}
+});

@@ -6,6 +6,7 @@ import { View, type ViewProps } from 'react-native';
 import { Button, FailureNotice, Notice, Sheet } from '@/components/common';
 import { ReviewCard } from '@/components/sync-status/ReviewCard';
 import { useProject } from '@/hooks/use-projects';
+import { useStableHandler } from '@/hooks/use-stable-handler';
 import { useAppSelector } from '@/hooks/use-store';
 import { selectSyncLists } from '@/store/queue';
 import { NoteField, ReasonField, ReasonPresets } from './ChangeFields';
@@ -44,8 +45,9 @@ function OpenSheet({ projectId, parcel, drafts, ...sheet }: OpenProps) {
   const wasOvertaken = parcel.version !== seenVersion && parcel.updatedBy !== actor.userId;
 
   const record = (status: Status) => save(status, () => setAsked(null));
-  const choose = (status: Status) =>
-    status === 'interrupted' || status === 'excluded' ? setAsked(status) : record(status);
+  const onChoose = useStableHandler((status: Status) =>
+    status === 'interrupted' || status === 'excluded' ? setAsked(status) : record(status),
+  );
 
   const footer = (
     <Settling watch={`${parcel.status} ${asking}`} className="gap-2">
@@ -63,7 +65,12 @@ function OpenSheet({ projectId, parcel, drafts, ...sheet }: OpenProps) {
           <Button label={t('common.save')} onPress={() => record(asking)} className="flex-1" />
         </View>
       ) : (
-        <StatusActions parcel={parcel} actor={actor} onChoose={choose} />
+        <StatusActions
+          status={parcel.status}
+          assigneeId={parcel.assigneeId}
+          actor={actor}
+          onChoose={onChoose}
+        />
       )}
     </Settling>
   );
@@ -71,7 +78,7 @@ function OpenSheet({ projectId, parcel, drafts, ...sheet }: OpenProps) {
   return (
     <Sheet
       title={parcel.code}
-      actions={isOwner && <OwnerActions parcel={parcel} />}
+      actions={isOwner && <OwnerActions id={parcel.id} projectId={projectId} />}
       footer={footer}
       {...sheet}
     >

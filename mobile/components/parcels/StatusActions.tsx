@@ -4,23 +4,23 @@ import {
   pathObstacle,
   sheetPath,
   type Actor,
-  type Parcel,
   type Status,
+  type WorkTarget,
 } from '@pestwork/core';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, statusIcons, Text } from '@/components/common';
 
-interface Props {
-  parcel: Parcel;
+interface Props extends WorkTarget {
   actor: Actor;
   onChoose: (status: Status) => unknown;
 }
 
-export const sheetObstacle = (parcel: Parcel, to: Status, actor: Actor) =>
+export const sheetObstacle = (parcel: WorkTarget, to: Status, actor: Actor) =>
   pathObstacle(parcel, sheetPath(parcel.status, to), actor);
 
-function explanationOf(parcel: Parcel, actor: Actor) {
+function explanationOf(parcel: WorkTarget, actor: Actor) {
   const { status } = parcel;
   const resetObstacle = moveObstacle(parcel, 'pending', actor);
   if (resetObstacle === 'not_assignee' || resetObstacle === 'owner_only') return resetObstacle;
@@ -28,7 +28,7 @@ function explanationOf(parcel: Parcel, actor: Actor) {
 }
 
 /** Every button keeps its place whatever the status, so that a thumb learns where Complete is. */
-export function StatusActions({ parcel, actor, onChoose }: Props) {
+export const StatusActions = memo(function StatusActions({ actor, onChoose, ...parcel }: Props) {
   const { t } = useTranslation();
   const action = (status: Status) => ({
     label: t(`parcelSheet.action.${status}`),
@@ -54,4 +54,4 @@ export function StatusActions({ parcel, actor, onChoose }: Props) {
       </Text>
     </>
   );
-}
+});

@@ -3,7 +3,7 @@ import { openJob } from '@/testing/open-job';
 import { press, settle, type } from '@/testing/render-app';
 import { loggedChanges, openRow, openTab, poll, sheetStatus, steady } from '@/testing/work-screens';
 
-jest.mock('expo-location', () => require('@/testing/fake-location').expoLocation);
+jest.mock('expo-location', () => jest.requireActual('@/testing/fake-location').expoLocation);
 
 const NOTE = 'Add a note (optional)';
 const REASON = 'Reason for interrupting';

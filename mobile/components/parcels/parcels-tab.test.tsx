@@ -7,7 +7,7 @@ import { press, settle, type } from '@/testing/render-app';
 import { loggedChanges, openTab, poll, steady } from '@/testing/work-screens';
 import * as filtering from './filter-parcels';
 
-jest.mock('expo-location', () => require('@/testing/fake-location').expoLocation);
+jest.mock('expo-location', () => jest.requireActual('@/testing/fake-location').expoLocation);
 
 const rows = () =>
   screen.UNSAFE_root.find((node) => node.props.keyExtractor).props.data.map(({ code }) => code);

@@ -46,7 +46,7 @@ export function useChangeForm(
         dispatch(recordStatus({ ...target, reason, note: note ?? undefined, status, position: freshFix() })),
       );
       if (!saved.ok) return;
-      if (saved.value.recorded.length > 0) form.reset(blankText);
+      if (saved.value.recorded.length > 0 && (reason || note)) form.reset(blankText);
       onSaved(saved.value);
     })();
 

@@ -1,8 +1,7 @@
 import type { Parcel } from '@pestwork/core';
 import { useEffect, useMemo } from 'react';
-import { useFrontSelector } from '@/hooks/use-front-selector';
 import { useProject } from '@/hooks/use-projects';
-import { useAppDispatch } from '@/hooks/use-store';
+import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { selectParcelView } from '@/store/parcels';
 import {
   filterChanged,
@@ -16,13 +15,17 @@ import { defaultAssignee, filterParcels } from './filter-parcels';
 
 const none: readonly Parcel[] = [];
 
+// Sending a change makes a new view of the same parcels, which must not lay the map out again.
+const areSame = (a: readonly Parcel[], b: readonly Parcel[]) =>
+  a === b || (a.length === b.length && a.every((parcel, at) => parcel === b[at]));
+
 /** A project's parcels under the filter that its map and list share. */
 export function useFilteredParcels(projectId: string) {
   const dispatch = useAppDispatch();
   const { project, actor } = useProject(projectId);
-  const view = useFrontSelector((state) => selectParcelView(state, projectId));
-  const chosen = useFrontSelector((state) => selectChosenFilter(state, projectId));
-  const parcels = view?.parcels ?? none;
+  const isLoaded = useAppSelector((state) => selectParcelView(state, projectId) !== null);
+  const chosen = useAppSelector((state) => selectChosenFilter(state, projectId));
+  const parcels = useAppSelector((state) => selectParcelView(state, projectId)?.parcels ?? none, areSame);
   const assignee = chosen?.assignee ?? defaultAssignee(project?.type, parcels, actor.userId);
 
   // The default is settled once for each visit, or assigning a parcel to oneself would hide all the others.
@@ -37,14 +40,18 @@ export function useFilteredParcels(projectId: string) {
     () => ({ assignee, statuses, text, completedOn }),
     [assignee, statuses, text, completedOn],
   );
-  return {
-    projectId,
-    view,
-    filter,
-    ...useMemo(() => filterParcels(parcels, filter), [parcels, filter]),
-    change: (change: Partial<ParcelFilter>) => void dispatch(filterChanged({ projectId, ...change })),
-    clear: () => void dispatch(parcelsShown({ projectId })),
-  };
+  const filtered = useMemo(
+    () => ({
+      ...filterParcels(parcels, filter),
+      projectId,
+      parcels,
+      filter,
+      change: (change: Partial<ParcelFilter>) => void dispatch(filterChanged({ projectId, ...change })),
+      clear: () => void dispatch(parcelsShown({ projectId })),
+    }),
+    [dispatch, projectId, parcels, filter],
+  );
+  return { filtered, isLoaded };
 }
 
-export type FilteredParcels = ReturnType<typeof useFilteredParcels>;
+export type FilteredParcels = ReturnType<typeof useFilteredParcels>['filtered'];

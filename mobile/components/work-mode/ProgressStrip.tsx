@@ -1,5 +1,5 @@
-import { progressOf } from '@pestwork/core';
-import { useMemo, useState } from 'react';
+import { progressOf, type Parcel } from '@pestwork/core';
+import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Icon, ProgressBar, Text } from '@/components/common';
@@ -7,10 +7,11 @@ import { isAssignedAs } from '@/components/parcels/filter-parcels';
 import { useAssigneeLabel } from '@/components/parcels/use-assignee-label';
 import { useAppSelector } from '@/hooks/use-store';
 import { useFormat } from '@/i18n/use-format';
-import type { ParcelView } from '@/services/sync/parcel-view';
+import { selectParcelView } from '@/store/parcels';
+import { leftToDo } from '@/store/project-figures';
 import { AircraftSheet } from './AircraftSheet';
 
-function AircraftButton() {
+const AircraftButton = memo(function AircraftButton() {
   const { t } = useTranslation();
   const aircraftId = useAppSelector((state) => state.preferences.account.aircraftId);
   const [isEditing, setEditing] = useState(false);
@@ -30,23 +31,25 @@ function AircraftButton() {
       {isEditing && <AircraftSheet aircraftId={aircraftId} onClose={() => setEditing(false)} />}
     </>
   );
-}
+});
 
 interface Props {
   projectId: string;
-  view: ParcelView;
+  parcels: readonly Parcel[];
   /** The figures follow whose parcels are shown, and no other part of the filter. */
   assignee: string;
 }
 
-export function ProgressStrip({ projectId, view, assignee }: Props) {
+export function ProgressStrip({ projectId, parcels, assignee }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const labelOf = useAssigneeLabel(projectId);
-  const { percentCompleted, completedAreaM2, targetAreaM2 } = useMemo(
-    () => progressOf(view.parcels.filter(isAssignedAs(assignee))),
-    [view, assignee],
+  const hasUnsent = useAppSelector((state) => !!selectParcelView(state, projectId)?.unsent.size);
+  const progress = useMemo(
+    () => progressOf(assignee === 'all' ? parcels : parcels.filter(isAssignedAs(assignee))),
+    [parcels, assignee],
   );
+  const { percentCompleted, completedAreaM2, targetAreaM2 } = progress;
   const whose = assignee === 'all' ? t('workMode.wholeProject') : labelOf(assignee);
 
   return (
@@ -59,11 +62,10 @@ export function ProgressStrip({ projectId, view, assignee }: Props) {
           </Text>
         </View>
         <ProgressBar percent={percentCompleted} />
-        {view.unsent.size > 0 && (
-          <Text variant="label" tone="secondary">
-            {t('common.includesUnsent')}
-          </Text>
-        )}
+        {/* Always one line: a strip that grew would resize the map, and so redraw every parcel. */}
+        <Text variant="label" tone="secondary" numberOfLines={1}>
+          {hasUnsent ? t('common.includesUnsent') : t('workMode.left', { count: leftToDo(progress).count })}
+        </Text>
       </View>
       <AircraftButton />
     </View>

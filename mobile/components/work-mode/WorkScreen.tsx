@@ -2,6 +2,7 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { shallowEqual } from 'react-redux';
 import type { TabScreenProps } from '@/app/routes';
 import { Notice, Screen, useToast } from '@/components/common';
 import type { ParcelMapHandle } from '@/components/map/ParcelMap';
@@ -12,6 +13,7 @@ import { useFilteredParcels } from '@/components/parcels/use-filtered-parcels';
 import { useLocationPermission } from '@/hooks/use-location';
 import { useAppSelector } from '@/hooks/use-store';
 import { freshFix, nextFix } from '@/services/location/position-feed';
+import { selectParcelView } from '@/store/parcels';
 import { LiveMap } from './LiveMap';
 import { LocationPrompt } from './LocationPrompt';
 import { MapControls } from './MapControls';
@@ -31,8 +33,8 @@ export function WorkScreen({ route }: TabScreenProps<'Work'>) {
   const { t } = useTranslation();
   const toast = useToast();
   const { projectId } = route.params;
-  const filtered = useFilteredParcels(projectId);
-  const { view, shown, filter } = filtered;
+  const { filtered, isLoaded } = useFilteredParcels(projectId);
+  const { shown, filter } = filtered;
   const map = useRef<ParcelMapHandle>(null);
 
   const { permission, ask } = useLocationPermission();
@@ -40,7 +42,10 @@ export function WorkScreen({ route }: TabScreenProps<'Work'>) {
   const [wantsPrompt, setWantsPrompt] = useState<boolean | null>(null);
 
   const [pressedIds, setPressedIds] = useState<string[]>([]);
-  const pressed = useMemo(() => pressedIds.flatMap((id) => view?.find(id) ?? []), [pressedIds, view]);
+  const pressed = useAppSelector(
+    (state) => pressedIds.flatMap((id) => selectParcelView(state, projectId)?.find(id) ?? []),
+    shallowEqual,
+  );
   const selected = pressed.length === 1 ? pressed[0] : undefined;
   const deselect = () => setPressedIds([]);
   // A parcel that has just left the status filter stays until its sheet is closed.
@@ -67,14 +72,14 @@ export function WorkScreen({ route }: TabScreenProps<'Work'>) {
     else toast({ kind: 'problem', message: t('location.unavailable') });
   }
 
-  if (!view) {
+  if (!isLoaded) {
     return (
       <Screen>
         <ParcelsLoading projectId={projectId} />
       </Screen>
     );
   }
-  const isEmpty = view.parcels.length === 0;
+  const isEmpty = filtered.parcels.length === 0;
 
   return (
     <Screen layout="wide">
@@ -121,7 +126,7 @@ export function WorkScreen({ route }: TabScreenProps<'Work'>) {
         </ScrollView>
       ) : (
         <View onLayout={measureStrip}>
-          <ProgressStrip projectId={projectId} view={view} assignee={filter.assignee} />
+          <ProgressStrip projectId={projectId} parcels={filtered.parcels} assignee={filter.assignee} />
         </View>
       )}
       <ParcelSheet

@@ -9,9 +9,9 @@ import { press, settle } from '@/testing/render-app';
 import { loggedChanges, openTab, steady } from '@/testing/work-screens';
 import { statusColors } from '@/theme/tokens';
 
-jest.mock('expo-location', () => require('@/testing/fake-location').expoLocation);
+jest.mock('expo-location', () => jest.requireActual('@/testing/fake-location').expoLocation);
 jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
-jest.mock('react-native-maps', () => require('@/testing/fake-maps'));
+jest.mock('react-native-maps', () => jest.requireActual('@/testing/fake-maps'));
 
 const HERE = { lat: 36.0001, lng: 127.0002 };
 

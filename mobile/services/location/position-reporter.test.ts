@@ -3,7 +3,7 @@ import { expoLocation, gps } from '@/testing/fake-location';
 import { freshFix, nextFix } from './position-feed';
 import { reportPosition } from './position-reporter';
 
-jest.mock('expo-location', () => require('@/testing/fake-location').expoLocation);
+jest.mock('expo-location', () => jest.requireActual('@/testing/fake-location').expoLocation);
 
 const north = (metres) => ({ lat: 36 + metres / 111_195, lng: 127 });
 

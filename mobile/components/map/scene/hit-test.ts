@@ -25,13 +25,13 @@ function distanceTo({ rings }: Shape, tap: Camera) {
   let nearest = Infinity;
   for (const ring of rings) {
     const corners = ring.map((corner) => offsetOf(corner, tap));
-    corners.forEach((a, index) => {
+    for (const [index, a] of corners.entries()) {
       const b = corners[(index + 1) % corners.length] ?? a;
       const [dx, dy] = [b.x - a.x, b.y - a.y];
       if (a.y > 0 !== b.y > 0 && a.x - (a.y * dx) / dy > 0) inside = !inside;
       const along = Math.min(Math.max(-(a.x * dx + a.y * dy) / (dx * dx + dy * dy || 1), 0), 1);
       nearest = Math.min(nearest, Math.hypot(a.x + along * dx, a.y + along * dy));
-    });
+    }
   }
   return inside ? 0 : nearest;
 }

@@ -18,8 +18,7 @@ async function openImport(page: Page, projectName: string) {
     .click();
 }
 
-async function goToCheck(page: Page, file: Buffer) {
-  await chooseFile(button(page, 'Choose a file'), file);
+async function goToCheck(page: Page) {
   await button(page, 'Next').click();
   await button(page, 'Next').click();
 }
@@ -29,7 +28,9 @@ test('Acceptance 3: Import with errors', async ({ openPhone, signUp }) => {
   const job = await createJob(lead);
   const page = await openPhone(lead);
   await openImport(page, job.name);
-  await goToCheck(page, await workbookOf([HEADINGS, ...tenRows]));
+  await chooseFile(button(page, 'Choose a file'), await workbookOf([HEADINGS, ...tenRows]));
+  await expect(page.getByText('Row 4 has an error.')).toBeVisible();
+  await goToCheck(page);
 
   await expect(page.getByText('Row 4 · Area “0”')).toBeVisible();
   await expect(page.getByText('It must be greater than 0.')).toBeVisible();
@@ -50,10 +51,9 @@ test('Acceptance 4: Re-import updates', async ({ openPhone, signUp }) => {
   await uploadWorkbook(lead, job.id, await workbookOf([HEADINGS, ...tenRows.toSpliced(2, 1)]));
   const page = await openPhone(lead);
   await openImport(page, job.name);
-  await goToCheck(
-    page,
-    await workbookOf([HEADINGS, tenRows[0].with(1, '새들면 새 주소 7'), ...tenRows.slice(1)]),
-  );
+  const revised = tenRows.with(0, tenRows[0].with(1, '새들면 새 주소 7'));
+  await chooseFile(button(page, 'Choose a file'), await workbookOf([HEADINGS, ...revised]));
+  await goToCheck(page);
 
   await expect(count(page, 'New 0')).toBeVisible();
   await expect(count(page, 'Updated 9')).toBeVisible();

@@ -70,6 +70,7 @@ export function HistoryScreen({ route }: TabScreenProps<'History'>) {
       <HistoryFilters projectId={projectId} filter={filter} onChange={changeFilter} />
       <FlashList
         key={JSON.stringify(filter)}
+        tabIndex={0}
         data={entries}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <HistoryCard entry={item} />}

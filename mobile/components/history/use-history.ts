@@ -17,7 +17,7 @@ export function useHistory(projectId: string, filter: HistoryFilter) {
     failure: (query.error as Failure | undefined) ?? null,
     isLoadingMore: query.isFetchingNextPage,
     refresh: query.refetch,
-    loadMore() {
+    loadMore: () => {
       if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
     },
   };

@@ -6,7 +6,10 @@ import { View } from 'react-native';
 import { Card, Notice, SectionTitle, Text } from '@/components/common';
 import { useFormat } from '@/i18n/use-format';
 
-const MOST_CODES_NAMED = 10;
+const MOST_NAMED = 10;
+
+export const firstFew = (items: readonly (string | number)[]) =>
+  items.slice(0, MOST_NAMED).join(', ') + (items.length > MOST_NAMED ? ' …' : '');
 
 export function Counts({ result }: { result: ImportResult }) {
   const { t } = useTranslation();
@@ -50,10 +53,13 @@ export function Warnings({ result }: { result: ImportResult }) {
   return importNotices.map((kind) => {
     const codes = byKind.get(kind)?.map(({ parcelCode }) => parcelCode);
     if (!codes) return null;
-    const named = codes.slice(0, MOST_CODES_NAMED).join(', ') + (codes.length > MOST_CODES_NAMED ? ' …' : '');
     const parcels = t('common.parcels', { count: codes.length });
     return (
-      <Notice key={kind} kind="warning" message={t(`import.notices.${kind}`, { parcels, codes: named })} />
+      <Notice
+        key={kind}
+        kind="warning"
+        message={t(`import.notices.${kind}`, { parcels, codes: firstFew(codes) })}
+      />
     );
   });
 }
@@ -85,6 +91,7 @@ export function RefusedRows({ errors, above, below }: Props) {
   const { t } = useTranslation();
   return (
     <FlashList
+      tabIndex={0}
       data={errors}
       keyExtractor={({ row }) => String(row)}
       renderItem={({ item }) => <RefusedRow error={item} />}

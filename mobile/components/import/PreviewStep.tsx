@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EmptyState, Notice, SectionTitle, SelectField, Text } from '@/components/common';
+import { firstFew } from './Findings';
 import { PreviewTable } from './PreviewTable';
 import { StepFrame } from './StepFrame';
 import type { StepProps } from './use-import';
@@ -44,7 +45,13 @@ export function PreviewStep({ flow, result }: StepProps) {
         <Notice kind="warning" message={t('import.otherLists', { names: preview.otherLists.join(', ') })} />
       )}
       {errors.length > 0 && (
-        <Notice kind="warning" message={t('import.errorsAhead', { count: errors.length })} />
+        <Notice
+          kind="warning"
+          message={t('import.errorsAhead', {
+            count: errors.length,
+            rows: firstFew(errors.map(({ row }) => row)),
+          })}
+        />
       )}
       {isEmpty ? (
         <EmptyState icon="table-off" message={t('import.noRows')} />

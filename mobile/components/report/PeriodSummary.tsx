@@ -41,7 +41,7 @@ export function PeriodSummary(state: ReportFormState) {
     <>
       <View className="flex-row flex-wrap gap-3">
         {(['periodStart', 'periodEnd'] as const).map((name) => (
-          <View key={name} className="min-w-36 flex-1">
+          <View key={name} className="grow basis-[9.5rem]">
             <FormDateField control={state.form.control} name={name} label={t(`report.fields.${name}`)} />
           </View>
         ))}

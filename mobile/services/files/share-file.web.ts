@@ -5,7 +5,7 @@ import type { DownloadedFile } from './workbook-file';
 const KEEP_MS = 120_000;
 
 /** A browser's way to hand over a file is a download. */
-export async function shareFile({ name, bytes }: DownloadedFile) {
+export function shareFile({ name, bytes }: DownloadedFile) {
   const href = URL.createObjectURL(new Blob([bytes], { type: WORKBOOK_TYPE }));
   Object.assign(document.createElement('a'), { href, download: name }).click();
   setTimeout(() => URL.revokeObjectURL(href), KEEP_MS);

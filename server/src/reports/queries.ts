@@ -49,10 +49,10 @@ export async function insertReport(tx: Sql, report: ReportRecord) {
   const copied = ['completedAt', 'code', 'address', 'areaHundredths'] as const;
   const rows = completedIn(tx, report.projectId, report)
     .leftJoin('users', 'users.id', 'parcels.completedBy')
-    .select(({ fn, val }) => [
-      val(report.id).as('reportId'),
+    .select((eb) => [
+      eb.val(report.id).as('reportId'),
       sql`row_number() over (order by "completedAt", code)`.as('position'),
-      fn.coalesce('aircraftId', val(report.aircraftId)).as('aircraftId'),
+      eb.fn.coalesce('aircraftId', eb.val(report.aircraftId)).as('aircraftId'),
     ])
     .select([...copied, 'completedBy', 'displayName']);
   await tx

@@ -31,7 +31,8 @@ export interface Table<Item> {
   total?: readonly CellValue[];
 }
 
-const A4 = 9 as ExcelJS.PaperSize;
+/** exceljs's enum of paper sizes exists only in its types. */
+const ON_A4: object = { paperSize: 9 };
 const ROWS_PER_TURN = 50;
 
 function addStyledRow(
@@ -63,7 +64,7 @@ export async function writeTable<Item>({ sheetName, columns, batches, above, tot
     views: above ? [] : [{ state: 'frozen', ySplit: 1 }],
     headerFooter: { oddFooter: '&C&P / &N' },
     pageSetup: {
-      paperSize: A4,
+      ...ON_A4,
       orientation: 'landscape',
       fitToPage: true,
       fitToHeight: 0,

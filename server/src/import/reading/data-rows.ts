@@ -7,17 +7,19 @@ import { ownCells, type Cell, type Sheet, type SheetRow } from './load-sheets';
 type Columns = ImportMapping['columns'];
 
 const TOTAL_WORD = '(?:소계|합계|총계|누계|총합계?|계|요약|(?:sub-?|grand)?totals?|sum)';
-const TOTAL_LABEL = new RegExp(`^[[(<]?${TOTAL_WORD}[\\])>:]*(?:\\(.*\\)|\\d[\\d,]*\\p{L}*)?$`, 'u');
+const TOTAL_LABEL = new RegExp(`^[[(<]?${TOTAL_WORD}[\\])>:]*(?:\\(.*\\))?$`);
+const COUNTED_TOTAL_LABEL = new RegExp(`^${TOTAL_WORD}:?\\d[\\d,]*(?:필지|건|개|parcels|rows)$`);
 const GROUP_TOTAL_LABEL = /(?:소계|합계|총계|\s계|\s요약|\b(?:sub-?)?total)$/i;
 const NOTE = /^(?:[※*#]|주\)|(?:비고|참고|출처|자료|작성\S*|notes?|source) ?:)/i;
 
 const cellIn = (row: SheetRow, letter?: string) => (letter ? row.cells.get(letter) : undefined);
 
+const namesTotal = ({ text }: Cell) => TOTAL_LABEL.test(fold(text)) || COUNTED_TOTAL_LABEL.test(fold(text));
+
 function isTotal(row: SheetRow, columns: Columns) {
-  const isLabel = (cell?: Cell) =>
-    !!cell && (TOTAL_LABEL.test(fold(cell.text)) || GROUP_TOTAL_LABEL.test(cell.text));
+  const isLabel = (cell?: Cell) => !!cell && (namesTotal(cell) || GROUP_TOTAL_LABEL.test(cell.text));
   const code = cellIn(row, columns.code);
-  if (code && TOTAL_LABEL.test(fold(code.text))) return true;
+  if (code && namesTotal(code)) return true;
   if (cellIn(row, columns.lat) ?? cellIn(row, columns.polygon)) {
     return !code && !cellIn(row, columns.address) && [...row.cells.values()].some(isLabel);
   }

@@ -146,12 +146,12 @@ describe('rows', () => {
   test('a parcel is not taken for a total or a note because of a word or a gap', async () => {
     const list = await read([
       [...HEADINGS, '비고'],
-      rows[0].with(1, '가온군 월계'),
+      rows[0].with(0, 'SUM01').with(1, '가온군 월계'),
       ['B-1', '', 5, null, null, '계'],
       ['B-2'],
     ]);
     expect(list).toMatchObject({
-      parcels: [{ code: 'A-001' }],
+      parcels: [{ code: 'SUM01' }],
       errors: [{ row: 3 }, { row: 4 }],
       skipped: 0,
     });

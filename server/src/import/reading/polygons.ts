@@ -76,7 +76,7 @@ export function interiorPoint(parts: readonly OutlinePart[]): Point {
   const geometry = toGeometry(parts);
   const validity = new IsValidOp(geometry);
   if (!validity.isValid()) {
-    const crosses = /intersection/.test(String(validity.getValidationError().getMessage()));
+    const crosses = /intersection/.test(validity.getValidationError().getMessage());
     throw new RowFault('polygon', crosses ? 'polygon_crosses' : 'polygon_invalid');
   }
   const { x, y } = InteriorPointArea.getInteriorPoint(geometry) as { x: number; y: number };

@@ -19,6 +19,13 @@ async function picture(page: Page) {
   return page.screenshot();
 }
 
+async function zoomTwice(page: Page, button: string) {
+  for (let step = 0; step < 2; step += 1) {
+    await page.waitForTimeout(ANIMATIONS_MS);
+    await press(page, button);
+  }
+}
+
 async function demoUser(url: string, email: string) {
   const credentials = { email, password: SAMPLE_PASSWORD };
   const { token, user } = await connect(url).signIn({ body: credentials });
@@ -80,8 +87,12 @@ export async function tourAsPilot(browser: Browser, url: string, language: Langu
   await press(page, words.projectHome.workMode);
   await press(page, words.location.understood);
   await press(page, words.workMode.locate);
+  await page.getByRole('radio', { name: words.common.all }).click();
+  await zoomTwice(page, words.workMode.zoomOut);
   const map = await picture(page);
+  await zoomTwice(page, words.workMode.zoomIn);
 
+  await page.waitForTimeout(ANIMATIONS_MS);
   const dialog = await tapParcel(page, started.code);
   const sheet = await picture(page);
 

@@ -3,6 +3,7 @@ import { koreanDay, newProjectSchema, projectTypes, type Project } from '@pestwo
 import { useState } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
 import type { RootScreenProps } from '@/app/routes';
 import {
   Button,
@@ -22,7 +23,7 @@ import { DeleteProjectDialog } from './DeleteProjectDialog';
 import { ProjectDates } from './ProjectDates';
 import { useMakeProject } from './use-make-project';
 
-const startingValues = (project: Project | undefined, today: string) => ({
+const startingValues = (project: Project | undefined, today: string): z.input<typeof newProjectSchema> => ({
   name: project?.name ?? '',
   type: project?.type ?? 'joint',
   crop: project?.crop ?? '',

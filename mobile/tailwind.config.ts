@@ -6,7 +6,7 @@ import { colors, fonts, sizes, statusColors } from './theme/tokens';
 
 // Text follows the reader's font size; gaps stay put, in the browser as on a phone.
 const spacing = Object.fromEntries(
-  Object.entries<string>(defaultTheme.spacing).map(([step, size]) => [
+  Object.entries(defaultTheme.spacing as Record<string, string>).map(([step, size]) => [
     step,
     size.endsWith('rem') ? `${parseFloat(size) * 16}px` : size,
   ]),

@@ -57,7 +57,8 @@ describe.each(databaseKinds)('storage faults on %s', (kind) => {
 
   it('fails its health check and refuses writes while the database is lost', async () => {
     const { server, pilot, parcel, move } = await openLoggedServer();
-    const name = server.storage.databaseUrl?.split('/').at(-1).split('?')[0];
+    const { databaseUrl } = server.storage;
+    const name = databaseUrl && new URL(databaseUrl).pathname.slice(1);
     if (name) {
       await administerPostgres(`alter database ${name} allow_connections false`);
       await administerPostgres(

@@ -11,9 +11,9 @@ const serverUrl = process.env.TEST_DATABASE_URL ?? '';
 /** SQLite always, and PostgreSQL when TEST_DATABASE_URL names a server where databases may be created. */
 export const databaseKinds: DatabaseKind[] = serverUrl ? ['sqlite', 'postgres'] : ['sqlite'];
 
-export async function administerPostgres(statement: string) {
-  if (!serverUrl) throw new Error('Set TEST_DATABASE_URL to test on PostgreSQL.');
-  const client = new pg.Client(serverUrl);
+export async function administerPostgres(statement: string, url = serverUrl) {
+  if (!url) throw new Error('Set TEST_DATABASE_URL to test on PostgreSQL.');
+  const client = new pg.Client(url);
   await client.connect();
   await client.query(statement).finally(() => client.end());
 }

@@ -63,6 +63,10 @@ export async function bundleServer(outdir: string) {
     platform: 'node',
     target: 'node20',
     external: ['better-sqlite3'],
+    // Node keeps the source in memory, at twice the size if a comment is not ASCII. Names stay, for stack traces.
+    minifyWhitespace: true,
+    lineLimit: 120,
+    legalComments: 'linked',
     logOverride: { 'package.json': 'silent' },
     // The bundled CommonJS packages load Node's own modules with require.
     banner: {

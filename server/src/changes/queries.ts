@@ -75,7 +75,6 @@ export const selectOpenRefusals = (db: Sql, projectId: string) =>
         ),
       ),
     )
-    .orderBy('entry.number', 'desc')
     .execute();
 
 export const findRefusedCompletion = ({ tx, projectId }: ProjectWrite, entryId: string) =>

@@ -1,6 +1,7 @@
-import { koreanWallClock, type HistoryEntry, type LogAction, type Status } from '@pestwork/core';
+import { koreanWallClock, type LogAction, type Status } from '@pestwork/core';
 import { DELETED_ACCOUNT } from '../spreadsheets/cells';
 import type { TableColumn } from '../spreadsheets/write-table';
+import type { ShownEntry } from './queries';
 
 const actionLabels: Record<LogAction, string> = {
   create_project: '프로젝트 생성 Project created',
@@ -34,7 +35,7 @@ const statusLabels: Record<Status, string> = {
 const TIME_FORMAT = 'yyyy-mm-dd hh:mm:ss';
 const DEGREES = '0.00000';
 
-export const historyColumns: TableColumn<HistoryEntry>[] = [
+export const historyColumns: TableColumn<ShownEntry>[] = [
   {
     heading: ['일시', 'Time (KST)'],
     width: 19,

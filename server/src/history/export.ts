@@ -6,32 +6,23 @@ import { route } from '../http/route';
 import { findProject } from '../projects/queries';
 import { writeProject } from '../projects/write';
 import { sendWorkbook, type WorkbookFile } from '../spreadsheets/send-workbook';
-import { writeTable } from '../spreadsheets/write-table';
+import { ROWS_PER_BATCH, writeTable } from '../spreadsheets/write-table';
 import { historyColumns } from './export-columns';
 import { logAction } from './log';
-import { filteredEntries, toHistoryEntry } from './queries';
+import { findEntrySpan, readShownEntries } from './queries';
 
-const ENTRIES_PER_READ = 1000;
 const EXPORTS_AT_ONCE = 2;
 
 async function exportHistory(context: ProjectContext, filter: HistoryFilter): Promise<WorkbookFile> {
-  const entries = filteredEntries(context.database.read, context.projectId, filter);
-  const pastLimit = entries.clearSelect().select('entry.number').offset(limits.exportRows).limit(1);
-  if (await pastLimit.executeTakeFirst()) throw new Refusal('export_too_large');
+  const { database, projectId } = context;
+  const { count, first, last } = await findEntrySpan(database.read, projectId, filter);
+  if (count > limits.exportRows) throw new Refusal('export_too_large');
 
-  let count = 0;
-  async function* batches() {
-    let rows = await entries.limit(ENTRIES_PER_READ).execute();
-    for (let last = rows.at(-1); last; last = rows.at(-1)) {
-      count += rows.length;
-      yield rows.map(toHistoryEntry);
-      rows = await entries.where('entry.number', '<', last.number).limit(ENTRIES_PER_READ).execute();
-    }
-  }
+  const span = { first: first ?? 1, last: last ?? 0, batchSize: ROWS_PER_BATCH };
   const content = await writeTable({
     sheetName: '작업 이력 History',
     columns: historyColumns,
-    batches: batches(),
+    batches: readShownEntries(database.read, projectId, filter, span),
   });
 
   const project = await writeProject(context, async (write) => {

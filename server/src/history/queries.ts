@@ -6,19 +6,14 @@ import type { Tables } from '../database/tables';
 
 export type LogRow = Tables['logEntries'];
 
-const entryColumns = [
-  'id',
-  'projectId',
+const shownColumns = [
   'action',
-  'userId',
-  'parcelId',
   'parcelCode',
   'fromStatus',
   'toStatus',
   'reason',
   'note',
   'aircraftId',
-  'subjectId',
   'count',
   'lat',
   'lng',
@@ -26,10 +21,11 @@ const entryColumns = [
   'serverTime',
   'timeAdjusted',
 ] as const;
+const idColumns = ['id', 'projectId', 'userId', 'parcelId', 'subjectId'] as const;
 
 /** Needs the project's lock, which makes the next number safe to take. Columns left out are null. */
 export const insertEntry = prepared((tx, entry: Partial<Omit<LogRow, 'number'>>) => {
-  const row = pick(entry as LogRow, entryColumns);
+  const row = pick(entry as LogRow, [...idColumns, ...shownColumns]);
   const last = tx
     .selectFrom('logEntries')
     .select(({ fn }) => fn.max('number').as('last'))
@@ -38,18 +34,13 @@ export const insertEntry = prepared((tx, entry: Partial<Omit<LogRow, 'number'>>)
 });
 
 /** Names are looked up on reading, so the log holds none that a deleted account would leave behind. */
-export const namedEntries = (db: Sql, projectId: string) =>
-  db
+function shownEntries(db: Sql, projectId: string, filter: HistoryFilter) {
+  let query = db
     .selectFrom('logEntries as entry')
     .leftJoin('users as author', 'author.id', 'entry.userId')
     .leftJoin('users as subject', 'subject.id', 'entry.subjectId')
-    .select(entryColumns.map((column) => `entry.${column}` as const))
-    .select(['entry.number', 'author.displayName as userName', 'subject.displayName as subjectName'])
+    .select([...shownColumns, 'author.displayName as userName', 'subject.displayName as subjectName'])
     .where('entry.projectId', '=', projectId);
-
-/** Newest first. To page, add `.where('entry.number', '<', last.number).limit(n)`. */
-export function filteredEntries(db: Sql, projectId: string, filter: HistoryFilter) {
-  let query = namedEntries(db, projectId).orderBy('entry.number', 'desc');
   if (filter.userId) query = query.where('entry.userId', '=', filter.userId);
   if (filter.parcelId) query = query.where('entry.parcelId', '=', filter.parcelId);
   if (filter.action) query = query.where('entry.action', '=', filter.action);
@@ -58,13 +49,58 @@ export function filteredEntries(db: Sql, projectId: string, filter: HistoryFilte
   return query;
 }
 
-type NamedRow = LogRow & Pick<HistoryEntry, 'userName' | 'subjectName'>;
+/** Newest first, and whole. */
+export const namedEntries = (db: Sql, projectId: string, filter: HistoryFilter = {}) =>
+  shownEntries(db, projectId, filter)
+    .select(['entry.number', ...idColumns.map((column) => `entry.${column}` as const)])
+    .orderBy('entry.number', 'desc');
 
-export const toHistoryEntry = (row: NamedRow): HistoryEntry => ({
-  ...pick(row, entryColumns),
-  userName: row.userName,
-  subjectName: row.subjectName,
-  timeAdjusted: row.timeAdjusted === 1,
+export function selectEntryPage(
+  db: Sql,
+  projectId: string,
+  filter: HistoryFilter,
+  { before, limit }: { before?: number; limit: number },
+) {
+  const query = namedEntries(db, projectId, filter).limit(limit);
+  return (before === undefined ? query : query.where('entry.number', '<', before)).execute();
+}
+
+/** How many entries pass the filter, and the numbers between which they lie. */
+export const findEntrySpan = (db: Sql, projectId: string, filter: HistoryFilter) =>
+  shownEntries(db, projectId, filter)
+    .clearSelect()
+    .select(({ fn }) => [
+      fn.countAll<number>().as('count'),
+      fn.min<number | null>('entry.number').as('first'),
+      fn.max<number | null>('entry.number').as('last'),
+    ])
+    .executeTakeFirstOrThrow();
+
+/**
+ * Newest first, without ids. Each read has both its ends, so none is long, however sparse the filter or
+ * poor the query plan.
+ */
+export async function* readShownEntries(
+  db: Sql,
+  projectId: string,
+  filter: HistoryFilter,
+  { first, last, batchSize }: { first: number; last: number; batchSize: number },
+) {
+  const entries = shownEntries(db, projectId, filter).orderBy('entry.number', 'desc');
+  for (let upTo = last; upTo >= first; upTo -= batchSize) {
+    yield await entries
+      .where('entry.number', '<=', upTo)
+      .where('entry.number', '>', upTo - batchSize)
+      .execute();
+  }
+}
+
+type Names = Pick<HistoryEntry, 'userName' | 'subjectName'>;
+export type ShownEntry = Pick<LogRow, (typeof shownColumns)[number]> & Names;
+
+export const toHistoryEntry = ({ number, timeAdjusted, ...entry }: LogRow & Names): HistoryEntry => ({
+  ...entry,
+  timeAdjusted: timeAdjusted === 1,
 });
 
 export async function hasRecordedWork(db: Sql, projectId: string, parcelId: string) {
@@ -77,14 +113,4 @@ export async function hasRecordedWork(db: Sql, projectId: string, parcelId: stri
     .limit(1)
     .executeTakeFirst();
   return entry !== undefined;
-}
-
-export function selectEntryPage(
-  db: Sql,
-  projectId: string,
-  filter: HistoryFilter,
-  { before, limit }: { before?: number; limit: number },
-) {
-  const query = filteredEntries(db, projectId, filter).limit(limit);
-  return (before === undefined ? query : query.where('entry.number', '<', before)).execute();
 }

@@ -1,5 +1,5 @@
 import { limits, mappingProblems, Refusal, type ImportResult, type MappingProblem } from '@pestwork/core';
-import { insertRows } from '../database/bulk';
+import { insertRows, updateParcelRows } from '../database/bulk';
 import type { Sql } from '../database/sql';
 import { logAction } from '../history/log';
 import type { ProjectContext } from '../http/context';
@@ -8,7 +8,7 @@ import { newParcelRows, type ParcelRow } from '../parcels/rows';
 import { writeProject, type ProjectWrite } from '../projects/write';
 import { selectMembers } from '../team/member-queries';
 import { planImport, type ImportPlan } from './plan';
-import { refreshRows, selectByCodes, updateImportedRows } from './queries';
+import { refreshRows, selectByCodes } from './queries';
 import type { ParcelList } from './reading/read-list';
 import { fieldLabels } from './reading/row-fault';
 
@@ -27,11 +27,12 @@ async function planFor(db: Sql, projectId: string, list: ParcelList, known: Parc
   return plan;
 }
 
-async function save(write: ProjectWrite, { additions, revisions, updated }: ImportPlan) {
+async function save(write: ProjectWrite, { additions, revisions, revisedColumns, updated }: ImportPlan) {
   const { tx, changeNumber } = write;
   await insertRows(tx, 'parcels', newParcelRows(write, additions));
-  await updateImportedRows(
+  await updateParcelRows(
     tx,
+    [...revisedColumns, 'changeNumber'],
     revisions.map((row) => ({ ...row, changeNumber })),
   );
   const count = additions.length + updated;

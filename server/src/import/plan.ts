@@ -1,14 +1,26 @@
 import { readOutline, toHundredths, type ImportNotice, type RowError } from '@pestwork/core';
 import type { NewParcel, ParcelRow } from '../parcels/rows';
 import { outlineContains } from './outline-contains';
-import { importedColumns } from './queries';
 import type { ListedParcel } from './reading/read-parcels';
 import { RowFault, toRowError } from './reading/row-fault';
+
+/** All that an import may change on a known parcel. Status and version are not among them. */
+const importedColumns = [
+  'address',
+  'areaHundredths',
+  'lat',
+  'lng',
+  'polygonWkt',
+  'assigneeId',
+  'assigneeEmail',
+] as const;
 
 export interface ImportPlan {
   additions: NewParcel[];
   /** Known parcels as they will be. Those that the list leaves as they are need not reach the phones again. */
   revisions: ParcelRow[];
+  /** The columns in which any revision differs. Only these are written. */
+  revisedColumns: Set<(typeof importedColumns)[number]>;
   updated: number;
   notices: ImportNotice[];
   errors: RowError[];
@@ -57,13 +69,22 @@ export function planImport(
 ) {
   const byCode = new Map(knownRows.map((row) => [row.code, row]));
   const memberIds = new Map(members.map(({ email, userId }) => [email, userId]));
-  const plan: ImportPlan = { additions: [], revisions: [], updated: 0, notices: [], errors: [] };
+  const plan: ImportPlan = {
+    additions: [],
+    revisions: [],
+    revisedColumns: new Set(),
+    updated: 0,
+    notices: [],
+    errors: [],
+  };
   for (const listed of list) {
     const { code, address, areaM2, position } = listed;
     const known = byCode.get(code);
     if (known) {
       const { revised, notices } = revise(known, listed, memberIds);
-      if (importedColumns.some((name) => revised[name] !== known[name])) plan.revisions.push(revised);
+      const differing = importedColumns.filter((name) => revised[name] !== known[name]);
+      for (const name of differing) plan.revisedColumns.add(name);
+      if (differing.length > 0) plan.revisions.push(revised);
       plan.notices.push(...notices);
       plan.updated += 1;
     } else if (areaM2 !== undefined && position) {

@@ -1,18 +1,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { inChunks, insertRows } from '../database/bulk';
+import { inChunks } from '../database/bulk';
 import type { Sql } from '../database/sql';
 import type { ParcelRow } from '../parcels/rows';
-
-/** All that an import may change on a known parcel. Status and version are not among them. */
-export const importedColumns = [
-  'address',
-  'areaHundredths',
-  'lat',
-  'lng',
-  'polygonWkt',
-  'assigneeId',
-  'assigneeEmail',
-] as const;
 
 const parcelsOf = (db: Sql, projectId: string) => db.selectFrom('parcels').where('projectId', '=', projectId);
 
@@ -38,16 +27,3 @@ export async function refreshRows(db: Sql, projectId: string, rows: readonly Par
   const outdated = new Set([...changed, ...gone].map(({ id }) => id));
   return rows.filter(({ id }) => !outdated.has(id)).concat(changed);
 }
-
-export const updateImportedRows = (tx: Sql, rows: readonly ParcelRow[]) =>
-  insertRows(tx, 'parcels', rows, (insert) =>
-    insert.onConflict((conflict) =>
-      conflict
-        .column('id')
-        .doUpdateSet((eb) =>
-          Object.fromEntries(
-            [...importedColumns, 'changeNumber' as const].map((name) => [name, eb.ref(`excluded.${name}`)]),
-          ),
-        ),
-    ),
-  );

@@ -7,8 +7,6 @@ export type ReportRecord = Tables['reports'];
 export type ReportRow = Tables['reportRows'];
 export type Period = Pick<ReportHeader, 'periodStart' | 'periodEnd'>;
 
-const ROWS_PER_READ = 1000;
-
 const completed = (db: Sql, projectId: string) =>
   db.selectFrom('parcels').where('projectId', '=', projectId).where('status', '=', 'completed');
 
@@ -74,9 +72,12 @@ export const selectReports = (db: Sql, projectId: string) =>
 export const findReport = (db: Sql, id: string) =>
   db.selectFrom('reports').selectAll().where('id', '=', id).executeTakeFirst();
 
-export async function* readReportRows(db: Sql, { id, parcelCount }: ReportRecord) {
+export async function* readReportRows(db: Sql, { id, parcelCount }: ReportRecord, batchSize: number) {
   const rows = db.selectFrom('reportRows').selectAll().where('reportId', '=', id).orderBy('position');
-  for (let taken = 0; taken < parcelCount; taken += ROWS_PER_READ) {
-    yield await rows.where('position', '>', taken).limit(ROWS_PER_READ).execute();
+  for (let taken = 0; taken < parcelCount; taken += batchSize) {
+    yield await rows
+      .where('position', '>', taken)
+      .where('position', '<=', taken + batchSize)
+      .execute();
   }
 }

@@ -11,7 +11,7 @@ import {
   literal,
   type CellValue,
 } from '../spreadsheets/cells';
-import { writeTable, type TableColumn } from '../spreadsheets/write-table';
+import { ROWS_PER_BATCH, writeTable, type TableColumn } from '../spreadsheets/write-table';
 import { findReport, readReportRows, type ReportRecord, type ReportRow } from './queries';
 
 const DAY = 'yyyy-mm-dd';
@@ -121,7 +121,7 @@ export async function reportFile({ database }: ProjectContext, reportId: string)
   const content = await writeTable({
     sheetName: '방제 실적 Report',
     columns: columnsOf(report),
-    batches: readReportRows(database.read, report),
+    batches: readReportRows(database.read, report, ROWS_PER_BATCH),
     above: (sheet) => addHeaderBlock(sheet, report),
     total: [null, '합계 Total', null, null, null, fromHundredths(area), null, null, litresOn(area, report)],
   });

@@ -28,7 +28,7 @@ export const headingStyle = {
 const ESCAPE_LOOKALIKE = /_(?=x[\dA-Fa-f]{4}_)/g;
 
 /** A string is written as text, never as a formula. Only `_x0041_` would be misread, as an escaped A. */
-export function literal(value: CellValue): ExcelJS.CellValue {
+export function literal(value: CellValue): CellValue | { richText: [ExcelJS.RichText] } {
   if (typeof value !== 'string' || !value.includes('_x')) return value;
   return { richText: [{ text: value.replace(ESCAPE_LOOKALIKE, '_x005F_') }] };
 }

@@ -1,16 +1,8 @@
 import { PassThrough } from 'node:stream';
-import { buffer } from 'node:stream/consumers';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import ExcelJS from 'exceljs';
-import {
-  aligned,
-  bodyStyle,
-  headingStyle,
-  heightFor,
-  literal,
-  ONE_LINE_HEIGHT,
-  type CellValue,
-} from './cells';
+import { aligned, bodyStyle, headingStyle, type CellValue } from './cells';
+import { rowWriter } from './row-writer';
 
 export interface TableColumn<Item> {
   /** Korean, then English. */
@@ -33,31 +25,15 @@ export interface Table<Item> {
 
 /** exceljs's enum of paper sizes exists only in its types. */
 const ON_A4: object = { paperSize: 9 };
-const ROWS_PER_TURN = 50;
-
-function addStyledRow(
-  sheet: ExcelJS.Worksheet,
-  values: readonly CellValue[],
-  styles: Partial<ExcelJS.Style>[],
-) {
-  const row = sheet.addRow([]);
-  styles.forEach((style, index) => {
-    const value = values[index] ?? null;
-    if (value === null && !style.fill) return;
-    const cell = row.getCell(index + 1);
-    cell.value = literal(value);
-    // exceljs looks a style up by identity, and is several times slower with a copy for each cell.
-    cell.style = style;
-    const height = heightFor(value, sheet.getColumn(index + 1).width ?? 0);
-    if (height > (row.height || ONE_LINE_HEIGHT)) row.height = height;
-  });
-  return row;
-}
+/** Longer batches outlive the young generation of the heap, and the process swells with their garbage. */
+export const ROWS_PER_BATCH = 100;
+/** exceljs never waits for its zip stream, which takes 64 KB a turn. With fewer turns, the XML piles up. */
+const ROWS_PER_TURN = 20;
 
 /** Writes a one-sheet workbook that prints on A4, letting other requests in between its rows. */
 export async function writeTable<Item>({ sheetName, columns, batches, above, total }: Table<Item>) {
   const stream = new PassThrough();
-  const file = buffer(stream);
+  const chunks = stream.toArray();
   const workbook = new ExcelJS.stream.xlsx.WorkbookWriter({ stream, useStyles: true });
   workbook.creator = workbook.lastModifiedBy = 'Pest Control Work Manager';
   const sheet = workbook.addWorksheet(sheetName, {
@@ -76,39 +52,35 @@ export async function writeTable<Item>({ sheetName, columns, batches, above, tot
     numFmt: format,
     alignment: aligned(align),
   }));
-  // A blank cell is left unwritten, and takes its borders from its column.
   sheet.columns = columns.map(({ width }, index) => ({ width, style: styles[index] }));
-  above?.(sheet);
 
-  const titles = columns.map(({ heading }) => heading.join('\n'));
-  const headings = addStyledRow(
-    sheet,
-    titles,
-    titles.map(() => headingStyle),
-  );
+  above?.(sheet);
+  const headings = sheet.addRow(columns.map(({ heading }) => heading.join('\n')));
+  headings.eachCell((cell) => (cell.style = headingStyle));
   headings.height = 32;
   sheet.pageSetup.printTitlesRow = `${headings.number}:${headings.number}`;
   if (!above) sheet.autoFilter = { from: { row: 1, column: 1 }, to: { row: 1, column: columns.length } };
   headings.commit();
 
+  const writeRow = rowWriter(sheet, styles);
+  let rowNumber = headings.number;
   for await (const batch of batches) {
-    for (const [index, item] of batch.entries()) {
-      addStyledRow(
-        sheet,
+    for (const item of batch) {
+      writeRow(
+        ++rowNumber,
         columns.map(({ value }) => value(item)),
-        styles,
-      ).commit();
-      if (index % ROWS_PER_TURN === 0) await nextTurn();
+      );
+      if (rowNumber % ROWS_PER_TURN === 0) await nextTurn();
     }
+    await nextTurn();
   }
   if (total) {
     const { font, fill } = headingStyle;
-    addStyledRow(
+    rowWriter(
       sheet,
-      total,
       styles.map((style) => ({ ...style, font, fill })),
-    );
+    )(rowNumber + 1, total);
   }
   await workbook.commit();
-  return file;
+  return Buffer.concat(await chunks);
 }

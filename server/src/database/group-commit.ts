@@ -5,6 +5,8 @@ import type { SqliteConnection } from './sqlite-connection';
 
 /** After this long a group commits and lets the server answer, and the writes left over form the next one. */
 const MOST_GROUP_MS = 20;
+/** A status change touches about ten pages, many of them again and again, so they are copied back seldom. */
+const CHECKPOINT_EVERY_MS = 1000;
 
 interface Job {
   work: (tx: Sql) => Promise<unknown>;
@@ -23,6 +25,7 @@ export class GroupCommit {
   private waiting: Job[] = [];
   private draining: Promise<void> | undefined;
   private flushes = true;
+  private checkpointDue = 0;
 
   constructor(
     private readonly connection: SqliteConnection,
@@ -45,7 +48,11 @@ export class GroupCommit {
   private async drain() {
     while (this.waiting.length > 0) {
       await nextTurn();
+      const start = performance.now();
       await this.commitGroup(this.waiting.splice(0));
+      // After a long write, such as an import, those who waited for it come first.
+      const wasLong = performance.now() - start > 2 * MOST_GROUP_MS;
+      if (start > this.checkpointDue && !wasLong) await this.checkpoint();
     }
     this.draining = undefined;
   }
@@ -66,6 +73,17 @@ export class GroupCommit {
       for (const job of group) job.reject(error);
       this.rollBack();
     }
+  }
+
+  /** Copies the log into the database once the answers have left. SQLite would do it inside a commit. */
+  private async checkpoint() {
+    await nextTurn();
+    try {
+      this.connection.run('pragma wal_checkpoint(passive)');
+    } catch {
+      // The pages stay in the log, and a full disk is reported by the write that meets it.
+    }
+    this.checkpointDue = performance.now() + CHECKPOINT_EVERY_MS;
   }
 
   private rollBack() {

@@ -13,8 +13,8 @@ export function openSqlite(dataDir: string): Database {
   const writer = new SqliteConnection(file, [
     'journal_mode = WAL',
     'synchronous = FULL',
-    // A status change touches about ten pages, many of them again and again. Copy them back less often.
-    'wal_autocheckpoint = 4000',
+    // Only a ceiling, of about 100 MB: `GroupCommit` chooses its own moments.
+    'wal_autocheckpoint = 25000',
     'foreign_keys = ON',
     'temp_store = MEMORY',
     'secure_delete = ON',

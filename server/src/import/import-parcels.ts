@@ -8,7 +8,7 @@ import { newParcelRows, type ParcelRow } from '../parcels/rows';
 import { writeProject, type ProjectWrite } from '../projects/write';
 import { selectMembers } from '../team/member-queries';
 import { planImport, type ImportPlan } from './plan';
-import { refreshRows, selectByCodes } from './queries';
+import { selectByCodes, selectChangesSince } from './queries';
 import type { ParcelList } from './reading/read-list';
 import { fieldLabels } from './reading/row-fault';
 
@@ -20,11 +20,39 @@ function incompleteMapping(problems: MappingProblem[]) {
   return new Refusal('mapping_incomplete', { message: `${causes.join(' ')} Say which in the mapping.` });
 }
 
-async function planFor(db: Sql, projectId: string, list: ParcelList, known: ParcelRow[]) {
-  const plan = planImport(list.parcels, known, await selectMembers(db, { projectId }));
-  const parcelCount = (await countParcels(db, projectId)) + plan.additions.length;
+/** A plan, with the rows and members that it rests on. */
+interface Draft {
+  plan: ImportPlan;
+  known: ParcelRow[];
+  members: Parameters<typeof planImport>[2];
+}
+
+async function draftPlan({ database, projectId }: ProjectContext, { parcels }: ParcelList): Promise<Draft> {
+  const known = await selectByCodes(
+    database.read,
+    projectId,
+    parcels.map(({ code }) => code),
+  );
+  const members = await selectMembers(database.read, { projectId });
+  return { known, members, plan: planImport(parcels, known, members) };
+}
+
+/** Plans again only if the team, or a parcel of the list, has changed since change `since`. */
+async function confirmPlan({ tx, projectId }: ProjectWrite, list: ParcelList, draft: Draft, since: number) {
+  const { changed, ids } = await selectChangesSince(tx, projectId, since);
+  const members = await selectMembers(tx, { projectId });
+  const codes = new Set(changed.map(({ code }) => code));
+  const unchanged = draft.known.filter(({ id }) => !ids.has(id));
+  const stillHolds =
+    unchanged.length === draft.known.length &&
+    !list.parcels.some(({ code }) => codes.has(code)) &&
+    String(members.map(({ userId }) => userId)) === String(draft.members.map(({ userId }) => userId));
+  return stillHolds ? draft.plan : planImport(list.parcels, unchanged.concat(changed), members);
+}
+
+async function requireRoom(db: Sql, projectId: string, { additions }: ImportPlan) {
+  const parcelCount = (await countParcels(db, projectId)) + additions.length;
   if (parcelCount > limits.parcelsPerProject) throw new Refusal('project_full');
-  return plan;
 }
 
 async function save(write: ProjectWrite, { additions, revisions, revisedColumns, updated }: ImportPlan) {
@@ -59,17 +87,16 @@ function resultOf({ parcels, preview, errors, ...list }: ParcelList, plan: Impor
 export async function importParcels(context: ProjectContext, list: ParcelList, commit: boolean) {
   const { database, projectId, latestChange } = context;
   if (commit && list.mappingProblems.length > 0) throw incompleteMapping(list.mappingProblems);
-  // Read before the lock is taken, so that the crew's status changes wait only for the writing.
-  const known = await selectByCodes(
-    database.read,
-    projectId,
-    list.parcels.map(({ code }) => code),
-  );
-  if (!commit) return resultOf(list, await planFor(database.read, projectId, list, known));
+  // Planned before the lock is taken, so that the crew's status changes wait only for the writing.
+  const draft = await draftPlan(context, list);
+  if (!commit) {
+    await requireRoom(database.read, projectId, draft.plan);
+    return resultOf(list, draft.plan);
+  }
 
   const saved = await writeProject(context, async (write) => {
-    const current = await refreshRows(write.tx, projectId, known, latestChange);
-    const plan = await planFor(write.tx, projectId, list, current);
+    const plan = await confirmPlan(write, list, draft, latestChange);
+    await requireRoom(write.tx, projectId, plan);
     await save(write, plan);
     return plan;
   });

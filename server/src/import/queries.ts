@@ -15,8 +15,8 @@ export async function selectByCodes(db: Sql, projectId: string, codes: readonly 
   return rows;
 }
 
-/** Brings rows that were read after change `since` up to date, without reading them all again. */
-export async function refreshRows(db: Sql, projectId: string, rows: readonly ParcelRow[], since: number) {
+/** The parcels that were altered or added after change `since`, and the ids of those and of removed ones. */
+export async function selectChangesSince(db: Sql, projectId: string, since: number) {
   const changed = await parcelsOf(db, projectId).selectAll().where('changeNumber', '>', since).execute();
   const gone = await db
     .selectFrom('goneParcels')
@@ -24,6 +24,5 @@ export async function refreshRows(db: Sql, projectId: string, rows: readonly Par
     .where('projectId', '=', projectId)
     .where('changeNumber', '>', since)
     .execute();
-  const outdated = new Set([...changed, ...gone].map(({ id }) => id));
-  return rows.filter(({ id }) => !outdated.has(id)).concat(changed);
+  return { changed, ids: new Set([...changed, ...gone].map(({ id }) => id)) };
 }

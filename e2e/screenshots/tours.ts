@@ -1,11 +1,11 @@
 import type { Browser, Page } from '@playwright/test';
-import * as resources from '../../mobile/i18n/resources';
 import { demoLead, demoPilots } from '../../scripts/demo/seed';
 import { connect } from '../../scripts/samples/api';
 import { loadParcels, SAMPLE_PASSWORD } from '../../scripts/samples/crew';
 import { inTurn } from '../../scripts/samples/random';
 import { newPhone, signIn, type PhoneOptions } from '../support/phone';
 import { press } from '../support/project-home';
+import { wordsIn } from '../support/words';
 import { tapParcel } from '../support/work-mode';
 
 export const PHONE = { width: 375, height: 760 };
@@ -47,7 +47,7 @@ async function demoUser(url: string, email: string) {
 }
 
 export async function tourAsLead(browser: Browser, url: string, language: Language) {
-  const words = resources[language];
+  const words = wordsIn(language);
   const lead = await demoUser(url, demoLead.email);
   const page = await lead.openPhone(browser, { locale: locales[language] });
   const projects = await picture(page);
@@ -73,7 +73,7 @@ export async function tourAsLead(browser: Browser, url: string, language: Langua
 
 /** Its changes are made offline and never sent, so that each language shows the same data. */
 export async function tourAsPilot(browser: Browser, url: string, language: Language) {
-  const words = resources[language];
+  const words = wordsIn(language);
   const pilot = await demoUser(url, inTurn(demoPilots, 0).email);
   const { parcels } = await loadParcels(pilot, pilot.job.id);
   const started = inTurn(

@@ -2,20 +2,20 @@ import { expect, test, type Page } from '@playwright/test';
 import axe from 'axe-core';
 import { createInstance } from 'i18next';
 import { require as requireSource } from 'tsx/cjs/api';
+import { wordsIn } from './words';
 
 // Playwright's own loader cannot read the app's modules.
-const resources = requireSource('../../mobile/i18n/resources.ts', import.meta.url);
 const { sizes } = requireSource('../../mobile/theme/tokens.ts', import.meta.url);
 
 const rawText = new RegExp(
-  `\\b(${Object.keys(resources.en).join('|')})\\.[a-zA-Z]\\S*|{{\\w*|undefined|NaN`,
+  `\\b(${Object.keys(wordsIn('en')).join('|')})\\.[a-zA-Z]\\S*|{{\\w*|undefined|NaN`,
   'g',
 );
 
 export const translator = (lng: string) =>
   createInstance().init({
     lng,
-    resources: { [lng]: { translation: resources[lng] } },
+    resources: { [lng]: { translation: wordsIn(lng) } },
     interpolation: { escapeValue: false },
     showSupportNotice: false,
   });

@@ -1,5 +1,6 @@
 import { POLL_INTERVAL_MS } from '@pestwork/core';
 import { useCallback } from 'react';
+import { shallowEqual } from 'react-redux';
 import { pullParcels, selectParcelView } from '@/store/parcels';
 import { refreshProject } from '@/store/projects';
 import { usePolling } from './use-polling';
@@ -13,10 +14,16 @@ export function useParcels(projectId: string) {
   return {
     view: useAppSelector((state) => selectParcelView(state, projectId)),
     failure: useAppSelector((state) => state.parcels[projectId]?.failure ?? null),
-    availableOffline: useAppSelector((state) => state.parcels[projectId]?.availableOffline ?? true),
     refresh: useCallback(() => dispatch(pullParcels(projectId)), [dispatch, projectId]),
   };
 }
+
+/** Those of these parcels that still exist. It renders again only when one of them changes. */
+export const useParcelsById = (projectId: string, parcelIds: readonly string[]) =>
+  useAppSelector((state) => {
+    const view = selectParcelView(state, projectId);
+    return parcelIds.flatMap((id) => view?.find(id) ?? []);
+  }, shallowEqual);
 
 /** Keeps an open project current. A screen that shows who is online also polls `refreshProject`, faster. */
 export function useProjectPolling(projectId: string) {

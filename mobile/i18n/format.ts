@@ -7,6 +7,9 @@ export type Language = 'en' | 'ko';
 export const formatNumber = (value: number, decimals = 0) =>
   value.toFixed(decimals).replace(/^-?\d+/, (whole) => whole.replace(/\B(?=(\d{3})+$)/g, ','));
 
+/** The parts that are there, with a dot between them. */
+export const dotted = (...parts: (string | false | null | undefined)[]) => parts.filter(Boolean).join(' · ');
+
 const upTo = (value: number, decimals: number) =>
   formatNumber(value, decimals).replace(/(\.\d*[1-9])0+$|\.0+$/, '$1');
 

@@ -1,8 +1,9 @@
 import { fieldProblems, problem, refusals } from '@pestwork/core';
 import { i18n } from '.';
+import en from './en.json';
 import { formats } from './format';
+import ko from './ko.json';
 import { failureText, problemText } from './messages';
-import { en, ko } from './resources';
 
 const leaves = (tree, prefix = '') =>
   Object.entries(tree).flatMap(([key, value]) =>

@@ -17,6 +17,8 @@ export interface AppServices {
   random(): number;
   /** Returns a function that cancels it. */
   schedule(task: () => void, delayMs: number): () => void;
+  /** Runs `task` once what has just changed is on the screen. */
+  afterPaint(task: () => void): void;
   /** Returns a function that stops watching. */
   watchWakes(listener: (wake: Wake) => void): () => void;
 }

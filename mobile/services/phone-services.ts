@@ -30,6 +30,7 @@ export function createPhoneServices(): AppServices {
       const timer = setTimeout(task, delayMs);
       return () => clearTimeout(timer);
     },
+    afterPaint: (task) => requestAnimationFrame(() => setTimeout(task)),
     watchWakes(listener) {
       const stopNetInfo = NetInfo.addEventListener(({ isConnected }) =>
         listener(isConnected === false ? 'network_lost' : 'network_found'),

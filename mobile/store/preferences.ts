@@ -1,9 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Language } from '@/i18n/format';
 import { storedDocument } from '@/storage/document';
 import { KEY_ROOT } from '@/storage/key-value';
 import { signedInAccount, type AppThunk, type StoreContext } from './context';
-
-export type Language = 'en' | 'ko';
 
 export interface MapView {
   lat: number;

@@ -42,6 +42,7 @@ export class TestPhone {
         if (life.alive) this.timers.add(timer);
         return () => this.timers.delete(timer);
       },
+      afterPaint: (task) => task(),
       watchWakes: (listener) => {
         this.wakeListeners.add(listener);
         return () => this.wakeListeners.delete(listener);

@@ -1,6 +1,6 @@
 import {
   longitudeScale,
-  metresBetween,
+  METRES_PER_DEGREE,
   roundDegrees,
   writeOutline,
   type Parcel,
@@ -14,7 +14,6 @@ export type SampleParcel = Pick<Parcel, 'code' | 'address' | 'areaM2' | 'lat' | 
 /** On the Honam rice plain. The first parcel is beside this point. */
 export const PLAIN: Point = { lat: 35.78, lng: 126.8 };
 
-const METRES_PER_DEGREE = metresBetween(PLAIN, { ...PLAIN, lat: PLAIN.lat + 1 });
 const FIELDS_PER_ROW = 25;
 const FIELDS_PER_BLOCK = 5;
 const FIELDS_PER_VILLAGE = 250;

@@ -8,7 +8,8 @@ export const koreaBounds = { south: 33, north: 39, west: 124, east: 132 } as con
 export const isInKorea = ({ lat, lng }: Point) =>
   lat >= koreaBounds.south && lat <= koreaBounds.north && lng >= koreaBounds.west && lng <= koreaBounds.east;
 
-const METRES_PER_DEGREE = 111_195;
+/** Of latitude. */
+export const METRES_PER_DEGREE = 111_195;
 
 /** The ground length of a degree of longitude at this latitude, as a share of a degree of latitude. */
 export const longitudeScale = (lat: number) => Math.cos((lat * Math.PI) / 180);

@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, Icon, StatusBadge, Text } from '@/components/common';
+import { dotted } from '@/i18n/format';
 import { useFormat } from '@/i18n/use-format';
 
 function detailsOf(t: TFunction, entry: HistoryEntry) {
@@ -15,8 +16,8 @@ function detailsOf(t: TFunction, entry: HistoryEntry) {
   return [
     [counted, member].filter(Boolean).join(' → '),
     action === 'refused_completion' && t('history.notApplied'),
-    reason && t('history.reason', { reason }),
-    note && t('history.note', { note }),
+    reason && t('parcelSheet.reasonLine', { text: reason }),
+    note && t('parcelSheet.noteLine', { text: note }),
     aircraftId && t('history.aircraft', { aircraftId }),
     entry.timeAdjusted && t('history.timeAdjusted'),
   ].filter((line): line is string => !!line);
@@ -30,13 +31,13 @@ export function HistoryCard({ entry }: { entry: HistoryEntry }) {
     <Card muted testID="history-entry" className="mb-2.5 gap-1">
       <View className="flex-row flex-wrap justify-between gap-x-2">
         <Text variant="label" bold tone="secondary" className="shrink">
-          {entry.userName ?? t('history.deletedAccount')}
+          {entry.userName ?? t('common.deletedAccount')}
         </Text>
         <Text variant="label" tone="secondary">
           {format.dayAndClock(entry.clientTime)}
         </Text>
       </View>
-      <Text bold>{[parcelCode, t(`history.actions.${action}`)].filter(Boolean).join(' · ')}</Text>
+      <Text bold>{dotted(parcelCode, t(`history.actions.${action}`))}</Text>
       {action === 'status_change' && fromStatus && toStatus && (
         <View className="flex-row flex-wrap items-center gap-2">
           <Text tone="secondary">{`${t(`status.${fromStatus}`)} →`}</Text>

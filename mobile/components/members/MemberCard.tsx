@@ -2,6 +2,7 @@ import type { Member } from '@pestwork/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Avatar, Card, IconButton, OnlineDot, Text } from '@/components/common';
+import { dotted } from '@/i18n/format';
 
 interface Props {
   member: Member;
@@ -23,7 +24,7 @@ export function MemberCard({ member, isMe, onRemove }: Props) {
       <View className="flex-1">
         <Text variant="heading">{isMe ? t('members.you', { name }) : name}</Text>
         <Text variant="detail" tone="secondary">
-          {[t(`role.${member.role}`), member.organisation].filter(Boolean).join(' · ')}
+          {dotted(t(`role.${member.role}`), member.organisation)}
         </Text>
       </View>
       {onRemove && (

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Pill, StatusIcon } from '@/components/common';
@@ -14,7 +14,7 @@ interface Props {
   showText?: boolean;
 }
 
-export function FilterBar({ filtered, showText = false }: Props) {
+export const FilterBar = memo(function FilterBar({ filtered, showText = false }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const { projectId, filter, byAssignee, change } = filtered;
@@ -76,4 +76,4 @@ export function FilterBar({ filtered, showText = false }: Props) {
       {isChoosing && <FilterSheet filtered={filtered} onClose={() => setChoosing(false)} />}
     </View>
   );
-}
+});

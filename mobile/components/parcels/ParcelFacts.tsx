@@ -8,14 +8,18 @@ import { useProject } from '@/hooks/use-projects';
 import { useAppSelector } from '@/hooks/use-store';
 import { useFormat } from '@/i18n/use-format';
 import { selectIsOffline } from '@/store/link';
-import { selectParcelView } from '@/store/parcels';
+import type { SavedChange } from '@/store/queue';
 import { ChangeTexts } from './ChangeTexts';
 
-export const ParcelFacts = memo(function ParcelFacts({ parcel }: { parcel: Parcel }) {
+interface Props {
+  parcel: Parcel;
+  unsent?: SavedChange;
+}
+
+export const ParcelFacts = memo(function ParcelFacts({ parcel, unsent }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const { actor, nameOf } = useProject(parcel.projectId);
-  const unsent = useAppSelector((state) => selectParcelView(state, parcel.projectId)?.unsent.get(parcel.id));
   // With signal a change leaves at once, and the button would only flash.
   const isOffline = useAppSelector(selectIsOffline);
   const name = (userId: string | null) => nameOf(userId) ?? t('parcelSheet.someone');

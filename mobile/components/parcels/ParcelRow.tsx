@@ -3,14 +3,15 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Icon, StatusBadge, Text, TickBox } from '@/components/common';
-import { formatNumber } from '@/i18n/format';
+import { useAppSelector } from '@/hooks/use-store';
+import { dotted, formatNumber } from '@/i18n/format';
 import { useFormat } from '@/i18n/use-format';
+import { selectParcelView } from '@/store/parcels';
 
 interface Props {
   parcel: Parcel;
   nameOf: (userId: string | null) => string | null;
   onPress: (parcel: Parcel) => void;
-  isUnsent?: boolean;
   metresAway?: number;
   isTicked?: boolean;
   /** Gives the row a tick box. */
@@ -23,7 +24,10 @@ const distanceText = (metres: number) =>
 export const ParcelRow = memo(function ParcelRow({ parcel, nameOf, onPress, onTick, ...props }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { isTicked = false, isUnsent, metresAway } = props;
+  const { isTicked = false, metresAway } = props;
+  const isUnsent = useAppSelector((state) =>
+    selectParcelView(state, parcel.projectId)?.unsent.has(parcel.id),
+  );
   const facts = [
     format.parcelArea(parcel.areaM2),
     parcel.assigneeId && nameOf(parcel.assigneeId),
@@ -60,7 +64,7 @@ export const ParcelRow = memo(function ParcelRow({ parcel, nameOf, onPress, onTi
         </View>
         {!!parcel.address && <Text variant="detail">{parcel.address}</Text>}
         <Text variant="label" tone="secondary">
-          {facts.filter(Boolean).join(' · ')}
+          {dotted(...facts)}
         </Text>
         {!!parcel.statusReason && (
           <Text variant="label" tone="warning" numberOfLines={2}>

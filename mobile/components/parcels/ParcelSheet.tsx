@@ -1,6 +1,6 @@
 import type { Parcel, Status } from '@pestwork/core';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { memo, startTransition, useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ViewProps } from 'react-native';
 import { Button, FailureNotice, Notice, Sheet } from '@/components/common';
@@ -8,7 +8,8 @@ import { ReviewCard } from '@/components/sync-status/ReviewCard';
 import { useProject } from '@/hooks/use-projects';
 import { useStableHandler } from '@/hooks/use-stable-handler';
 import { useAppSelector } from '@/hooks/use-store';
-import { selectSyncLists } from '@/store/queue';
+import { selectParcelView } from '@/store/parcels';
+import { selectSyncLists, type SavedChange } from '@/store/queue';
 import { NoteField, ReasonField, ReasonPresets } from './ChangeFields';
 import { OwnerActions } from './OwnerActions';
 import { ParcelFacts } from './ParcelFacts';
@@ -21,12 +22,13 @@ interface Props extends Pick<ViewProps, 'onLayout'> {
   /** The sheet is open while there is one. */
   parcel: Parcel | undefined;
   onClose: () => void;
+  /** False beside a map. */
   modal?: boolean;
 }
 
-type OpenProps = Props & { parcel: Parcel; drafts: Map<string, ChangeText> };
+type OpenProps = Props & { parcel: Parcel; unsent?: SavedChange; drafts: Map<string, ChangeText> };
 
-function OpenSheet({ projectId, parcel, drafts, ...sheet }: OpenProps) {
+const OpenSheet = memo(function OpenSheet({ projectId, parcel, unsent, drafts, ...sheet }: OpenProps) {
   const { t } = useTranslation();
   const { actor, isOwner } = useProject(projectId);
   const review = useAppSelector((state) =>
@@ -44,7 +46,7 @@ function OpenSheet({ projectId, parcel, drafts, ...sheet }: OpenProps) {
   if (review && seenVersion !== parcel.version) setSeenVersion(parcel.version);
   const wasOvertaken = parcel.version !== seenVersion && parcel.updatedBy !== actor.userId;
 
-  const record = (status: Status) => save(status, () => setAsked(null));
+  const record = (status: Status) => save(status, () => startTransition(() => setAsked(null)));
   const onChoose = useStableHandler((status: Status) =>
     status === 'interrupted' || status === 'excluded' ? setAsked(status) : record(status),
   );
@@ -85,18 +87,30 @@ function OpenSheet({ projectId, parcel, drafts, ...sheet }: OpenProps) {
       <Settling watch={`${parcel.status} ${asking} ${review?.id}`} className="gap-3">
         {review && <ReviewCard review={review} withinParcel />}
         {wasOvertaken && !review && <Notice kind="warning" message={t('failures.stale_version')} />}
-        {asking ? <ReasonPresets control={form.control} status={asking} /> : <ParcelFacts parcel={parcel} />}
+        {asking ? (
+          <ReasonPresets control={form.control} status={asking} />
+        ) : (
+          <ParcelFacts parcel={parcel} unsent={unsent} />
+        )}
       </Settling>
     </Sheet>
   );
-}
+});
 
 /** Keep it mounted: it holds on to text that was typed for a parcel and not saved. */
-export function ParcelSheet({ parcel, ...props }: Props) {
+export function ParcelSheet({ parcel, onClose, ...props }: Props) {
   const [drafts] = useState(() => new Map<string, ChangeText>());
+  const close = useStableHandler(onClose);
+  const unsent = useAppSelector(
+    (state) => parcel && selectParcelView(state, parcel.projectId)?.unsent.get(parcel.id),
+  );
+  // Beside a map, a change is painted there first and reaches the sheet a frame later.
+  const latest = useMemo(() => parcel && { parcel, unsent }, [parcel, unsent]);
+  const deferred = useDeferredValue(props.modal === false ? latest : undefined);
+  const shown = deferred?.parcel.id === parcel?.id ? deferred : latest;
   // A sheet is drawn over every screen, so it has to step aside when its own is left.
   const isFocused = useIsFocused();
-  return parcel && isFocused ? (
-    <OpenSheet key={parcel.id} parcel={parcel} drafts={drafts} {...props} />
+  return shown && isFocused ? (
+    <OpenSheet key={shown.parcel.id} {...shown} drafts={drafts} onClose={close} {...props} />
   ) : null;
 }

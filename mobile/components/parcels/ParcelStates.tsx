@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button, EmptyState, ErrorState, Notice, Skeleton } from '@/components/common';
 import { useParcels } from '@/hooks/use-parcels';
 import { useProject } from '@/hooks/use-projects';
@@ -20,11 +19,7 @@ export function ParcelsLoading({ projectId }: Props) {
       </EmptyState>
     );
   }
-  return (
-    <View className="p-4">
-      {failure ? <ErrorState failure={failure} onRetry={refresh} /> : <Skeleton rows={5} />}
-    </View>
-  );
+  return failure ? <ErrorState failure={failure} onRetry={refresh} /> : <Skeleton rows={5} />;
 }
 
 export function NoParcels({ projectId }: Props) {

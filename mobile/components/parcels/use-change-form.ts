@@ -1,11 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { limits, optionalText, requiredText, type Status } from '@pestwork/core';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { useAttempt } from '@/hooks/use-attempt';
 import { useIsInFront } from '@/hooks/use-location';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
+import { toFailure, type Failure } from '@/services/failure';
 import { followPosition, freshFix } from '@/services/location/position-feed';
 import { recordStatus, type SkippedParcel, type Tap } from '@/store/queue';
 
@@ -30,25 +30,33 @@ export function useChangeForm(
   draft = blankText,
 ) {
   const dispatch = useAppDispatch();
-  const { attempt, failure } = useAttempt();
+  const [failure, setFailure] = useState<Failure | null>(null);
+  const schema = asksReason ? withReason : withoutReason;
   const form = useForm<ChangeText>({
     defaultValues: draft,
-    resolver: zodResolver(asksReason ? withReason : withoutReason),
+    resolver: zodResolver(schema),
   });
 
   const sharesLocation = useAppSelector((state) => state.session.user?.sharesLocation);
   const wantsFixes = useIsInFront() && sharesLocation;
   useEffect(() => (wantsFixes ? followPosition(() => {}) : undefined), [wantsFixes]);
 
-  const save = (status: Status, onSaved: (result: ChangeResult) => void) =>
-    form.handleSubmit(async ({ reason, note }) => {
-      const saved = await attempt(() =>
-        dispatch(recordStatus({ ...target, reason, note: note ?? undefined, status, position: freshFix() })),
-      );
-      if (!saved.ok) return;
-      if (saved.value.recorded.length > 0 && (reason || note)) form.reset(blankText);
-      onSaved(saved.value);
-    })();
+  async function save(status: Status, onSaved: (result: ChangeResult) => void) {
+    // Submitting the form would draw its fields again, so it is submitted only to show what is wrong.
+    const { data } = schema.safeParse(form.getValues());
+    if (!data) return form.handleSubmit(() => {})();
+
+    const { reason, note } = data;
+    try {
+      const tap = { ...target, reason, note: note ?? undefined, status, position: freshFix() };
+      const result = await dispatch(recordStatus(tap));
+      if (failure) setFailure(null);
+      if (result.recorded.length > 0 && (reason || note)) form.reset(blankText);
+      onSaved(result);
+    } catch (error) {
+      setFailure(toFailure(error));
+    }
+  }
 
   return { form, save, failure };
 }

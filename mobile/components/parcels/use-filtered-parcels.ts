@@ -1,5 +1,5 @@
 import type { Parcel } from '@pestwork/core';
-import { useEffect, useMemo } from 'react';
+import { useCallback, useDeferredValue, useEffect, useMemo } from 'react';
 import { useProject } from '@/hooks/use-projects';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { selectParcelView } from '@/store/parcels';
@@ -40,18 +40,25 @@ export function useFilteredParcels(projectId: string) {
     () => ({ assignee, statuses, text, completedOn }),
     [assignee, statuses, text, completedOn],
   );
+  const change = useCallback(
+    (changed: Partial<ParcelFilter>) => void dispatch(filterChanged({ projectId, ...changed })),
+    [dispatch, projectId],
+  );
   const filtered = useMemo(
     () => ({
       ...filterParcels(parcels, filter),
       projectId,
       parcels,
       filter,
-      change: (change: Partial<ParcelFilter>) => void dispatch(filterChanged({ projectId, ...change })),
+      change,
       clear: () => void dispatch(parcelsShown({ projectId })),
     }),
-    [dispatch, projectId, parcels, filter],
+    [dispatch, projectId, parcels, filter, change],
   );
-  return { filtered, isLoaded };
+  // For what can follow a status change a frame late, so that the change itself is painted first.
+  const deferred = useDeferredValue(filtered);
+  const lagging = deferred.filter === filter && deferred.parcels.length > 0 ? deferred : filtered;
+  return { filtered, lagging, isLoaded };
 }
 
 export type FilteredParcels = ReturnType<typeof useFilteredParcels>['filtered'];

@@ -30,13 +30,7 @@ export function ParcelExcerpt({ project, view, title, parcels, total, filter }: 
         <View className="gap-2">
           <SectionTitle title={title} count={total} />
           {parcels.map((parcel) => (
-            <ParcelRow
-              key={parcel.id}
-              parcel={parcel}
-              nameOf={nameOf}
-              isUnsent={view.unsent.has(parcel.id)}
-              onPress={({ id }) => setOpenId(id)}
-            />
+            <ParcelRow key={parcel.id} parcel={parcel} nameOf={nameOf} onPress={({ id }) => setOpenId(id)} />
           ))}
           {total > parcels.length && (
             <Button

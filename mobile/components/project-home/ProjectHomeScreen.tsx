@@ -2,7 +2,8 @@ import { POLL_INTERVAL_MS } from '@pestwork/core';
 import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { TabScreenProps } from '@/app/routes';
-import { Button, FailureNotice, Header, Notice, Screen } from '@/components/common';
+import { Button, FailureNotice, Header, Screen } from '@/components/common';
+import { NotOfflineNotice, ParcelsLoading } from '@/components/parcels/ParcelStates';
 import { useParcels } from '@/hooks/use-parcels';
 import { usePolling } from '@/hooks/use-polling';
 import { useProject } from '@/hooks/use-projects';
@@ -21,15 +22,13 @@ import { StatusTable } from './StatusTable';
 import { Summary } from './Summary';
 import { TeamProgress } from './TeamProgress';
 import { useHomeLinks } from './use-home-links';
-import { ParcelsPending } from './WithParcels';
 
 export function ProjectHomeScreen({ route, navigation }: TabScreenProps<'Home'>) {
-  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const isFocused = useIsFocused();
   const { projectId } = route.params;
   const { project, isOwner } = useProject(projectId);
-  const { view, failure, availableOffline, refresh } = useParcels(projectId);
+  const { view, failure, refresh } = useParcels(projectId);
   usePolling(() => dispatch(refreshProject(projectId)), POLL_INTERVAL_MS, isFocused, projectId);
 
   if (!project) return null;
@@ -42,11 +41,9 @@ export function ProjectHomeScreen({ route, navigation }: TabScreenProps<'Home'>)
   );
   return (
     <Screen header={header} onRefresh={() => dispatch(refreshAfterWrite(projectId))}>
-      {!availableOffline && (
-        <Notice kind="warning" icon="cloud-off-outline" message={t('projectHome.notOffline')} />
-      )}
+      <NotOfflineNotice projectId={projectId} />
       {view && failure?.code !== 'offline' && <FailureNotice failure={failure} onRetry={refresh} />}
-      {view ? <Sections project={project} view={view} /> : <ParcelsPending projectId={projectId} />}
+      {view ? <Sections project={project} view={view} /> : <ParcelsLoading projectId={projectId} />}
     </Screen>
   );
 }

@@ -14,6 +14,7 @@ import {
 } from '@/components/common';
 import { usePolling } from '@/hooks/use-polling';
 import { useServerCall, useServerQuery } from '@/hooks/use-server';
+import { dotted } from '@/i18n/format';
 import { useFormat } from '@/i18n/use-format';
 import type { SectionProps } from './section-props';
 import { useShowMore } from './use-show-more';
@@ -58,13 +59,13 @@ function RefusedCard({ entry, parcel }: { entry: HistoryEntry; parcel: Parcel | 
     if (result.ok) toast({ message: t(`refusedCompletions.${decision}Done`, { code }) });
   }
 
-  const name = entry.userName ?? t('projectHome.deletedAccount');
+  const name = entry.userName ?? t('common.deletedAccount');
   const aircraft = entry.aircraftId && t('refusedCompletions.aircraft', { id: entry.aircraftId });
-  const details = [aircraft, entry.note && `“${entry.note}”`].filter(Boolean).join(' · ');
+  const details = dotted(aircraft, entry.note && `“${entry.note}”`);
   return (
     <Card className="gap-2" testID="refused-completion">
       <View>
-        <Text variant="label">{[code, parcel?.address].filter(Boolean).join(' · ')}</Text>
+        <Text variant="label">{dotted(code, parcel?.address)}</Text>
         <Text bold>
           {t('refusedCompletions.completedBy', { name, time: format.moment(entry.clientTime) })}
         </Text>
@@ -77,9 +78,7 @@ function RefusedCard({ entry, parcel }: { entry: HistoryEntry; parcel: Parcel | 
       {parcel && (
         <View className="flex-row items-center justify-between gap-2">
           <Text variant="detail" tone="secondary" className="flex-1">
-            {[t('refusedCompletions.now'), parcel.statusReason && `“${parcel.statusReason}”`]
-              .filter(Boolean)
-              .join(' · ')}
+            {dotted(t('refusedCompletions.now'), parcel.statusReason && `“${parcel.statusReason}”`)}
           </Text>
           <StatusBadge status={parcel.status} />
         </View>

@@ -2,6 +2,7 @@ import { fromM2 } from '@pestwork/core';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { ProgressRing, Text, UnsentMark } from '@/components/common';
+import { dotted } from '@/i18n/format';
 import { useFormat } from '@/i18n/use-format';
 import { progressOfView } from '@/store/parcels';
 import type { SectionProps } from './section-props';
@@ -24,7 +25,7 @@ export function Summary({ project, view }: SectionProps) {
     parcelCount > 0 ? [parcels, excluded] : [],
     [t(`projectType.${project.type}`), format.dayRange(project.startDate, project.endDate)],
     [project.crop, project.defaultPesticide],
-  ].map((parts) => parts.filter(Boolean).join(' · '));
+  ].map((parts) => dotted(...parts));
 
   return (
     <Pressable

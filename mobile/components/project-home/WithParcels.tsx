@@ -1,12 +1,8 @@
 import type { ReactNode } from 'react';
-import { ErrorState, Header, Screen, Skeleton } from '@/components/common';
+import { Header, Screen } from '@/components/common';
+import { ParcelsLoading } from '@/components/parcels/ParcelStates';
 import { useParcels } from '@/hooks/use-parcels';
 import type { ParcelView } from '@/store/project-figures';
-
-export function ParcelsPending({ projectId }: { projectId: string }) {
-  const { failure, refresh } = useParcels(projectId);
-  return failure ? <ErrorState failure={failure} onRetry={refresh} /> : <Skeleton />;
-}
 
 interface Props {
   projectId: string;
@@ -20,7 +16,7 @@ export function WithParcels({ projectId, title, children }: Props) {
   if (view) return children(view);
   return (
     <Screen header={<Header title={title} />}>
-      <ParcelsPending projectId={projectId} />
+      <ParcelsLoading projectId={projectId} />
     </Screen>
   );
 }

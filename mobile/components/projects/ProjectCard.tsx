@@ -3,10 +3,9 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, ProgressRing, Text, UnsentMark } from '@/components/common';
+import { dotted } from '@/i18n/format';
 import { useFormat } from '@/i18n/use-format';
 import type { ListedProject } from '@/store/projects';
-
-const dotted = (...parts: (string | false | null)[]) => parts.filter(Boolean).join(' · ');
 
 /** A line may break between figures, but not between a figure and its unit. */
 const keepUnits = (text: string) => text.replace(/(\d) /g, '$1\u00A0');

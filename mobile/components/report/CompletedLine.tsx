@@ -2,6 +2,7 @@ import type { ReportLine } from '@pestwork/core';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { Text } from '@/components/common';
+import { dotted } from '@/i18n/format';
 import { useFormat } from '@/i18n/use-format';
 import type { ReportFormState } from './use-report-form';
 
@@ -30,7 +31,7 @@ export function CompletedLine({
         <Text variant="detail">{format.parcelArea(line.areaM2)}</Text>
       </View>
       <Text variant="detail" tone="secondary">
-        {facts.filter(Boolean).join(' · ')}
+        {dotted(...facts)}
       </Text>
     </View>
   );

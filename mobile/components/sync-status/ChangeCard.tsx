@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Card, Text } from '@/components/common';
+import { dotted } from '@/i18n/format';
 import { useFormat } from '@/i18n/use-format';
 import type { SavedChange } from '@/store/queue';
 import { ChangeLine } from './ChangeLine';
@@ -28,9 +29,7 @@ export const ChangeCard = memo(function ChangeCard({ change, onRetry }: Props) {
       <View className="flex-row items-center gap-2">
         <View className="flex-1">
           <Text variant="heading">{change.parcelCode}</Text>
-          <Text variant="label">
-            {[change.parcelAddress, change.projectName].filter(Boolean).join(' · ')}
-          </Text>
+          <Text variant="label">{dotted(change.parcelAddress, change.projectName)}</Text>
         </View>
         {state === 'waiting' && change.neverSent && <GiveUpButton how="withdraw" change={change} />}
       </View>

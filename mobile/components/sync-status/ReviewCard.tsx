@@ -6,6 +6,7 @@ import { Button, Card, FailureNotice, Text } from '@/components/common';
 import { useAttempt } from '@/hooks/use-attempt';
 import { useProject } from '@/hooks/use-projects';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
+import { dotted } from '@/i18n/format';
 import { useFormat } from '@/i18n/use-format';
 import { pullParcels } from '@/store/parcels';
 import { retryReview, selectRetryObstacle, selectTheirs, type Review } from '@/store/queue';
@@ -37,7 +38,7 @@ export function ReviewCard({ review, withinParcel = false }: Props) {
   const ownerKnows = changes.some(
     ({ payload, outcome }) => outcome?.refusal && isRefusedCompletion(payload, outcome.refusal),
   );
-  const place = [mine.parcelCode, mine.parcelAddress, mine.projectName].filter(Boolean).join(' · ');
+  const place = dotted(mine.parcelCode, mine.parcelAddress, mine.projectName);
 
   return (
     <Card className="gap-2" testID="review-card">

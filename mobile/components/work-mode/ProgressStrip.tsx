@@ -7,7 +7,6 @@ import { isAssignedAs } from '@/components/parcels/filter-parcels';
 import { useAssigneeLabel } from '@/components/parcels/use-assignee-label';
 import { useAppSelector } from '@/hooks/use-store';
 import { useFormat } from '@/i18n/use-format';
-import { selectParcelView } from '@/store/parcels';
 import { leftToDo } from '@/store/project-figures';
 import { AircraftSheet } from './AircraftSheet';
 
@@ -38,13 +37,13 @@ interface Props {
   parcels: readonly Parcel[];
   /** The figures follow whose parcels are shown, and no other part of the filter. */
   assignee: string;
+  hasUnsent: boolean;
 }
 
-export function ProgressStrip({ projectId, parcels, assignee }: Props) {
+export const ProgressStrip = memo(function ProgressStrip({ projectId, parcels, assignee, hasUnsent }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const labelOf = useAssigneeLabel(projectId);
-  const hasUnsent = useAppSelector((state) => !!selectParcelView(state, projectId)?.unsent.size);
   const progress = useMemo(
     () => progressOf(assignee === 'all' ? parcels : parcels.filter(isAssignedAs(assignee))),
     [parcels, assignee],
@@ -70,4 +69,4 @@ export function ProgressStrip({ projectId, parcels, assignee }: Props) {
       <AircraftButton />
     </View>
   );
-}
+});

@@ -1,8 +1,7 @@
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { shallowEqual } from 'react-redux';
 import type { TabScreenProps } from '@/app/routes';
 import { Notice, Screen, useToast } from '@/components/common';
 import type { ParcelMapHandle } from '@/components/map/ParcelMap';
@@ -11,6 +10,7 @@ import { ParcelSheet } from '@/components/parcels/ParcelSheet';
 import { NoParcels, NotOfflineNotice, ParcelsLoading } from '@/components/parcels/ParcelStates';
 import { useFilteredParcels } from '@/components/parcels/use-filtered-parcels';
 import { useLocationPermission } from '@/hooks/use-location';
+import { useParcelsById } from '@/hooks/use-parcels';
 import { useAppSelector } from '@/hooks/use-store';
 import { freshFix, nextFix } from '@/services/location/position-feed';
 import { selectParcelView } from '@/store/parcels';
@@ -26,15 +26,22 @@ const LEAST_ROOM_FOR_FILTERS = 260;
 
 function useHeight(initial = 0) {
   const [height, setHeight] = useState(initial);
-  return [height, ({ nativeEvent }: LayoutChangeEvent) => setHeight(nativeEvent.layout.height)] as const;
+  const measure = useCallback(
+    ({ nativeEvent }: LayoutChangeEvent) => setHeight(nativeEvent.layout.height),
+    [],
+  );
+  return [height, measure] as const;
 }
 
 export function WorkScreen({ route }: TabScreenProps<'Work'>) {
   const { t } = useTranslation();
   const toast = useToast();
   const { projectId } = route.params;
-  const { filtered, isLoaded } = useFilteredParcels(projectId);
+  const { filtered, lagging, isLoaded } = useFilteredParcels(projectId);
   const { shown, filter } = filtered;
+  const hasUnsent = useDeferredValue(
+    useAppSelector((state) => !!selectParcelView(state, projectId)?.unsent.size),
+  );
   const map = useRef<ParcelMapHandle>(null);
 
   const { permission, ask } = useLocationPermission();
@@ -42,10 +49,7 @@ export function WorkScreen({ route }: TabScreenProps<'Work'>) {
   const [wantsPrompt, setWantsPrompt] = useState<boolean | null>(null);
 
   const [pressedIds, setPressedIds] = useState<string[]>([]);
-  const pressed = useAppSelector(
-    (state) => pressedIds.flatMap((id) => selectParcelView(state, projectId)?.find(id) ?? []),
-    shallowEqual,
-  );
+  const pressed = useParcelsById(projectId, pressedIds);
   const selected = pressed.length === 1 ? pressed[0] : undefined;
   const deselect = () => setPressedIds([]);
   // A parcel that has just left the status filter stays until its sheet is closed.
@@ -97,7 +101,7 @@ export function WorkScreen({ route }: TabScreenProps<'Work'>) {
         />
         <View pointerEvents="box-none" style={StyleSheet.absoluteFill}>
           <View pointerEvents="box-none" className="gap-2 pt-2" onLayout={measureTop}>
-            {!isEmpty && showsFilters && <FilterBar filtered={filtered} showText />}
+            {!isEmpty && showsFilters && <FilterBar filtered={lagging} showText />}
             {!selected && (
               <View pointerEvents="box-none" className="max-w-[440px] gap-2 px-3">
                 {permission && (wantsPrompt ?? sharesLocation) && (
@@ -126,7 +130,12 @@ export function WorkScreen({ route }: TabScreenProps<'Work'>) {
         </ScrollView>
       ) : (
         <View onLayout={measureStrip}>
-          <ProgressStrip projectId={projectId} parcels={filtered.parcels} assignee={filter.assignee} />
+          <ProgressStrip
+            projectId={projectId}
+            parcels={lagging.parcels}
+            assignee={filter.assignee}
+            hasUnsent={hasUnsent}
+          />
         </View>
       )}
       <ParcelSheet

@@ -118,7 +118,7 @@ export class AccountSync {
     const { recorded, skipped } = await this.queue.add(() =>
       planTap(tap, frozen, this.planContext(tap.projectId)),
     );
-    void this.sender.flush();
+    this.services.afterPaint(() => void this.sender.flush());
     return { recorded, skipped };
   }
 

@@ -1,9 +1,8 @@
-import type { Parcel } from '@pestwork/core';
+import { METRES_PER_DEGREE, type Parcel } from '@pestwork/core';
 import {
   boundsInView,
   contains,
   FIELD_ZOOM,
-  latPerPixel,
   metresPerPixel,
   overlaps,
   pixelsBetween,
@@ -20,6 +19,7 @@ const DOT_SPACING = 22;
 const DOTS_IN_A_CELL = 8;
 const PAN_MARGIN = 0.3;
 const LEAST_REACH_METRES = 400;
+const MOST_REACH_IN_SIDES = 10;
 
 interface View {
   camera: Camera;
@@ -28,14 +28,15 @@ interface View {
 }
 
 /** A one-piece outline is not even read when its point is much further away than the parcel is wide. */
-function mayReach(parcel: Parcel, bounds: Bounds, latPerMetre: number) {
-  const reach = Math.max(LEAST_REACH_METRES, 10 * Math.sqrt(parcel.areaM2)) * latPerMetre;
-  const isNear =
-    parcel.lat > bounds.south - reach &&
-    parcel.lat < bounds.north + reach &&
-    parcel.lng > bounds.west - reach &&
-    parcel.lng < bounds.east + reach;
-  return isNear || parcel.polygonWkt?.startsWith('MULTI');
+function reachingInto({ south, north, west, east }: Bounds) {
+  return ({ lat, lng, areaM2, polygonWkt }: Parcel) => {
+    const metresOutside = Math.max(south - lat, lat - north, west - lng, lng - east) * METRES_PER_DEGREE;
+    return (
+      metresOutside < LEAST_REACH_METRES ||
+      metresOutside ** 2 < MOST_REACH_IN_SIDES ** 2 * areaM2 ||
+      polygonWkt?.startsWith('MULTI')
+    );
+  };
 }
 
 const areCrowded = (dots: Parcel[], zoom: number) =>
@@ -72,7 +73,6 @@ function outlineRule(inView: Parcel[], camera: Camera) {
 /** Outlines wherever they are large enough to see; null when that is more than a phone can draw. */
 function inDetail(parcels: readonly Parcel[], bounds: Bounds, view: View): Scene | null {
   const { camera, geometry } = view;
-  const latPerMetre = latPerPixel(camera) / metresPerPixel(camera);
   const inside = parcels.filter((parcel) => contains(bounds, parcel));
   const isOutlined = outlineRule(inside, camera);
   const points = inside.filter((parcel) => !isOutlined(parcel));
@@ -80,7 +80,7 @@ function inDetail(parcels: readonly Parcel[], bounds: Bounds, view: View): Scene
 
   const outlines: Shape[] = [];
   for (const parcel of parcels) {
-    if (!parcel.polygonWkt || !isOutlined(parcel) || !mayReach(parcel, bounds, latPerMetre)) continue;
+    if (!parcel.polygonWkt || !isOutlined(parcel)) continue;
     const outline = geometry.outlineOf(parcel.polygonWkt);
     if (!overlaps(outline.bounds, bounds)) continue;
     outline.parts.forEach((rings, part) => {
@@ -104,9 +104,6 @@ export function arrange(parcels: readonly Parcel[], camera: Camera, size: Size, 
   const view = { camera, geometry, grid: new Grid(camera.zoom, size) };
   const visible = view.grid.cover(boundsInView(camera, size));
   const withMargin = view.grid.cover(boundsInView(camera, size, PAN_MARGIN));
-  return (
-    inDetail(parcels, withMargin, view) ??
-    inDetail(parcels, visible, view) ??
-    inOverview(parcels, visible, view)
-  );
+  const near = parcels.filter(reachingInto(withMargin));
+  return inDetail(near, withMargin, view) ?? inDetail(near, visible, view) ?? inOverview(near, visible, view);
 }

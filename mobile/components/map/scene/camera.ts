@@ -1,4 +1,4 @@
-import { koreaBounds, longitudeScale, type Point } from '@pestwork/core';
+import { koreaBounds, longitudeScale, METRES_PER_DEGREE, type Point } from '@pestwork/core';
 
 /** Zoom counts as in Google Maps and Leaflet: the world is 256 points wide at 0. */
 export interface Camera extends Point {
@@ -31,7 +31,6 @@ export const ZOOM_STEP = 0.25;
 export const FIELD_ZOOM = 18;
 
 const WORLD_WIDTH = 256;
-const METRES_PER_DEGREE = 111_320;
 const EDGE_MARGIN = 32;
 
 export const lngPerPixel = (zoom: number) => 360 / (WORLD_WIDTH * 2 ** zoom);

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Button, SectionTitle } from '@/components/common';
 import { ParcelRow } from '@/components/parcels/ParcelRow';
 import { ParcelSheet } from '@/components/parcels/ParcelSheet';
+import { useParcelsById } from '@/hooks/use-parcels';
 import { useProject } from '@/hooks/use-projects';
 import type { ParcelFilter } from '@/store/work-view';
 import type { SectionProps } from './section-props';
@@ -19,11 +20,12 @@ interface Props extends SectionProps {
 }
 
 /** The first parcels of a list, which can be worked from here. */
-export function ParcelExcerpt({ project, view, title, parcels, total, filter }: Props) {
+export function ParcelExcerpt({ project, title, parcels, total, filter }: Props) {
   const { t } = useTranslation();
   const { nameOf } = useProject(project.id);
   const { showParcels } = useHomeLinks(project.id);
   const [openId, setOpenId] = useState('');
+  const [opened] = useParcelsById(project.id, [openId]);
   return (
     <>
       {total > 0 && (
@@ -42,7 +44,7 @@ export function ParcelExcerpt({ project, view, title, parcels, total, filter }: 
           )}
         </View>
       )}
-      <ParcelSheet projectId={project.id} parcel={view.find(openId)} onClose={() => setOpenId('')} />
+      <ParcelSheet projectId={project.id} parcel={opened} onClose={() => setOpenId('')} />
     </>
   );
 }

@@ -1,5 +1,6 @@
 import { POLL_INTERVAL_MS } from '@pestwork/core';
 import { useIsFocused } from '@react-navigation/native';
+import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TabScreenProps } from '@/app/routes';
 import { Button, FailureNotice, Header, Screen } from '@/components/common';
@@ -48,11 +49,14 @@ export function ProjectHomeScreen({ route, navigation }: TabScreenProps<'Home'>)
   );
 }
 
-function Sections(props: SectionProps) {
+/** Memoised, or leaving for another tab would draw it all again. */
+const Sections = memo(function Sections(props: SectionProps) {
   const { t } = useTranslation();
   const { project, view } = props;
   const { open } = useHomeLinks(project.id);
   const isEmpty = view.parcels.length === 0;
+  // What starts below the edge of a phone is drawn after the rest has been painted.
+  const laterView = useDeferredValue<typeof view | null>(view, null);
   return (
     <>
       <Summary {...props} />
@@ -65,11 +69,20 @@ function Sections(props: SectionProps) {
         </>
       )}
       <Shortcuts project={project} />
+      {laterView && <LowerSections project={project} view={laterView} />}
+    </>
+  );
+});
+
+const LowerSections = memo(function LowerSections(props: SectionProps) {
+  const { project, view } = props;
+  return (
+    <>
       {project.role === 'owner' && <RefusedCompletions {...props} />}
-      {project.type === 'individual' && !isEmpty && <Checklist {...props} />}
+      {project.type === 'individual' && view.parcels.length > 0 && <Checklist {...props} />}
       <TeamProgress {...props} />
       <InterruptedParcels {...props} />
       <DailyAreas {...props} />
     </>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { koreanDay, projectTypes, type ProjectType } from '@pestwork/core';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, EmptyState, PillChoice, SearchBox, SectionTitle, textFilter } from '@/components/common';
@@ -9,7 +9,7 @@ import type { ListedProject } from '@/store/projects';
 import { byPhase } from './project-phases';
 import { ProjectCard } from './ProjectCard';
 
-export function FilteredProjects({ projects }: { projects: ListedProject[] }) {
+export const FilteredProjects = memo(function FilteredProjects({ projects }: { projects: ListedProject[] }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [type, setType] = useState<ProjectType | null>(null);
@@ -51,4 +51,4 @@ export function FilteredProjects({ projects }: { projects: ListedProject[] }) {
       )}
     </>
   );
-}
+});

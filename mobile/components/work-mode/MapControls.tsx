@@ -1,4 +1,4 @@
-import { useState, type RefObject } from 'react';
+import { memo, useState, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '@/components/common';
@@ -14,7 +14,7 @@ interface Props {
 }
 
 /** All on the right, since Google's logo must stay visible at the bottom left. Zoom has buttons for gloves. */
-export function MapControls({ map, onLocate }: Props) {
+export const MapControls = memo(function MapControls({ map, onLocate }: Props) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const satellite = useAppSelector((state) => state.preferences.account.satellite);
@@ -60,4 +60,4 @@ export function MapControls({ map, onLocate }: Props) {
       {isLegendOpen && <LegendSheet onClose={() => setLegendOpen(false)} />}
     </View>
   );
-}
+});

@@ -11,6 +11,7 @@ import { NoParcels, NotOfflineNotice, ParcelsLoading } from '@/components/parcel
 import { useFilteredParcels } from '@/components/parcels/use-filtered-parcels';
 import { useLocationPermission } from '@/hooks/use-location';
 import { useParcelsById } from '@/hooks/use-parcels';
+import { useStableHandler } from '@/hooks/use-stable-handler';
 import { useAppSelector } from '@/hooks/use-store';
 import { freshFix, nextFix } from '@/services/location/position-feed';
 import { selectParcelView } from '@/store/parcels';
@@ -69,12 +70,12 @@ export function WorkScreen({ route }: TabScreenProps<'Work'>) {
 
   useEffect(() => map.current?.reveal(), [filter]);
 
-  async function locate() {
+  const locate = useStableHandler(async () => {
     if (permission !== 'granted') return setWantsPrompt(true);
     const fix = freshFix() ?? (await nextFix());
     if (fix) map.current?.centreOn(fix);
     else toast({ kind: 'problem', message: t('location.unavailable') });
-  }
+  });
 
   if (!isLoaded) {
     return (

@@ -1,8 +1,8 @@
-import { createJob, mark, parcelWorkbook, PLAIN, samplePaddies, signIn, test } from './support';
+import { createJob, expect, mark, parcelWorkbook, PLAIN, samplePaddies, signIn, test } from './support';
 import { busySeason, guide, LONG_JOB, LONG_REASON } from './support/tour';
 import { spotIn } from './support/work-mode';
 
-const smallPhone = { viewport: { width: 360, height: 740 } };
+const smallPhone = { viewport: { width: 360, height: 640 } };
 const desktop = { viewport: { width: 1280, height: 800 }, isMobile: false, hasTouch: false };
 
 const looks = [
@@ -196,6 +196,41 @@ for (const look of looks) {
       await go.tap('parcelSheet.edit');
       await go.look('edit-parcel');
       await go.peek('parcelForm.remove');
+    });
+
+    test('parcels at one point, and changes that cannot be sent', async ({ openPhone, signUp }) => {
+      const [lead, pilot] = [await signUp('Kim'), await signUp('Park')];
+      const parcels = samplePaddies(3).map((paddy) => ({ ...paddy, ...PLAIN, polygonWkt: null }));
+      const job = await createJob(lead, { name: LONG_JOB, parcels, members: [pilot] });
+      const page = await openPhone(pilot, options);
+      const go = await guide(page, look);
+      await go.tapText(LONG_JOB);
+      await go.tab('Work');
+      await go.tap('location.notNow');
+      await page.getByTestId('map-cluster').click();
+      await go.look('stack');
+
+      await page.route('**/changes', (route) => route.fulfill({ status: 502 }));
+      await page.getByTestId('parcel-row').first().click();
+      await page.getByRole('button', { name: go.t('parcelSheet.action.completed'), exact: true }).click();
+      await page.keyboard.press('Escape');
+      await go.tab('Home');
+      await go.tap('common.back');
+      await go.tap('projects.syncStatus');
+      await expect(async () => {
+        await page
+          .getByRole('button', { name: go.t('syncStatus.sendNow') })
+          .dispatchEvent('click', {}, { timeout: 100 })
+          .catch(() => {});
+        await expect(page.getByText(go.t('syncStatus.section.flagged'))).toBeVisible({ timeout: 300 });
+      }).toPass({ intervals: [0] });
+      await go.look('flagged');
+
+      await page.unroute('**/changes');
+      await lead.api.removeMember({ projectId: job.id, userId: pilot.id });
+      await go.tap('syncStatus.retryAll');
+      await page.getByText(go.t('syncStatus.section.stranded')).waitFor();
+      await go.look('stranded');
     });
   });
 }

@@ -9,7 +9,10 @@ export function changeContract(world: World) {
     await owner.api.changeStatus({ ...call, body: world.change('completed', { version: 2 }) });
     expect(await pilot.api.changeStatus(call)).toEqual(first);
     const altered = { ...call, body: { ...call.body, status: 'completed' as const } };
+    const retimed = { ...call, body: { ...call.body, clientTime: '2026-07-01T00:00:00Z' } };
     await expectRefusal(pilot.api.changeStatus(altered), 'action_id_reused');
+    await expectRefusal(pilot.api.changeStatus(retimed), 'action_id_reused');
+    await expectRefusal(owner.api.changeStatus(call), 'action_id_reused');
     const { entries } = await owner.api.listHistory({ projectId, query: { action: 'status_change' } });
     expect(entries.map(({ toStatus }) => toStatus)).toEqual(['completed', 'in_progress']);
   });

@@ -42,7 +42,7 @@ export function HistoryFilters({ projectId, filter, onChange }: Props) {
   const people = [...members, ...(formerMembers ?? [])];
 
   return (
-    <View className="flex-row flex-wrap gap-2 px-4 pb-3">
+    <View className="flex-row flex-wrap gap-1.5 px-3 pb-3">
       {filterNames.map((name) => (
         <Pill
           key={name}

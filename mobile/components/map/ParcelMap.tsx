@@ -96,8 +96,12 @@ function MeasuredMap({
   }));
 
   const revealSelected = useEffectEvent(() => {
-    if (selected && !isUncovered(selected, camera, size, insets))
-      moveTo(cameraOn(selected, camera.zoom, insets));
+    if (!selected) return;
+    const rings = scene.shapes.flatMap(({ parcel, rings }) => (parcel.id === selected.id ? rings : []));
+    const isInFullView =
+      isUncovered(selected, camera, size, insets) &&
+      rings.flat().every((corner) => isUncovered(corner, camera, size, insets, 0));
+    if (!isInFullView) moveTo(cameraOn(selected, camera.zoom, insets));
   });
   useEffect(() => revealSelected(), [selected?.id, insets.top, insets.bottom]);
 

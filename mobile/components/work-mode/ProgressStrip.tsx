@@ -24,7 +24,7 @@ const AircraftButton = memo(function AircraftButton() {
       >
         <Icon name="quadcopter" size={20} />
         <Text variant="label" numberOfLines={1} className="max-w-full">
-          {aircraftId ?? t('aircraft.set')}
+          {aircraftId ?? t('aircraft.short')}
         </Text>
       </Pressable>
       {isEditing && <AircraftSheet aircraftId={aircraftId} onClose={() => setEditing(false)} />}

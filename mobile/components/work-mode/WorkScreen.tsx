@@ -15,6 +15,7 @@ import { useStableHandler } from '@/hooks/use-stable-handler';
 import { useAppSelector } from '@/hooks/use-store';
 import { freshFix, nextFix } from '@/services/location/position-feed';
 import { selectParcelView } from '@/store/parcels';
+import { sizes } from '@/theme/tokens';
 import { LiveMap } from './LiveMap';
 import { LocationPrompt } from './LocationPrompt';
 import { MapControls } from './MapControls';
@@ -63,7 +64,9 @@ export function WorkScreen({ route }: TabScreenProps<'Work'>) {
   const [stripHeight, measureStrip] = useHeight();
   const [sheetHeight, measureSheet] = useHeight();
   const belowMap = stripHeight + TAB_BAR_HEIGHT + useSafeAreaInsets().bottom;
-  const insets = { top: topHeight, bottom: selected ? Math.max(sheetHeight - belowMap, 0) : 0 };
+  const insets = selected
+    ? { top: topHeight, bottom: Math.max(sheetHeight - belowMap, 0) }
+    : { top: topHeight, bottom: 0, right: sizes.target };
 
   const roomAboveSheet = useWindowDimensions().height - (selected ? sheetHeight : 0);
   const showsFilters = roomAboveSheet >= LEAST_ROOM_FOR_FILTERS;

@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 import { sql } from 'kysely';
-import { StorageFailure, type Database } from '../database/database';
+import { causeOf, type Database } from '../database/database';
 import { openDatabase, type DatabaseSettings } from '../database/open';
 import { openPostgres } from '../database/postgres';
 import { sqliteFile } from '../database/sqlite';
@@ -29,9 +29,6 @@ export async function askPostgres(databaseUrl: string, question: string) {
     await database.close();
   }
 }
-
-export const causeOf = (error: unknown) =>
-  error instanceof StorageFailure ? error.detail : (error as Error).message;
 
 export const databaseExists = async ({ dataDir, databaseUrl }: DatabaseSettings) =>
   databaseUrl ? askPostgres(databaseUrl, `to_regclass('meta') is not null`) : existsSync(sqliteFile(dataDir));

@@ -30,6 +30,9 @@ export class StorageFailure extends Refusal {
   }
 }
 
+export const causeOf = (error: unknown) =>
+  error instanceof StorageFailure ? error.detail : (error as Error).message;
+
 export async function readDatabaseId(db: Sql) {
   return (await db.selectFrom('meta').select('databaseId').executeTakeFirstOrThrow()).databaseId;
 }

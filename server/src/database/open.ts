@@ -1,5 +1,5 @@
 import { StartupError, type Settings } from '../settings';
-import { StorageFailure, type Database } from './database';
+import { causeOf, type Database } from './database';
 import { migrate } from './migrate';
 import { openPostgres } from './postgres';
 import { openSqlite } from './sqlite';
@@ -16,9 +16,8 @@ export async function openDatabase({ dataDir, databaseUrl }: DatabaseSettings): 
   } catch (error) {
     await database?.close();
     if (error instanceof StartupError) throw error;
-    const cause = error instanceof StorageFailure ? error.detail : (error as Error).message;
     throw new StartupError(
-      `Cannot open the database ${databaseUrl ? 'at DATABASE_URL' : `in ${dataDir}`}: ${cause}`,
+      `Cannot open the database ${databaseUrl ? 'at DATABASE_URL' : `in ${dataDir}`}: ${causeOf(error)}`,
     );
   }
 }

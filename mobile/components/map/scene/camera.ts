@@ -21,6 +21,7 @@ export interface Bounds {
 export interface Insets {
   top: number;
   bottom: number;
+  right?: number;
 }
 
 export const MIN_ZOOM = 5;
@@ -77,7 +78,7 @@ export const overlaps = (a: Bounds, b: Bounds) =>
 /** Puts the point in the middle of the part of the map that nothing covers. */
 export function cameraOn({ lat, lng }: Point, zoom: number, insets: Insets): Camera {
   const shift = ((insets.top - insets.bottom) / 2) * latPerPixel({ lat, lng, zoom });
-  return { lat: lat + shift, lng, zoom };
+  return { lat: lat + shift, lng: lng + ((insets.right ?? 0) / 2) * lngPerPixel(zoom), zoom };
 }
 
 export const centreOf = ({ south, north, west, east }: Bounds): Point => ({
@@ -89,7 +90,7 @@ function cameraAround(bounds: Bounds, size: Size, insets: Insets): Camera {
   const centre = centreOf(bounds);
   const room = (length: number) => Math.max(length - 2 * EDGE_MARGIN, length / 2, 1);
   const fitting = Math.min(
-    zoomOfSpan(bounds.east - bounds.west, room(size.width)),
+    zoomOfSpan(bounds.east - bounds.west, room(size.width - (insets.right ?? 0))),
     zoomOfSpan(
       (bounds.north - bounds.south) / longitudeScale(centre.lat),
       room(size.height - insets.top - insets.bottom),
@@ -111,12 +112,12 @@ function groundOf(parcels: readonly (Point & { areaM2?: number })[]): Bounds {
 export const cameraFitting = (places: readonly Point[], size: Size, insets: Insets) =>
   cameraAround(places.length > 0 ? groundOf(places) : koreaBounds, size, insets);
 
-export function isUncovered(point: Point, camera: Camera, size: Size, insets: Insets) {
+export function isUncovered(point: Point, camera: Camera, size: Size, insets: Insets, margin = EDGE_MARGIN) {
   const { x, y } = offsetOf(point, camera);
   const fromTop = y + size.height / 2;
   return (
     Math.abs(x) <= size.width / 2 &&
-    fromTop >= insets.top + EDGE_MARGIN &&
-    fromTop <= size.height - insets.bottom - EDGE_MARGIN
+    fromTop >= insets.top + margin &&
+    fromTop <= size.height - insets.bottom - margin
   );
 }

@@ -6,6 +6,7 @@ import {
   needsReason,
   Refusal,
   settleWorkTime,
+  statusChangeSchema,
   type changeEndpoints,
   type ChangeOutcome,
   type Parcel,
@@ -15,15 +16,13 @@ import {
 import { withNames } from './history';
 import { aboutParcel, found, saveParcel, writeLog, type Handlers, type InProject } from './records';
 
-const outcomeKey = ({ user }: InProject, actionId: string) => `${user.id} ${actionId}`;
-
-const contentOf = ({ parcelId, version, afterActionId, status, reason, note, aircraftId }: StatusChange) =>
-  JSON.stringify([parcelId, version, afterActionId, status, reason, note, aircraftId]);
+const contentOf = ({ lat, lng, clientTime, ...change }: StatusChange) =>
+  JSON.stringify({ ...change, clientTime: Date.parse(clientTime) }, Object.keys(statusChangeSchema.shape));
 
 function fateOfPredecessor(scope: InProject, change: StatusChange): PredecessorFate | undefined {
   if (!change.afterActionId) return undefined;
-  const outcome = scope.records.outcomes.get(outcomeKey(scope, change.afterActionId));
-  if (outcome?.parcel?.id !== change.parcelId) return 'unknown';
+  const outcome = scope.records.outcomes.get(change.afterActionId);
+  if (outcome?.userId !== scope.user.id || outcome.parcel?.id !== change.parcelId) return 'unknown';
   return outcome.refusal ? 'refused' : { version: outcome.parcel.version };
 }
 
@@ -62,15 +61,17 @@ function applyOnce(scope: InProject, change: StatusChange): ChangeOutcome {
   const { actionId } = change;
   const parcel = scope.project.parcels.get(change.parcelId);
   if (!parcel) return { actionId, refusal: 'not_found', parcel: null };
-  const key = outcomeKey(scope, actionId);
+  const userId = scope.user.id;
   const content = contentOf(change);
-  const first = scope.records.outcomes.get(key) ?? {
+  const first = scope.records.outcomes.get(actionId) ?? {
     actionId,
+    userId,
     content,
     ...judgeAndRecord(scope, parcel, change),
   };
-  scope.records.outcomes.set(key, first);
-  if (first.content !== content) return { actionId, refusal: 'action_id_reused', parcel };
+  scope.records.outcomes.set(actionId, first);
+  if (first.userId !== userId || first.content !== content)
+    return { actionId, refusal: 'action_id_reused', parcel };
   return { actionId, refusal: first.refusal, parcel: first.parcel };
 }
 

@@ -41,8 +41,8 @@ export class Records {
   /** Token to user id. */
   readonly tokens = new Map<string, string>();
   readonly projects = new Map<string, ProjectRecord>();
-  /** By user id and action id. */
-  readonly outcomes = new Map<string, ChangeOutcome & { content: string }>();
+  /** By action id. */
+  readonly outcomes = new Map<string, ChangeOutcome & { userId: string; content: string }>();
   readonly databaseId = 'in-memory';
   private lastId = 0;
 

@@ -1,7 +1,7 @@
 import { mkdir, mkdtemp, rm } from 'node:fs/promises';
 import { join } from 'node:path';
+import { causeOf } from '../../database/database';
 import { StartupError } from '../../settings';
-import { causeOf } from '../existing-database';
 
 /**
  * Gives `work` a private folder inside `parent`, from which a finished file can be renamed into place,

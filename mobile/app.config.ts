@@ -29,8 +29,16 @@ export default withRoomForParcels({
   orientation: 'portrait',
   userInterfaceStyle: 'light',
   ios: { bundleIdentifier: appId },
-  // A restored backup would bring back waiting changes without the token that goes with them.
-  android: { package: appId, allowBackup: false, adaptiveIcon: { foregroundImage: './assets/icon.png' } },
+  android: {
+    package: appId,
+    // A restored backup would bring back waiting changes without the token that goes with them.
+    allowBackup: false,
+    adaptiveIcon: { foregroundImage: './assets/icon.png' },
+    // Expo's template asks for these. Files come through the system's picker and leave through its share sheet.
+    blockedPermissions: ['READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW'].map(
+      (name) => `android.permission.${name}`,
+    ),
+  },
   web: { bundler: 'metro', output: 'single', favicon: './assets/icon.png' },
   locales: {
     en: {

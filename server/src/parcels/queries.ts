@@ -60,9 +60,6 @@ export const selectRemovedIds = prepared((db, range: { projectId: string; after:
     .where('changeNumber', '<=', range.upTo),
 );
 
-export const selectAllParcels = (db: Sql, projectId: string) =>
-  db.selectFrom('parcels').selectAll().where('projectId', '=', projectId).orderBy('id').execute();
-
 export async function countParcels(db: Sql, projectId: string) {
   const { count } = await db
     .selectFrom('parcels')

@@ -29,17 +29,28 @@ export const toParcel = (row: Omit<ParcelRow, 'assigneeEmail' | 'changeNumber'>)
 export type NewParcel = Pick<Parcel, 'code' | 'areaM2' | 'lat' | 'lng'> &
   Partial<Pick<ParcelRow, 'address' | 'polygonWkt' | 'assigneeId' | 'assigneeEmail'>>;
 
-const COUNTER_DIGITS = 4;
+export const COUNTER_DIGITS = 4;
 
 /**
- * Rows for pending parcels. Their ids share a random stem and count up, which keeps them in the order
+ * The ids of parcels made together share a random stem and count up in hex, which keeps them in the order
  * given, close together in the index, and small once compressed.
  */
+export const newIdStem = () => randomUUID().slice(0, -COUNTER_DIGITS);
+
+/** What all the parcels that one write adds have in common. */
+export const pendingFields = ({ projectId, userId, now, changeNumber }: ProjectWrite) => ({
+  projectId,
+  updatedBy: userId,
+  updatedAt: now,
+  changeNumber,
+  ...untouchedWork,
+});
+
 export function newParcelRows(write: ProjectWrite, parcels: readonly NewParcel[]): ParcelRow[] {
-  const stem = randomUUID().slice(0, -COUNTER_DIGITS);
+  const stem = newIdStem();
+  const shared = pendingFields(write);
   return parcels.map((parcel, index) => ({
     id: stem + index.toString(16).padStart(COUNTER_DIGITS, '0'),
-    projectId: write.projectId,
     code: parcel.code,
     address: parcel.address ?? null,
     areaHundredths: toHundredths(parcel.areaM2),
@@ -48,9 +59,6 @@ export function newParcelRows(write: ProjectWrite, parcels: readonly NewParcel[]
     polygonWkt: parcel.polygonWkt ?? null,
     assigneeId: parcel.assigneeId ?? null,
     assigneeEmail: parcel.assigneeEmail ?? null,
-    updatedBy: write.userId,
-    updatedAt: write.now,
-    changeNumber: write.changeNumber,
-    ...untouchedWork,
+    ...shared,
   }));
 }

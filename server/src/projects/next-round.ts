@@ -1,8 +1,6 @@
-import { isUnfinished, type BodyOf, type Endpoints } from '@pestwork/core';
-import { insertRows } from '../database/bulk';
+import type { BodyOf, Endpoints } from '@pestwork/core';
 import type { ProjectContext } from '../http/context';
-import { selectAllParcels } from '../parcels/queries';
-import { newParcelRows, toParcel } from '../parcels/rows';
+import { copyParcels } from '../parcels/copy';
 import { insertMembership, selectMembers } from '../team/member-queries';
 import { foundProject } from './create';
 import { findProject } from './queries';
@@ -20,16 +18,8 @@ async function copyTeam(sourceId: string, { tx, projectId, now }: ProjectWrite) 
 }
 
 async function copyWork(sourceId: string, copy: ProjectWrite, { parcels, withTeam }: NextRound) {
-  const team = new Set<string | null>(withTeam ? await copyTeam(sourceId, copy) : []);
-  const taken = (await selectAllParcels(copy.tx, sourceId))
-    .filter(({ status }) => parcels === 'all' || isUnfinished(status))
-    .map((row) => ({
-      ...toParcel(row),
-      // A finished parcel keeps an assignee who has since left.
-      assigneeId: team.has(row.assigneeId) ? row.assigneeId : null,
-      assigneeEmail: withTeam ? row.assigneeEmail : null,
-    }));
-  await insertRows(copy.tx, 'parcels', newParcelRows(copy, taken));
+  const assigneeIds = withTeam ? await copyTeam(sourceId, copy) : [];
+  await copyParcels(copy, { sourceId, onlyUnfinished: parcels === 'unfinished', assigneeIds });
 }
 
 export const startNextRound = (context: ProjectContext, round: NextRound) =>

@@ -217,11 +217,10 @@ for (const look of looks) {
       await go.tab('Home');
       await go.tap('common.back');
       await go.tap('projects.syncStatus');
+      // Each press is one attempt, without the back-off's wait.
+      const sendNow = page.getByRole('button', { name: go.t('syncStatus.sendNow') });
       await expect(async () => {
-        await page
-          .getByRole('button', { name: go.t('syncStatus.sendNow') })
-          .dispatchEvent('click', {}, { timeout: 100 })
-          .catch(() => {});
+        await sendNow.evaluateAll((buttons: HTMLElement[]) => buttons[0]?.click());
         await expect(page.getByText(go.t('syncStatus.section.flagged'))).toBeVisible({ timeout: 300 });
       }).toPass({ intervals: [0] });
       await go.look('flagged');

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { ActivityIndicator, Pressable } from 'react-native';
 import { colors, shadows } from '@/theme/tokens';
 import { BrandFill } from './BrandFill';
@@ -36,7 +37,8 @@ interface Props {
 
 export function Button({ label, onPress, variant = 'primary', size = 'regular', icon, ...props }: Props) {
   const { press, running } = useSinglePress(onPress);
-  const busy = running || props.busy;
+  // What the action changes is drawn first, and a quick one never shows as busy.
+  const busy = useDeferredValue(running) || props.busy;
   const look = variants[variant];
   const tone = props.disabled ? 'hint' : look.tone;
   const box = props.disabled ? look.disabledBox : look.box;

@@ -1,4 +1,4 @@
-import { startTransition, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 
 /** If the action returns a promise, further presses are ignored until it settles. */
 export function useSinglePress(action: () => unknown) {
@@ -11,11 +11,10 @@ export function useSinglePress(action: () => unknown) {
     const result = action();
     if (!(result instanceof Promise)) return;
     isRunning.current = true;
-    // What the action changes is drawn first, and a quick one never shows as busy.
-    startTransition(() => setRunning(true));
+    setRunning(true);
     void result.finally(() => {
       isRunning.current = false;
-      startTransition(() => setRunning(false));
+      setRunning(false);
     });
   }
 

@@ -15,7 +15,6 @@ import { useStableHandler } from '@/hooks/use-stable-handler';
 import { useAppSelector } from '@/hooks/use-store';
 import { freshFix, nextFix } from '@/services/location/position-feed';
 import { selectParcelView } from '@/store/parcels';
-import { sizes } from '@/theme/tokens';
 import { LiveMap } from './LiveMap';
 import { LocationPrompt } from './LocationPrompt';
 import { MapControls } from './MapControls';
@@ -24,6 +23,8 @@ import { StackSheet } from './StackSheet';
 
 const FILTER_BAR_HEIGHT = 56;
 const TAB_BAR_HEIGHT = 64;
+/** With the margin that the map keeps anyway, this clears its buttons. */
+const CONTROLS_INSET = 20;
 const LEAST_ROOM_FOR_FILTERS = 260;
 
 function useHeight(initial = 0) {
@@ -66,7 +67,7 @@ export function WorkScreen({ route }: TabScreenProps<'Work'>) {
   const belowMap = stripHeight + TAB_BAR_HEIGHT + useSafeAreaInsets().bottom;
   const insets = selected
     ? { top: topHeight, bottom: Math.max(sheetHeight - belowMap, 0) }
-    : { top: topHeight, bottom: 0, right: sizes.target };
+    : { top: topHeight, bottom: 0, right: CONTROLS_INSET };
 
   const roomAboveSheet = useWindowDimensions().height - (selected ? sheetHeight : 0);
   const showsFilters = roomAboveSheet >= LEAST_ROOM_FOR_FILTERS;

@@ -1,8 +1,10 @@
+import { readFileSync } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { serverForSuite } from '../testing/crew';
 import { databaseKinds } from '../testing/databases';
+import { sqliteFile } from './sqlite';
 import { tableNames } from './tables';
 
 describe.each(databaseKinds)('transactions on %s', (kind) => {
@@ -57,6 +59,14 @@ describe.each(databaseKinds)('transactions on %s', (kind) => {
 
     expect(await write(flushes, { durable: false })).toBe(false);
     expect((await Promise.all([write(flushes, { durable: false }), write(flushes)]))[1]).toBe(true);
+  });
+
+  it.runIf(kind === 'sqlite')('copies the write-ahead log into the database as writes go on', async () => {
+    let count = 0;
+    await vi.waitFor(async () => {
+      await server.database.write((tx) => insert(tx, `checkpointed-${count++}`));
+      expect(readFileSync(sqliteFile(server.storage.dataDir)).includes('checkpointed-0')).toBe(true);
+    }, 20_000);
   });
 
   it('lists every table in tableNames, which backups and the deletion scan go by', async () => {

@@ -15,25 +15,35 @@ export function* inChunks<Item>(items: readonly Item[], size = IDS_PER_STATEMENT
 const asRecords = (table: keyof Tables, rows: readonly object[]) =>
   sql`json_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(rows)})`;
 
-/** Inserts any number of rows that have the same keys and plain values (null, never undefined). */
-export async function insertRows<Table extends keyof Tables>(
+type Row<Table extends keyof Tables> = Insertable<Tables[Table]>;
+
+/**
+ * Inserts any number of rows that have the same keys and plain values (null, never undefined).
+ * The values in `shared` go into every row, and are bound once for many.
+ */
+export async function insertRows<Table extends keyof Tables, Shared extends Partial<Row<Table>> = object>(
   tx: Sql,
   table: Table,
-  rows: readonly Insertable<Tables[Table]>[],
+  rows: readonly Omit<Row<Table>, keyof Shared>[],
+  shared?: Shared,
 ) {
   if (!rows[0]) return;
   const columns = Object.keys(rows[0]) as (keyof (typeof rows)[number] & string)[];
-  const names = sql.join(columns.map((column) => sql.id(column)));
-  const into = sql`insert into ${sql.table(table)} (${names})`.compile(tx).sql;
+  const sharedValues: unknown[] = Object.values(shared ?? {});
+  const own = columns.map((column) => sql.id(column));
+  const names = sql.join([...Object.keys(shared ?? {}).map((column) => sql.id(column)), ...own]);
+  const into = sql`insert into ${sql.table(table)} (${names})`;
+  const start = sql`${into} select ${sql.join([...sharedValues, sql`*`])}`.compile(tx).sql;
   const blanks = `(${columns.map(() => '?').join()})`;
 
   for (const chunk of inChunks(rows, ROWS_PER_STATEMENT[tx.kind])) {
     if (tx.kind === 'postgres') {
-      await sql`${sql.raw(into)} select ${names} from ${asRecords(table, chunk)}`.execute(tx);
+      const values = sql.join([...sharedValues, ...own]);
+      await sql`${into} select ${values} from ${asRecords(table, chunk)}`.execute(tx);
     } else {
-      const parameters: unknown[] = [];
+      const parameters = [...sharedValues];
       for (const row of chunk) for (const column of columns) parameters.push(row[column]);
-      await tx.run({ sql: `${into} values ${chunk.map(() => blanks).join()}` }, parameters);
+      await tx.run({ sql: `${start} from (values ${chunk.map(() => blanks).join()})` }, parameters);
     }
   }
 }

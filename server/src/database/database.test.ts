@@ -61,6 +61,14 @@ describe.each(databaseKinds)('transactions on %s', (kind) => {
     expect((await Promise.all([write(flushes, { durable: false }), write(flushes)]))[1]).toBe(true);
   });
 
+  it.runIf(kind === 'sqlite')('answers the writes that wait beside a long one before it starts', async () => {
+    const events = [];
+    const long = server.database.write(async () => events.push('long started'), { long: true });
+    const short = server.database.write((tx) => insert(tx, 'c1')).then(() => events.push('short answered'));
+    await Promise.all([long, short]);
+    expect(events).toEqual(['short answered', 'long started']);
+  });
+
   it.runIf(kind === 'sqlite')('copies the write-ahead log into the database as writes go on', async () => {
     let count = 0;
     await vi.waitFor(async () => {

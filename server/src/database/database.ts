@@ -4,6 +4,8 @@ import type { DatabaseKind, Sql } from './sql';
 export interface WriteOptions {
   /** False for data that a power cut may take, such as a position. It then waits for no disk flush. */
   durable?: boolean;
+  /** For thousands of rows. The writes that are already waiting are answered first. */
+  long?: boolean;
 }
 
 export interface Database {

@@ -11,6 +11,7 @@ const CHECKPOINT_EVERY_MS = 1000;
 interface Job {
   work: (tx: Sql) => Promise<unknown>;
   durable: boolean;
+  long: boolean;
   resolve: (result: unknown) => void;
   reject: (error: unknown) => void;
 }
@@ -34,9 +35,9 @@ export class GroupCommit {
     this.tx = new Sql('sqlite', ({ sql }, parameters) => connection.run(sql, parameters));
   }
 
-  write<Result>(work: (tx: Sql) => Promise<Result>, { durable = true }: WriteOptions = {}) {
+  write<Result>(work: (tx: Sql) => Promise<Result>, { durable = true, long = false }: WriteOptions = {}) {
     return new Promise<Result>((resolve, reject) => {
-      this.waiting.push({ work, durable, resolve: resolve as Job['resolve'], reject });
+      this.waiting.push({ work, durable, long, resolve: resolve as Job['resolve'], reject });
       this.draining ??= this.drain();
     });
   }
@@ -48,11 +49,15 @@ export class GroupCommit {
   private async drain() {
     while (this.waiting.length > 0) {
       await nextTurn();
-      const start = performance.now();
-      await this.commitGroup(this.waiting.splice(0));
-      // After a long write, such as an import, those who waited for it come first.
-      const wasLong = performance.now() - start > 2 * MOST_GROUP_MS;
-      if (start > this.checkpointDue && !wasLong) await this.checkpoint();
+      const jobs = this.waiting.splice(0);
+      const [long, short] = [jobs.filter((job) => job.long), jobs.filter((job) => !job.long)];
+      if (short.length > 0) await this.commitGroup(short);
+      for (const job of long) {
+        if (jobs.length > 1) await nextTurn();
+        await this.commitGroup([job]);
+      }
+      // After a long write, those who waited for it come first.
+      if (long.length === 0 && performance.now() > this.checkpointDue) await this.checkpoint();
     }
     this.draining = undefined;
   }

@@ -4,7 +4,7 @@ import type { Sql } from '../database/sql';
 import { logAction } from '../history/log';
 import type { ProjectContext } from '../http/context';
 import { countParcels } from '../parcels/queries';
-import { newParcelRows, type ParcelRow } from '../parcels/rows';
+import { ownFields, pendingFields, type ParcelRow } from '../parcels/rows';
 import { writeProject, type ProjectWrite } from '../projects/write';
 import { selectMembers } from '../team/member-queries';
 import { planImport, type ImportPlan } from './plan';
@@ -57,7 +57,7 @@ async function requireRoom(db: Sql, projectId: string, { additions }: ImportPlan
 
 async function save(write: ProjectWrite, { additions, revisions, revisedColumns, updated }: ImportPlan) {
   const { tx, changeNumber } = write;
-  await insertRows(tx, 'parcels', newParcelRows(write, additions));
+  await insertRows(tx, 'parcels', ownFields(additions), pendingFields(write));
   await updateParcelRows(
     tx,
     [...revisedColumns, 'changeNumber'],
@@ -94,11 +94,15 @@ export async function importParcels(context: ProjectContext, list: ParcelList, c
     return resultOf(list, draft.plan);
   }
 
-  const saved = await writeProject(context, async (write) => {
-    const plan = await confirmPlan(write, list, draft, latestChange);
-    await requireRoom(write.tx, projectId, plan);
-    await save(write, plan);
-    return plan;
-  });
+  const saved = await writeProject(
+    context,
+    async (write) => {
+      const plan = await confirmPlan(write, list, draft, latestChange);
+      await requireRoom(write.tx, projectId, plan);
+      await save(write, plan);
+      return plan;
+    },
+    { long: true },
+  );
   return resultOf(list, saved);
 }

@@ -46,9 +46,9 @@ export const pendingFields = ({ projectId, userId, now, changeNumber }: ProjectW
   ...untouchedWork,
 });
 
-export function newParcelRows(write: ProjectWrite, parcels: readonly NewParcel[]): ParcelRow[] {
+/** What differs from one new parcel to the next. */
+export function ownFields(parcels: readonly NewParcel[]) {
   const stem = newIdStem();
-  const shared = pendingFields(write);
   return parcels.map((parcel, index) => ({
     id: stem + index.toString(16).padStart(COUNTER_DIGITS, '0'),
     code: parcel.code,
@@ -59,6 +59,8 @@ export function newParcelRows(write: ProjectWrite, parcels: readonly NewParcel[]
     polygonWkt: parcel.polygonWkt ?? null,
     assigneeId: parcel.assigneeId ?? null,
     assigneeEmail: parcel.assigneeEmail ?? null,
-    ...shared,
   }));
 }
+
+export const newParcelRows = (write: ProjectWrite, parcels: readonly NewParcel[]): ParcelRow[] =>
+  ownFields(parcels).map((fields) => ({ ...fields, ...pendingFields(write) }));

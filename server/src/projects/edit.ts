@@ -15,4 +15,4 @@ export const editProject = (context: ProjectContext, fields: BodyOf<Endpoints['e
   });
 
 export const deleteProject = (context: ProjectContext) =>
-  writeProject(context, ({ tx, projectId }) => deleteProjectRows(tx, projectId));
+  writeProject(context, ({ tx, projectId }) => deleteProjectRows(tx, projectId), { long: true });

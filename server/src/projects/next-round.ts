@@ -23,9 +23,13 @@ async function copyWork(sourceId: string, copy: ProjectWrite, { parcels, withTea
 }
 
 export const startNextRound = (context: ProjectContext, round: NextRound) =>
-  writeProject(context, async ({ tx, projectId }) => {
-    const { type, crop, defaultPesticide } = await findProject(tx, projectId);
-    const { name, startDate, endDate, requestId } = round;
-    const fields = { name, type, crop, startDate, endDate, defaultPesticide, requestId };
-    return foundProject(tx, context, fields, (copy) => copyWork(projectId, copy, round));
-  });
+  writeProject(
+    context,
+    async ({ tx, projectId }) => {
+      const { type, crop, defaultPesticide } = await findProject(tx, projectId);
+      const { name, startDate, endDate, requestId } = round;
+      const fields = { name, type, crop, startDate, endDate, defaultPesticide, requestId };
+      return foundProject(tx, context, fields, (copy) => copyWork(projectId, copy, round));
+    },
+    { long: true },
+  );

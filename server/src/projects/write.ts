@@ -1,4 +1,5 @@
 import { Refusal, type Role } from '@pestwork/core';
+import type { WriteOptions } from '../database/database';
 import type { Sql } from '../database/sql';
 import { requireRole } from '../http/access';
 import type { ProjectContext } from '../http/context';
@@ -27,6 +28,7 @@ export async function lockProject(tx: Sql, projectId: string) {
 export const writeProject = <Result>(
   { database, projectId, user, now }: Pick<ProjectContext, 'database' | 'projectId' | 'user' | 'now'>,
   work: (write: ProjectWrite & { role: Role }) => Promise<Result>,
+  options?: WriteOptions,
 ) =>
   database.write(async (tx) => {
     const changeNumber = await lockProject(tx, projectId);
@@ -34,4 +36,4 @@ export const writeProject = <Result>(
     const role = await findRole(tx, { projectId, userId: user.id });
     requireRole(role, 'member');
     return work({ tx, projectId, changeNumber, userId: user.id, role, now });
-  });
+  }, options);

@@ -13,15 +13,16 @@ import {
 } from '@pestwork/core';
 import { digest } from '../accounts/secrets';
 import { pick } from '../database/prepared';
-import { aboutParcel, logAction } from '../history/log';
+import { writeTogether } from '../database/write-together';
+import { aboutParcel, logAction, newEntry } from '../history/log';
 import type { ProjectContext } from '../http/context';
-import { findParcel, saveWork, workColumns } from '../parcels/queries';
-import { toParcel } from '../parcels/rows';
+import { workColumns, workUpdate } from '../parcels/queries';
 import { giveBackChangeNumber } from '../projects/queries';
 import { writeProject, type ProjectWrite } from '../projects/write';
-import { findOutcome, insertOutcome, markLatestEntryUnsettled, type OutcomeRow } from './queries';
+import { findOutcome, findTarget, markLatestEntryUnsettled, outcomeInsert, type OutcomeRow } from './queries';
 
 type ActorWrite = ProjectWrite & { role: Role };
+type Verdict = Omit<ChangeOutcome, 'actionId'>;
 
 /** Coordinates are left out, so that nothing derived from a position outlives the log entry's. */
 function hashContent(change: StatusChange) {
@@ -42,7 +43,24 @@ async function fateOfPredecessor(
   return outcome.refusal || outcome.version === null ? 'refused' : { version: outcome.version };
 }
 
-async function judgeAndRecord(write: ActorWrite, parcel: Parcel, change: StatusChange) {
+const outcomeOf = (write: ProjectWrite, change: StatusChange, { refusal, parcel }: Verdict) =>
+  outcomeInsert({
+    actionId: change.actionId,
+    parcelId: change.parcelId,
+    projectId: write.projectId,
+    userId: write.userId,
+    contentHash: hashContent(change),
+    refusal,
+    ...(parcel && workStateOf(parcel)),
+  });
+
+async function refuse(write: ProjectWrite, change: StatusChange, verdict: Verdict) {
+  await writeTogether(write.tx, outcomeOf(write, change, verdict));
+  return verdict;
+}
+
+async function applyNew(write: ActorWrite, parcel: Parcel | null, change: StatusChange): Promise<Verdict> {
+  if (!parcel) return refuse(write, change, { refusal: 'not_found', parcel });
   const refusal = judgeChange(parcel, change, write, await fateOfPredecessor(write, change));
   const { workTime, timeAdjusted } = settleWorkTime(change.clientTime, Date.parse(write.now));
   const entry = {
@@ -58,38 +76,21 @@ async function judgeAndRecord(write: ActorWrite, parcel: Parcel, change: StatusC
     timeAdjusted: timeAdjusted ? 1 : 0,
   } as const;
 
-  if (!refusal) {
-    const changed = afterChange(parcel, change, write.userId, workTime);
-    await saveWork(write.tx, { ...changed, changeNumber: write.changeNumber });
-    await logAction(write, 'status_change', entry);
-    return { refusal, parcel: changed };
+  if (refusal) {
+    if (isRefusedCompletion(change, refusal)) {
+      await logAction(write, 'refused_completion', entry);
+      await markLatestEntryUnsettled(write);
+    }
+    return refuse(write, change, { refusal, parcel });
   }
-  if (isRefusedCompletion(change, refusal)) {
-    await logAction(write, 'refused_completion', entry);
-    await markLatestEntryUnsettled(write);
-  }
-  return { refusal, parcel };
-}
-
-async function applyNew(
-  write: ActorWrite,
-  parcel: Parcel | null,
-  change: StatusChange,
-): Promise<ChangeOutcome> {
-  const { actionId, parcelId } = change;
-  const result = parcel
-    ? await judgeAndRecord(write, parcel, change)
-    : { refusal: 'not_found' as const, parcel };
-  await insertOutcome(write.tx, {
-    actionId,
-    parcelId,
-    projectId: write.projectId,
-    userId: write.userId,
-    contentHash: hashContent(change),
-    refusal: result.refusal,
-    ...(result.parcel && workStateOf(result.parcel)),
-  });
-  return { actionId, ...result };
+  const applied = { refusal, parcel: afterChange(parcel, change, write.userId, workTime) };
+  await writeTogether(
+    write.tx,
+    workUpdate({ ...applied.parcel, changeNumber: write.changeNumber }),
+    newEntry(write, 'status_change', entry),
+    outcomeOf(write, change, applied),
+  );
+  return applied;
 }
 
 function replay(
@@ -97,14 +98,13 @@ function replay(
   parcel: Parcel | null,
   change: StatusChange,
   first: OutcomeRow,
-): ChangeOutcome {
-  const { actionId } = change;
+): Verdict {
   if (first.userId !== write.userId || first.contentHash !== hashContent(change)) {
-    return { actionId, refusal: 'action_id_reused', parcel };
+    return { refusal: 'action_id_reused', parcel };
   }
   const asThen =
     parcel && first.version !== null ? ({ ...parcel, ...pick(first, workColumns) } as Parcel) : null;
-  return { actionId, refusal: first.refusal, parcel: asThen };
+  return { refusal: first.refusal, parcel: asThen };
 }
 
 /** Half a position is none. */
@@ -117,14 +117,12 @@ export const applyChanges = (context: ProjectContext, changes: readonly StatusCh
     const outcomes: ChangeOutcome[] = [];
     let movedAParcel = false;
     for (const change of changes) {
-      const row = await findParcel(write, change.parcelId);
-      const parcel = row ? toParcel(row) : null;
-      const first = await findOutcome(write.tx, change.actionId);
-      const outcome = first
+      const { parcel, first } = await findTarget(write, change);
+      const verdict = first
         ? replay(write, parcel, change, first)
         : await applyNew(write, parcel, withPermittedPosition(change, context.user.sharesLocation));
-      movedAParcel ||= !first && !outcome.refusal;
-      outcomes.push(outcome);
+      movedAParcel ||= !first && !verdict.refusal;
+      outcomes.push({ actionId: change.actionId, ...verdict });
     }
     if (!movedAParcel) await giveBackChangeNumber(write.tx, write);
     return outcomes;

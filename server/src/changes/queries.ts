@@ -1,8 +1,10 @@
-import { pick, prepared } from '../database/prepared';
+import type { StatusChange } from '@pestwork/core';
+import { deferred, pick, prepared } from '../database/prepared';
 import type { Sql } from '../database/sql';
 import type { Tables } from '../database/tables';
 import { namedEntries } from '../history/queries';
 import { workColumns } from '../parcels/queries';
+import { toParcel } from '../parcels/rows';
 import type { ProjectWrite } from '../projects/write';
 
 export type OutcomeRow = Tables['outcomes'];
@@ -13,8 +15,25 @@ const selectOutcome = prepared((db, { actionId }: { actionId: string }) =>
 
 export const findOutcome = async (db: Sql, actionId: string) => (await selectOutcome(db, { actionId }))[0];
 
+const selectTarget = prepared((db, { parcelId, actionId }: Pick<StatusChange, 'parcelId' | 'actionId'>) =>
+  db
+    .selectFrom('parcels')
+    .selectAll()
+    .select(db.selectFrom('outcomes').select('actionId').where('actionId', '=', actionId).as('answeredId'))
+    .where('id', '=', parcelId),
+);
+
+/** The parcel that a change is for, and its first outcome if it is a resend. A new change takes one query. */
+export async function findTarget({ tx, projectId }: ProjectWrite, change: StatusChange) {
+  const [row] = await selectTarget(tx, change);
+  return {
+    parcel: row?.projectId === projectId ? toParcel(row) : null,
+    first: row?.answeredId === null ? undefined : await findOutcome(tx, change.actionId),
+  };
+}
+
 /** Work fields that are left out are null. */
-export const insertOutcome = prepared((tx, outcome: Partial<OutcomeRow>) =>
+export const outcomeInsert = deferred((tx, outcome: Partial<OutcomeRow>) =>
   tx
     .insertInto('outcomes')
     .values(

@@ -1,10 +1,11 @@
 import { afterChange, isTransition, Refusal } from '@pestwork/core';
 import { pick } from '../database/prepared';
+import { writeTogether } from '../database/write-together';
 import { aboutParcel, logAction } from '../history/log';
 import { toHistoryEntry, type LogRow } from '../history/queries';
 import type { ProjectContext } from '../http/context';
 import { requireParcel } from '../parcels/by-hand';
-import { saveWork } from '../parcels/queries';
+import { workUpdate } from '../parcels/queries';
 import { toParcel, type ParcelRow } from '../parcels/rows';
 import { writeProject, type ProjectWrite } from '../projects/write';
 import { findRefusedCompletion, markSettled, selectOpenRefusals } from './queries';
@@ -22,7 +23,7 @@ async function completeAsRecorded(write: ProjectWrite, row: ParcelRow, entry: Lo
     entry.userId,
     entry.clientTime,
   );
-  await saveWork(write.tx, { ...completed, changeNumber: write.changeNumber });
+  await writeTogether(write.tx, workUpdate({ ...completed, changeNumber: write.changeNumber }));
   await logAction(write, 'status_change', {
     ...pick(entry, ['userId', 'toStatus', 'note', 'aircraftId', 'lat', 'lng', 'clientTime', 'timeAdjusted']),
     ...aboutParcel(row),

@@ -4,8 +4,10 @@ import { sql } from 'kysely';
 import { describe, expect, it, vi } from 'vitest';
 import { serverForSuite } from '../testing/crew';
 import { databaseKinds } from '../testing/databases';
+import { deferred } from './prepared';
 import { sqliteFile } from './sqlite';
 import { tableNames } from './tables';
+import { writeTogether } from './write-together';
 
 describe.each(databaseKinds)('transactions on %s', (kind) => {
   const server = serverForSuite(kind);
@@ -47,6 +49,25 @@ describe.each(databaseKinds)('transactions on %s', (kind) => {
     expect(await slow).toEqual([]);
     await later;
     expect(await stored('b')).toEqual(['b1', 'b2', 'b3']);
+  });
+
+  it('saves writes that go together with their own values, or none of them', async () => {
+    const gone = deferred((tx, { id }) =>
+      tx.insertInto('goneParcels').values({ id, projectId: 'p', changeNumber: 1 }),
+    );
+    const tried = deferred((tx, { keyHash, count }) =>
+      tx.insertInto('failedTries').values({ keyHash, count, expiresAt: '2099-01-01' }),
+    );
+    const save = (id, keyHash, count) =>
+      server.database.write((tx) => writeTogether(tx, gone({ id }), tried({ keyHash, count })));
+
+    await save('d1', 'costs $1', 7);
+    await expect(save('d2', 'no count', null)).rejects.toThrow(/null/i);
+
+    expect(await stored('d')).toEqual(['d1']);
+    expect(
+      await server.database.read.selectFrom('failedTries').select(['keyHash', 'count']).execute(),
+    ).toEqual([{ keyHash: 'costs $1', count: 7 }]);
   });
 
   it('flushes every write to disk but those that ask otherwise', async () => {

@@ -9,19 +9,34 @@ const placeholders = new Proxy({}, { get: (_, name: string) => new Placeholder(n
 
 let statementCount = 0;
 
+/** A prepared query with its values, not yet run. */
+export type Deferred = (db: Sql) => { statement: Statement; parameters: unknown[] };
+
+type Build<Values, Row> = (db: Sql, values: Values) => Compilable<Row>;
+
+/** Like `prepared`, but the query is run later, by `writeTogether`. */
+export function deferred<Values extends object>(build: Build<Values, unknown>) {
+  const name = `prepared_${++statementCount}`;
+  const compiled: Partial<Record<DatabaseKind, Statement & { parameters: readonly unknown[] }>> = {};
+
+  return (values: Values): Deferred =>
+    (db) => {
+      const statement = (compiled[db.kind] ??= { ...build(db, placeholders as Values).compile(), name });
+      const parameters = statement.parameters.map((parameter) =>
+        parameter instanceof Placeholder ? (values[parameter.name as keyof Values] ?? null) : parameter,
+      );
+      return { statement, parameters };
+    };
+}
+
 /**
  * A query that is built and compiled once, for the paths where that would cost more than running it.
  * `build` gets placeholders in place of values: it may pass them to Kysely but not compute with them.
  */
-export function prepared<Values extends object, Row>(build: (db: Sql, values: Values) => Compilable<Row>) {
-  const name = `prepared_${++statementCount}`;
-  const compiled: Partial<Record<DatabaseKind, Statement & { parameters: readonly unknown[] }>> = {};
-
+export function prepared<Values extends object, Row>(build: Build<Values, Row>) {
+  const withValues = deferred(build);
   return async (db: Sql, values: Values): Promise<Row[]> => {
-    const statement = (compiled[db.kind] ??= { ...build(db, placeholders as Values).compile(), name });
-    const parameters = statement.parameters.map((parameter) =>
-      parameter instanceof Placeholder ? (values[parameter.name as keyof Values] ?? null) : parameter,
-    );
+    const { statement, parameters } = withValues(values)(db);
     return (await db.run(statement, parameters)).rows as Row[];
   };
 }

@@ -1,14 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import type { LogAction } from '@pestwork/core';
+import { writeTogether } from '../database/write-together';
 import type { ProjectWrite } from '../projects/write';
-import { insertEntry, type LogRow } from './queries';
+import { entryInsert, type LogRow } from './queries';
 
 export type LogDetails = Partial<Omit<LogRow, 'projectId' | 'number' | 'id' | 'action' | 'serverTime'>>;
 
-/** Records an action as done by the writer just now, unless `details` say otherwise. */
-export async function logAction(write: ProjectWrite, action: LogAction, details: LogDetails = {}) {
-  const { tx, projectId, userId, now } = write;
-  await insertEntry(tx, {
+/** The entry for an action done by the writer just now, unless `details` say otherwise. */
+export const newEntry = (
+  { projectId, userId, now }: ProjectWrite,
+  action: LogAction,
+  details: LogDetails = {},
+) =>
+  entryInsert({
     id: randomUUID(),
     projectId,
     action,
@@ -18,7 +22,9 @@ export async function logAction(write: ProjectWrite, action: LogAction, details:
     timeAdjusted: 0,
     ...details,
   });
-}
+
+export const logAction = (write: ProjectWrite, action: LogAction, details?: LogDetails) =>
+  writeTogether(write.tx, newEntry(write, action, details));
 
 /** The code is kept as it was then: the parcel may later be renamed or removed. */
 export const aboutParcel = ({ id, code }: { id: string; code: string }) => ({

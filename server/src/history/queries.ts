@@ -1,6 +1,6 @@
 import { dayEnd, dayStart, type HistoryEntry, type HistoryFilter } from '@pestwork/core';
 import { sql } from 'kysely';
-import { pick, prepared } from '../database/prepared';
+import { deferred, pick } from '../database/prepared';
 import type { Sql } from '../database/sql';
 import type { Tables } from '../database/tables';
 
@@ -24,7 +24,7 @@ const shownColumns = [
 const idColumns = ['id', 'projectId', 'userId', 'parcelId', 'subjectId'] as const;
 
 /** Needs the project's lock, which makes the next number safe to take. Columns left out are null. */
-export const insertEntry = prepared((tx, entry: Partial<Omit<LogRow, 'number'>>) => {
+export const entryInsert = deferred((tx, entry: Partial<Omit<LogRow, 'number'>>) => {
   const row = pick(entry as LogRow, [...idColumns, ...shownColumns]);
   const last = tx
     .selectFrom('logEntries')

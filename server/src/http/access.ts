@@ -5,7 +5,7 @@ import { MOST_IDLE_MS } from '../accounts/sessions';
 import { StorageFailure, type Database } from '../database/database';
 import type { Sql } from '../database/sql';
 import { markSeen } from '../team/member-queries';
-import { findCaller, findProjectOfParcel, findProjectOfReport } from './access-queries';
+import { findCallerByParcel, findCallerByProject, findCallerByReport } from './access-queries';
 import type { Context, ProjectContext, UserContext } from './context';
 
 // Use is noted this seldom, so that nearly every poll is a read.
@@ -27,10 +27,10 @@ export function requireRole(role: Role | null | undefined, access: 'member' | 'o
   if (access === 'owner' && role !== 'owner') throw new Refusal('owner_only');
 }
 
-async function projectOfPath(db: Sql, { projectId, parcelId, reportId }: PathParams) {
-  if (projectId !== undefined) return projectId;
-  if (parcelId) return (await findProjectOfParcel(db, { id: parcelId }))[0]?.projectId;
-  if (reportId) return (await findProjectOfReport(db, { id: reportId }))[0]?.projectId;
+function findCaller(db: Sql, tokenHash: string, { projectId, parcelId, reportId }: PathParams) {
+  if (projectId !== undefined) return findCallerByProject(db, { tokenHash, id: projectId });
+  if (parcelId) return findCallerByParcel(db, { tokenHash, id: parcelId });
+  return findCallerByReport(db, { tokenHash, id: reportId ?? '' });
 }
 
 /** Reading goes on when the disk is full, although the visit cannot be noted. */
@@ -48,18 +48,17 @@ export async function admit(
   if (!token) throw new Refusal('not_signed_in');
 
   const tokenHash = digest(token);
-  const projectId = await projectOfPath(database.read, params);
-  const [caller] = await findCaller(database.read, { tokenHash, projectId: projectId ?? '' });
+  const [caller] = await findCaller(database.read, tokenHash, params);
   const nowMs = Date.parse(now);
   const idleMs = caller ? nowMs - Date.parse(caller.lastUsedAt) : Infinity;
   if (!caller || idleMs > MOST_IDLE_MS) throw new Refusal('not_signed_in');
   if (idleMs > SESSION_TOUCH_MS) await noteUse(database, (tx) => touchSession(tx, tokenHash, now));
 
-  const { databaseId, role, lastSeenAt, changeNumber } = caller;
+  const { databaseId, projectId, role, lastSeenAt, changeNumber } = caller;
   const user = toUser(caller);
   if (access === 'signed_in') return { database, now, user, tokenHash, databaseId };
 
-  if (projectId === undefined) throw new Refusal('not_found');
+  if (projectId === null) throw new Refusal('not_found');
   requireRole(role, access);
   if (isPoll && (!lastSeenAt || nowMs - Date.parse(lastSeenAt) > SEEN_TOUCH_MS)) {
     await noteUse(database, (tx) => markSeen(tx, { projectId, userId: user.id, now }));

@@ -1,6 +1,6 @@
 import { isUnfinished, statuses, type WorkState } from '@pestwork/core';
 import type { Updateable } from 'kysely';
-import { pick, prepared } from '../database/prepared';
+import { deferred, pick, prepared } from '../database/prepared';
 import type { Sql } from '../database/sql';
 import type { ProjectWrite } from '../projects/write';
 import type { ParcelRow } from './rows';
@@ -26,7 +26,7 @@ export async function findParcel({ tx, projectId }: ProjectWrite, id: string) {
   return row?.projectId === projectId ? row : undefined;
 }
 
-export const saveWork = prepared((tx, parcel: WorkState & Pick<ParcelRow, 'id' | 'changeNumber'>) =>
+export const workUpdate = deferred((tx, parcel: WorkState & Pick<ParcelRow, 'id' | 'changeNumber'>) =>
   tx
     .updateTable('parcels')
     .set(pick(parcel, [...workColumns, 'changeNumber']))

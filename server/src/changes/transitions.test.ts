@@ -155,6 +155,16 @@ describe.each(databaseKinds)('status changes on %s', (kind) => {
     expect(await move(pilot, parcel, 'completed')).toMatchObject({ address: '김제시 백산면 12', version: 2 });
   });
 
+  it('gives a resent change for a removed parcel its first answer', async () => {
+    const { owner, pilot, projectId, parcel, change, batch } = await setUpCrew(server);
+    const queued = change(parcel, 'completed');
+    await owner.call('removeParcel', { projectId, parcelId: parcel.id });
+    const answer = [{ actionId: queued.actionId, refusal: 'not_found', parcel: null }];
+
+    expect(await batch(pilot, [queued])).toEqual(answer);
+    expect(await batch(pilot, [queued])).toEqual(answer);
+  });
+
   it('tells a removed parcel from a deleted project', async () => {
     const { owner, pilot, projectId, parcels, move } = await setUpCrew(server, 2);
     await owner.call('removeParcel', { projectId, parcelId: parcels[0].id });

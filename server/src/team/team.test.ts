@@ -1,5 +1,6 @@
 import { DAY_MS } from '@pestwork/core';
 import { describe, expect, it } from 'vitest';
+import { writeProject } from '../projects/write';
 import { pull, refusalOf, serverForSuite, setUpCrew } from '../testing/crew';
 import { databaseKinds } from '../testing/databases';
 
@@ -113,6 +114,16 @@ describe.each(databaseKinds)('teams on %s', (kind) => {
     expect((await owner.call('readProject', { projectId })).formerMembers).toEqual([
       { userId: member.id, displayName: 'Leaver Han' },
     ]);
+  });
+
+  it('refuses the write of a member who was removed after their request was admitted', async () => {
+    const { owner, pilot, projectId } = await setUpCrew(server);
+    const admitted = { database: server.database, projectId, user: pilot.user, now: server.clock.iso() };
+    const write = () => refusalOf(writeProject(admitted, async () => {}));
+
+    expect(await write()).toBeNull();
+    await owner.call('removeMember', { projectId, userId: pilot.id });
+    expect(await write()).toBe('not_member');
   });
 
   it('lets a member leave and return, but not remove others, and keeps the owner', async () => {

@@ -1,7 +1,7 @@
 import { afterChange, isTransition, Refusal } from '@pestwork/core';
 import { pick } from '../database/prepared';
 import { writeTogether } from '../database/write-together';
-import { aboutParcel, logAction } from '../history/log';
+import { aboutParcel, logAction, newEntry } from '../history/log';
 import { toHistoryEntry, type LogRow } from '../history/queries';
 import type { ProjectContext } from '../http/context';
 import { requireParcel } from '../parcels/by-hand';
@@ -23,12 +23,24 @@ async function completeAsRecorded(write: ProjectWrite, row: ParcelRow, entry: Lo
     entry.userId,
     entry.clientTime,
   );
-  await writeTogether(write.tx, workUpdate({ ...completed, changeNumber: write.changeNumber }));
-  await logAction(write, 'status_change', {
-    ...pick(entry, ['userId', 'toStatus', 'note', 'aircraftId', 'lat', 'lng', 'clientTime', 'timeAdjusted']),
-    ...aboutParcel(row),
-    fromStatus: row.status,
-  });
+  await writeTogether(
+    write.tx,
+    workUpdate({ ...completed, changeNumber: write.changeNumber }),
+    newEntry(write, 'status_change', {
+      ...pick(entry, [
+        'userId',
+        'toStatus',
+        'note',
+        'aircraftId',
+        'lat',
+        'lng',
+        'clientTime',
+        'timeAdjusted',
+      ]),
+      ...aboutParcel(row),
+      fromStatus: row.status,
+    }),
+  );
 }
 
 /** Settling one that is no longer open changes nothing, so a retry is safe. */

@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import js from '@eslint/js';
 import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
@@ -8,6 +9,20 @@ const tests = ['**/*.test.{ts,tsx}', '**/{testing,test-support,__mocks__}/**', '
 
 /** A layer may import those after it, never one before it. */
 const appLayers = ['app', 'components', 'hooks', 'store', 'services', 'storage'];
+
+/** A folder of the server may import those in the rows below its own, and no other. */
+const serverLayers = [
+  ['cli'],
+  ['erasure', 'import', 'overview', 'reports', 'results', 'rounds'],
+  ['decisions'],
+  ['corrections'],
+  ['accounts', 'changes', 'health', 'history', 'team'],
+  ['parcels', 'positions', 'projects'],
+  ['http', 'ledger', 'spreadsheets'],
+  ['limits'],
+  ['access'],
+  ['database'],
+];
 
 const forbid = (folder, ...patterns) => ({
   files: [`${folder}/**/*.{ts,tsx}`],
@@ -22,10 +37,21 @@ const otherWorkspaces = {
 
 const layersAbove = (layer) => ({
   regex: `^(@/|(\\.\\./)+)(${appLayers.slice(0, appLayers.indexOf(layer)).join('|')})(/|$)`,
-  // Screens take the types of their routes from the navigators.
-  allowTypeImports: layer === 'components',
   message: `Imports run one way: ${appLayers.join(' → ')} → core.`,
 });
+
+const serverFolders = readdirSync(new URL('server/src', import.meta.url), { withFileTypes: true })
+  .filter((entry) => entry.isDirectory())
+  .map(({ name }) => name);
+
+function foldersNotBelow(folder) {
+  const row = serverLayers.findIndex((folders) => folders.includes(folder));
+  const allowed = [folder, ...(row < 0 ? [] : serverLayers.slice(row + 1).flat())];
+  return {
+    regex: `^(\\.\\./)+(${serverFolders.filter((other) => !allowed.includes(other)).join('|')})(/|$)`,
+    message: 'Imports run one way: see serverLayers in eslint.config.js.',
+  };
+}
 
 const rawIo = {
   group: ['axios', '@react-native-async-storage/*', 'expo-secure-store'],
@@ -73,6 +99,7 @@ export default defineConfig(
   },
   forbid('core', otherWorkspaces, impure),
   forbid('server', otherWorkspaces),
+  ...serverFolders.map((folder) => forbid(`server/src/${folder}`, otherWorkspaces, foldersNotBelow(folder))),
   forbid('mobile', otherWorkspaces),
   forbid('mobile/{i18n,theme}', otherWorkspaces, layersAbove('services')),
   ...['components', 'hooks', 'store'].map((layer) =>

@@ -1,6 +1,6 @@
 import { Refusal } from '@pestwork/core';
 import Fastify, { type FastifyInstance } from 'fastify';
-import { defaultPasswordCost, type PasswordCost } from './accounts/secrets';
+import { defaultPasswordCost, type PasswordCost } from './access/secrets';
 import type { Database } from './database/database';
 import { serveApi } from './http/api';
 import { sendError } from './http/errors';

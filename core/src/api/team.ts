@@ -91,6 +91,12 @@ export const teamEndpoints = {
     body: positionSchema,
     reply: locationsReply,
   },
+  withdrawPosition: {
+    method: 'DELETE',
+    path: '/projects/:projectId/location',
+    access: 'member',
+    summary: "Take your position off the team's maps.",
+  },
   listPositions: {
     method: 'GET',
     path: '/projects/:projectId/locations',

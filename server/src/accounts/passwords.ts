@@ -1,11 +1,11 @@
 import { Refusal, type BodyOf, type Endpoints } from '@pestwork/core';
 import type { Database } from '../database/database';
 import type { Sql } from '../database/sql';
-import type { UserContext } from '../http/context';
+import type { UserContext } from '../access/context';
 import { forgetFailures, limitFailures } from '../limits/failed-tries';
-import { lockCheckedAccount } from './lock';
-import { deleteOtherSessions, findUserByEmail, updateUser } from './queries';
-import { hashPassword, passwordMatches } from './secrets';
+import { lockCheckedAccount } from '../access/account-lock';
+import { deleteOtherSessions, findUserByEmail, updateUser } from '../access/account-queries';
+import { hashPassword, passwordMatches } from '../access/secrets';
 import type { PasswordContext } from './sign-in';
 
 async function replacePassword(tx: Sql, userId: string, passwordHash: string, keptTokenHash = '') {

@@ -1,7 +1,7 @@
 import { Refusal, type BodyOf, type Endpoints } from '@pestwork/core';
-import type { UserContext } from '../http/context';
+import type { UserContext } from '../access/context';
 import { deletePositionsOf } from '../positions/queries';
-import { toUser, updateUser } from './queries';
+import { toUser, updateUser } from '../access/account-queries';
 
 export const editProfile = (
   { database, user }: UserContext,

@@ -1,10 +1,9 @@
 import { endpoints } from '@pestwork/core';
 import type { FastifyInstance } from 'fastify';
 import { route } from '../http/route';
-import { deleteAccount } from './delete-account';
 import { changePassword } from './passwords';
 import { editProfile } from './profile';
-import { signOut } from './sessions';
+import { signOut } from '../access/sessions';
 import { signIn } from './sign-in';
 
 export function accountRoutes(app: FastifyInstance) {
@@ -19,5 +18,4 @@ export function accountRoutes(app: FastifyInstance) {
   route(app, endpoints.signOut, signOut);
   route(app, endpoints.readProfile, ({ user }) => ({ user }));
   route(app, endpoints.editProfile, (context, { body }) => editProfile(context, body));
-  route(app, endpoints.deleteAccount, deleteAccount);
 }

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { newAccountSchema, parseInput, Refusal, type BodyOf, type Endpoints } from '@pestwork/core';
-import type { Context } from '../http/context';
+import type { Context } from '../access/context';
 import { limitFailures } from '../limits/failed-tries';
-import { lockCheckedAccount } from './lock';
-import { findUserByEmail, insertUser, toUser, type UserRow } from './queries';
-import { hashPassword, passwordMatches, type PasswordCost } from './secrets';
-import { openSession } from './sessions';
+import { lockCheckedAccount } from '../access/account-lock';
+import { findUserByEmail, insertUser, toUser, type UserRow } from '../access/account-queries';
+import { hashPassword, passwordMatches, type PasswordCost } from '../access/secrets';
+import { openSession } from '../access/sessions';
 
 type Credentials = BodyOf<Endpoints['signIn']>;
 

@@ -11,14 +11,13 @@ import {
   type Role,
   type StatusChange,
 } from '@pestwork/core';
-import { digest } from '../accounts/secrets';
+import { digest } from '../access/secrets';
 import { pick } from '../database/prepared';
 import { writeTogether } from '../database/write-together';
-import { aboutParcel, logAction, newEntry } from '../history/log';
-import type { ProjectContext } from '../http/context';
-import { workColumns, workUpdate } from '../parcels/queries';
-import { giveBackChangeNumber } from '../projects/queries';
-import { writeProject, type ProjectWrite } from '../projects/write';
+import { aboutParcel, logAction, newEntry } from '../ledger/log';
+import type { ProjectContext } from '../access/context';
+import { giveBackChangeNumber, workColumns, workUpdate } from '../ledger/queries';
+import { writeProject, type ProjectWrite } from '../ledger/project-write';
 import { findOutcome, findTarget, markLatestEntryUnsettled, outcomeInsert, type OutcomeRow } from './queries';
 
 type ActorWrite = ProjectWrite & { role: Role };

@@ -1,9 +1,8 @@
 import { endpoints, Refusal } from '@pestwork/core';
 import type { FastifyInstance } from 'fastify';
-import { stampOf } from '../http/context';
+import { stampOf } from '../access/context';
 import { route } from '../http/route';
 import { applyChanges } from './apply';
-import { listRefusedCompletions, settleRefusedCompletion } from './refused-completions';
 
 export function changeRoutes(app: FastifyInstance) {
   route(app, endpoints.changeStatus, async (context, { params, body }) => {
@@ -17,9 +16,4 @@ export function changeRoutes(app: FastifyInstance) {
     const outcomes = databaseId === context.databaseId ? await applyChanges(context, changes) : [];
     return { ...stampOf(context), outcomes };
   });
-
-  route(app, endpoints.listRefusedCompletions, listRefusedCompletions);
-  route(app, endpoints.settleRefusedCompletion, (context, { params, body }) =>
-    settleRefusedCompletion(context, params.entryId, body.decision),
-  );
 }

@@ -1,7 +1,7 @@
 import { Migrator, sql } from 'kysely';
 import { StartupError } from '../settings';
 import type { Database } from './database';
-import { firstRelease } from './migrations/001-first-release';
+import { migrationSteps } from './migrations';
 
 const MIGRATION_LOCK = 7_301_001;
 
@@ -11,7 +11,9 @@ export const migrate = (database: Database) =>
     // Kysely takes its own lock only after creating its tables, which two starting servers would race for.
     if (tx.kind === 'postgres') await sql`select pg_advisory_xact_lock(${MIGRATION_LOCK})`.execute(tx);
 
-    const migrations = { '001-first-release': { up: () => firstRelease(tx) } };
+    const migrations = Object.fromEntries(
+      Object.entries(migrationSteps).map(([name, step]) => [name, { up: () => step(tx) }]),
+    );
     const provider = { getMigrations: () => Promise.resolve(migrations) };
     const { error } = await new Migrator({ db: tx, provider, disableTransactions: true }).migrateToLatest();
 

@@ -1,14 +1,14 @@
 import { historyFileEndpoints, koreanDay, limits, Refusal, type HistoryFilter } from '@pestwork/core';
 import type { FastifyInstance } from 'fastify';
 import pLimit from 'p-limit';
-import type { ProjectContext } from '../http/context';
+import type { ProjectContext } from '../access/context';
 import { route } from '../http/route';
 import { findProject } from '../projects/queries';
-import { writeProject } from '../projects/write';
+import { writeProject } from '../ledger/project-write';
 import { sendWorkbook, type WorkbookFile } from '../spreadsheets/send-workbook';
 import { ROWS_PER_BATCH, writeTable } from '../spreadsheets/write-table';
 import { historyColumns } from './export-columns';
-import { logAction } from './log';
+import { logAction } from '../ledger/log';
 import { findEntrySpan, readShownEntries } from './queries';
 
 const EXPORTS_AT_ONCE = 2;

@@ -1,5 +1,5 @@
 import type { Endpoints, QueryOf } from '@pestwork/core';
-import type { ProjectContext } from '../http/context';
+import type { ProjectContext } from '../access/context';
 import { malformedCursor } from '../http/errors';
 import { selectEntryPage, toHistoryEntry } from './queries';
 

@@ -1,37 +1,6 @@
 import { dayEnd, dayStart, type HistoryEntry, type HistoryFilter } from '@pestwork/core';
-import { sql } from 'kysely';
-import { deferred, pick } from '../database/prepared';
 import type { Sql } from '../database/sql';
-import type { Tables } from '../database/tables';
-
-export type LogRow = Tables['logEntries'];
-
-const shownColumns = [
-  'action',
-  'parcelCode',
-  'fromStatus',
-  'toStatus',
-  'reason',
-  'note',
-  'aircraftId',
-  'count',
-  'lat',
-  'lng',
-  'clientTime',
-  'serverTime',
-  'timeAdjusted',
-] as const;
-const idColumns = ['id', 'projectId', 'userId', 'parcelId', 'subjectId'] as const;
-
-/** Needs the project's lock, which makes the next number safe to take. Columns left out are null. */
-export const entryInsert = deferred((tx, entry: Partial<Omit<LogRow, 'number'>>) => {
-  const row = pick(entry as LogRow, [...idColumns, ...shownColumns]);
-  const last = tx
-    .selectFrom('logEntries')
-    .select(({ fn }) => fn.max('number').as('last'))
-    .where('projectId', '=', row.projectId);
-  return tx.insertInto('logEntries').values({ ...row, number: sql`coalesce(${last}, 0) + 1` });
-});
+import { idColumns, shownColumns, type LogRow } from '../ledger/queries';
 
 /** Names are looked up on reading, so the log holds none that a deleted account would leave behind. */
 function shownEntries(db: Sql, projectId: string, filter: HistoryFilter) {
@@ -102,15 +71,3 @@ export const toHistoryEntry = ({ number, timeAdjusted, ...entry }: LogRow & Name
   ...entry,
   timeAdjusted: timeAdjusted === 1,
 });
-
-export async function hasRecordedWork(db: Sql, projectId: string, parcelId: string) {
-  const entry = await db
-    .selectFrom('logEntries')
-    .select('number')
-    .where('projectId', '=', projectId)
-    .where('parcelId', '=', parcelId)
-    .where('action', 'in', ['status_change', 'refused_completion'])
-    .limit(1)
-    .executeTakeFirst();
-  return entry !== undefined;
-}

@@ -26,6 +26,7 @@ const accessRules = {
     'POST /projects/:projectId/changes',
     'DELETE /projects/:projectId/members/:userId',
     'PUT /projects/:projectId/location',
+    'DELETE /projects/:projectId/location',
     'GET /projects/:projectId/locations',
     'GET /projects/:projectId/history',
     'GET /projects/:projectId/history.xlsx',

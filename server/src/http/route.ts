@@ -9,10 +9,10 @@ import {
   type ReplyOf,
 } from '@pestwork/core';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import type { PasswordCost } from '../accounts/secrets';
+import type { PasswordCost } from '../access/secrets';
 import type { Database } from '../database/database';
-import { admit, type PathParams } from './access';
-import type { Context, ProjectContext, UserContext } from './context';
+import { admit, type PathParams } from '../access/admit';
+import type { Context, ProjectContext, UserContext } from '../access/context';
 
 /** Smaller replies are sent as they are: compressing them costs more than it saves. */
 const COMPRESS_FROM_LENGTH = 8192;

@@ -1,12 +1,12 @@
 import { limits, mappingProblems, Refusal, type ImportResult, type MappingProblem } from '@pestwork/core';
 import { insertRows, updateParcelRows } from '../database/bulk';
 import type { Sql } from '../database/sql';
-import { logAction } from '../history/log';
-import type { ProjectContext } from '../http/context';
+import { logAction } from '../ledger/log';
+import type { ProjectContext } from '../access/context';
 import { countParcels } from '../parcels/queries';
 import { ownFields, pendingFields, type ParcelRow } from '../parcels/rows';
-import { writeProject, type ProjectWrite } from '../projects/write';
-import { selectMembers } from '../team/member-queries';
+import { writeProject, type ProjectWrite } from '../ledger/project-write';
+import { selectMembers } from '../access/member-queries';
 import { planImport, type ImportPlan } from './plan';
 import { selectByCodes, selectChangesSince } from './queries';
 import type { ParcelList } from './reading/read-list';

@@ -1,7 +1,7 @@
 import { Refusal } from '@pestwork/core';
-import { digest } from '../accounts/secrets';
+import { digest } from '../access/secrets';
 import type { Sql } from '../database/sql';
-import { timeAfter, type Context } from '../http/context';
+import { timeAfter, type Context } from '../access/context';
 import { countTry, deleteExpiredTries, deleteTries, uncountTry } from './queries';
 
 /** An address allows for a crew of 30 behind one router, each of whom gets it wrong five times. */

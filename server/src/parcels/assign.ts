@@ -1,9 +1,9 @@
 import { limits, Refusal, type Assignment } from '@pestwork/core';
 import { inChunks } from '../database/bulk';
-import { aboutParcel, logAction } from '../history/log';
-import type { ProjectContext } from '../http/context';
-import { writeProject, type ProjectWrite } from '../projects/write';
-import { findRole } from '../team/member-queries';
+import { aboutParcel, logAction } from '../ledger/log';
+import type { ProjectContext } from '../access/context';
+import { writeProject, type ProjectWrite } from '../ledger/project-write';
+import { findRole } from '../access/role-queries';
 import { selectAssignees, updateParcels } from './queries';
 
 /** Gives the number of parcels whose assignee changed. */

@@ -1,10 +1,16 @@
 import { limits, Refusal, toHundredths, type BodyOf, type Endpoints } from '@pestwork/core';
 import { insertRows } from '../database/bulk';
-import { aboutParcel, logAction } from '../history/log';
-import { hasRecordedWork } from '../history/queries';
-import type { ProjectContext } from '../http/context';
-import { writeProject, type ProjectWrite } from '../projects/write';
-import { countParcels, deleteParcel, findParcel, findParcelByCode, updateParcels } from './queries';
+import { aboutParcel, logAction } from '../ledger/log';
+import type { ProjectContext } from '../access/context';
+import { writeProject, type ProjectWrite } from '../ledger/project-write';
+import {
+  countParcels,
+  deleteParcel,
+  findParcel,
+  findParcelByCode,
+  hasRecordedWork,
+  updateParcels,
+} from './queries';
 import { newParcelRows, toParcel, type ParcelRow } from './rows';
 
 export async function requireParcel(write: ProjectWrite, parcelId: string) {

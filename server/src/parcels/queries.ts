@@ -1,37 +1,16 @@
-import { isUnfinished, statuses, type WorkState } from '@pestwork/core';
+import { isUnfinished, statuses } from '@pestwork/core';
 import type { Updateable } from 'kysely';
-import { deferred, pick, prepared } from '../database/prepared';
 import type { Sql } from '../database/sql';
-import type { ProjectWrite } from '../projects/write';
+import type { ProjectWrite } from '../ledger/project-write';
 import type { ParcelRow } from './rows';
 
-export const workColumns = [
-  'status',
-  'statusReason',
-  'note',
-  'completedAt',
-  'completedBy',
-  'aircraftId',
-  'updatedBy',
-  'updatedAt',
-  'version',
-] as const satisfies (keyof WorkState)[];
-
-const selectParcel = prepared((db, { id }: { id: string }) =>
-  db.selectFrom('parcels').selectAll().where('id', '=', id),
-);
+const selectParcel = (db: Sql, { id }: { id: string }) =>
+  db.selectFrom('parcels').selectAll().where('id', '=', id).execute();
 
 export async function findParcel({ tx, projectId }: ProjectWrite, id: string) {
   const [row] = await selectParcel(tx, { id });
   return row?.projectId === projectId ? row : undefined;
 }
-
-export const workUpdate = deferred((tx, parcel: WorkState & Pick<ParcelRow, 'id' | 'changeNumber'>) =>
-  tx
-    .updateTable('parcels')
-    .set(pick(parcel, [...workColumns, 'changeNumber']))
-    .where('id', '=', parcel.id),
-);
 
 interface PageStart {
   projectId: string;
@@ -40,7 +19,7 @@ interface PageStart {
   limit: number;
 }
 
-export const selectChangedParcels = prepared((db, start: PageStart) =>
+export const selectChangedParcels = (db: Sql, start: PageStart) =>
   db
     .selectFrom('parcels')
     .selectAll()
@@ -48,17 +27,17 @@ export const selectChangedParcels = prepared((db, start: PageStart) =>
     .where((eb) => eb(eb.refTuple('changeNumber', 'id'), '>', eb.tuple(start.changeNumber, start.afterId)))
     .orderBy('changeNumber')
     .orderBy('id')
-    .limit(start.limit),
-);
+    .limit(start.limit)
+    .execute();
 
-export const selectRemovedIds = prepared((db, range: { projectId: string; after: number; upTo: number }) =>
+export const selectRemovedIds = (db: Sql, range: { projectId: string; after: number; upTo: number }) =>
   db
     .selectFrom('goneParcels')
     .select('id')
     .where('projectId', '=', range.projectId)
     .where('changeNumber', '>', range.after)
-    .where('changeNumber', '<=', range.upTo),
-);
+    .where('changeNumber', '<=', range.upTo)
+    .execute();
 
 export async function countParcels(db: Sql, projectId: string) {
   const { count } = await db
@@ -122,4 +101,16 @@ export const unassignUnfinishedParcels = (
 export async function deleteParcel({ tx, projectId, changeNumber }: ProjectWrite, id: string) {
   await tx.deleteFrom('parcels').where('id', '=', id).execute();
   await tx.insertInto('goneParcels').values({ id, projectId, changeNumber }).execute();
+}
+
+export async function hasRecordedWork(db: Sql, projectId: string, parcelId: string) {
+  const entry = await db
+    .selectFrom('logEntries')
+    .select('number')
+    .where('projectId', '=', projectId)
+    .where('parcelId', '=', parcelId)
+    .where('action', 'in', ['status_change', 'refused_completion'])
+    .limit(1)
+    .executeTakeFirst();
+  return entry !== undefined;
 }

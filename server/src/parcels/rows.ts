@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { fromHundredths, toHundredths, untouchedWork, type Parcel } from '@pestwork/core';
 import type { Tables } from '../database/tables';
-import type { ProjectWrite } from '../projects/write';
+import type { ProjectWrite } from '../ledger/project-write';
 
 export type ParcelRow = Tables['parcels'];
 

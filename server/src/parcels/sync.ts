@@ -1,6 +1,6 @@
 import type { ParcelPage } from '@pestwork/core';
-import { digest } from '../accounts/secrets';
-import { stampOf, type ProjectContext } from '../http/context';
+import { digest } from '../access/secrets';
+import { stampOf, type ProjectContext } from '../access/context';
 import { malformedCursor } from '../http/errors';
 import { selectChangedParcels, selectRemovedIds } from './queries';
 import { toParcel } from './rows';

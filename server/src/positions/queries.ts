@@ -1,3 +1,4 @@
+import type { MemberKey } from '../access/role-queries';
 import { prepared, pick } from '../database/prepared';
 import type { Sql } from '../database/sql';
 import type { Tables } from '../database/tables';
@@ -39,3 +40,6 @@ export const deletePositionsOf = (tx: Sql, userId: string) =>
     .where('userId', '=', userId)
     .where('projectId', 'in', tx.selectFrom('memberships').select('projectId').where('userId', '=', userId))
     .execute();
+
+export const deletePosition = (tx: Sql, { projectId, userId }: MemberKey) =>
+  tx.deleteFrom('positions').where('projectId', '=', projectId).where('userId', '=', userId).execute();

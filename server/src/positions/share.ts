@@ -1,7 +1,7 @@
 import { PRESENCE_MS, Refusal, type Position } from '@pestwork/core';
-import { timeAfter, type ProjectContext } from '../http/context';
-import { markSeen } from '../team/member-queries';
-import { findSharingUser, savePosition, selectPositions } from './queries';
+import { timeAfter, type ProjectContext } from '../access/context';
+import { markSeen } from '../access/role-queries';
+import { deletePosition, findSharingUser, savePosition, selectPositions } from './queries';
 
 export async function listPositions({ database, projectId, now }: ProjectContext) {
   const locations = await selectPositions(database.read, { projectId, since: timeAfter(now, -PRESENCE_MS) });
@@ -21,4 +21,8 @@ export async function sendPosition(context: ProjectContext, position: Position) 
     { durable: false },
   );
   return listPositions(context);
+}
+
+export async function withdrawPosition({ database, projectId, user }: ProjectContext) {
+  await database.write((tx) => deletePosition(tx, { projectId, userId: user.id }), { durable: false });
 }

@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import type { BodyOf, Endpoints } from '@pestwork/core';
-import { lockAccount } from '../accounts/lock';
+import { lockAccount } from '../access/account-lock';
 import type { Sql } from '../database/sql';
-import { logAction } from '../history/log';
-import type { UserContext } from '../http/context';
-import { insertMembership } from '../team/member-queries';
+import { logAction } from '../ledger/log';
+import type { UserContext } from '../access/context';
+import { insertMembership } from '../access/member-queries';
 import { findRequestedProject, insertProject } from './queries';
 import { projectAsSeenBy } from './read';
-import type { ProjectWrite } from './write';
+import type { ProjectWrite } from '../ledger/project-write';
 
 type NewProject = BodyOf<Endpoints['createProject']>;
 type Owner = Pick<UserContext, 'user' | 'now'>;

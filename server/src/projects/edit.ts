@@ -1,9 +1,9 @@
 import { parseInput, projectDatesSchema, type BodyOf, type Endpoints } from '@pestwork/core';
-import { logAction } from '../history/log';
-import type { ProjectContext } from '../http/context';
+import { logAction } from '../ledger/log';
+import type { ProjectContext } from '../access/context';
 import { deleteProjectRows, findProject, updateProject } from './queries';
 import { projectAsSeenBy } from './read';
-import { writeProject } from './write';
+import { writeProject } from '../ledger/project-write';
 
 export const editProject = (context: ProjectContext, fields: BodyOf<Endpoints['editProject']>) =>
   writeProject(context, async (write) => {

@@ -1,26 +1,9 @@
 import type { Updateable } from 'kysely';
-import { prepared } from '../database/prepared';
 import type { Sql } from '../database/sql';
 import type { Tables } from '../database/tables';
-import type { MemberKey } from '../team/member-queries';
+import type { MemberKey } from '../access/role-queries';
 
 export type ProjectRow = Tables['projects'];
-
-export const takeChangeNumber = prepared((tx, { projectId }: { projectId: string }) =>
-  tx
-    .updateTable('projects')
-    .set((eb) => ({ changeNumber: eb('changeNumber', '+', 1) }))
-    .where('id', '=', projectId)
-    .returning('changeNumber'),
-);
-
-/** For a write that turned out to alter no parcel. The project stays locked. */
-export const giveBackChangeNumber = prepared((tx, { projectId }: { projectId: string }) =>
-  tx
-    .updateTable('projects')
-    .set((eb) => ({ changeNumber: eb('changeNumber', '-', 1) }))
-    .where('id', '=', projectId),
-);
 
 const projectsOf = (db: Sql, userId: string) =>
   db
@@ -30,15 +13,13 @@ const projectsOf = (db: Sql, userId: string) =>
     .select(['createdAt', 'updatedAt', 'role'])
     .where('userId', '=', userId);
 
-export const selectProjects = prepared((db, { userId }: { userId: string }) =>
-  projectsOf(db, userId).orderBy('createdAt', 'desc').orderBy('id'),
-);
+export const selectProjects = (db: Sql, { userId }: { userId: string }) =>
+  projectsOf(db, userId).orderBy('createdAt', 'desc').orderBy('id').execute();
 
-export const selectProject = prepared((db, { projectId, userId }: MemberKey) =>
-  projectsOf(db, userId).where('projectId', '=', projectId),
-);
+export const selectProject = (db: Sql, { projectId, userId }: MemberKey) =>
+  projectsOf(db, userId).where('projectId', '=', projectId).execute();
 
-export const selectTally = prepared((db, { projectId }: { projectId: string }) =>
+export const selectTally = (db: Sql, { projectId }: { projectId: string }) =>
   db
     .selectFrom('parcels')
     .select(({ fn }) => [
@@ -47,8 +28,8 @@ export const selectTally = prepared((db, { projectId }: { projectId: string }) =
       fn.sum<number>('areaHundredths').as('hundredths'),
     ])
     .where('projectId', '=', projectId)
-    .groupBy('status'),
-);
+    .groupBy('status')
+    .execute();
 
 export const findProject = (db: Sql, projectId: string) =>
   db.selectFrom('projects').selectAll().where('id', '=', projectId).executeTakeFirstOrThrow();

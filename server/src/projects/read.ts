@@ -7,8 +7,9 @@ import {
   type ProjectDetail,
 } from '@pestwork/core';
 import type { Sql } from '../database/sql';
-import type { ProjectContext, UserContext } from '../http/context';
-import { selectFormerMembers, selectMembers, type MemberKey } from '../team/member-queries';
+import type { ProjectContext, UserContext } from '../access/context';
+import { selectFormerMembers, selectMembers } from '../access/member-queries';
+import type { MemberKey } from '../access/role-queries';
 import { selectProject, selectProjects, selectTally } from './queries';
 
 type Figures = Pick<Project, 'parcelCount' | 'totalAreaM2' | 'percentCompleted'>;

@@ -1,6 +1,6 @@
 import { fromHundredths, fromM2, koreanDay, Refusal } from '@pestwork/core';
 import type ExcelJS from 'exceljs';
-import type { ProjectContext } from '../http/context';
+import type { ProjectContext } from '../access/context';
 import type { WorkbookFile } from '../spreadsheets/send-workbook';
 import {
   aligned,

@@ -9,10 +9,10 @@ import {
   type ReportHeader,
   type ReportSummary,
 } from '@pestwork/core';
-import { logAction } from '../history/log';
-import type { ProjectContext } from '../http/context';
+import { logAction } from '../ledger/log';
+import type { ProjectContext } from '../access/context';
 import { findProject } from '../projects/queries';
-import { writeProject } from '../projects/write';
+import { writeProject } from '../ledger/project-write';
 import {
   findTotals,
   findWorkSpan,

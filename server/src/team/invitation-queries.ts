@@ -1,7 +1,6 @@
-import { prepared } from '../database/prepared';
 import type { Sql } from '../database/sql';
 import type { Tables } from '../database/tables';
-import type { ProjectWrite } from '../projects/write';
+import type { ProjectWrite } from '../ledger/project-write';
 
 export type InvitationRow = Tables['invitations'];
 
@@ -18,13 +17,13 @@ const working = (db: Sql, now: string) =>
 export const selectWorkingInvitations = (db: Sql, projectId: string, now: string) =>
   working(db, now).selectAll().where('projectId', '=', projectId).execute();
 
-export const selectReceivedInvitations = prepared((db, { email, now }: { email: string; now: string }) =>
+export const selectReceivedInvitations = (db: Sql, { email, now }: { email: string; now: string }) =>
   working(db, now)
     .innerJoin('projects', 'projects.id', 'invitations.projectId')
     .innerJoin('users', 'users.id', 'invitations.createdBy')
     .select(['invitations.id', 'projects.name as projectName', 'users.displayName as inviterName'])
-    .where('invitations.email', '=', email),
-);
+    .where('invitations.email', '=', email)
+    .execute();
 
 export const findInvitation = (db: Sql, by: 'id' | 'code', value: string) =>
   db.selectFrom('invitations').selectAll().where(by, '=', value).executeTakeFirst();

@@ -1,8 +1,8 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { DAY_MS, limits, makeJoinCode, Refusal } from '@pestwork/core';
-import { logAction } from '../history/log';
-import { timeAfter, type ProjectContext, type UserContext } from '../http/context';
-import { writeProject, type ProjectWrite } from '../projects/write';
+import { logAction } from '../ledger/log';
+import { timeAfter, type ProjectContext, type UserContext } from '../access/context';
+import { writeProject, type ProjectWrite } from '../ledger/project-write';
 import {
   findInvitation,
   insertInvitation,
@@ -11,7 +11,7 @@ import {
   selectReceivedInvitations,
   selectWorkingInvitations,
 } from './invitation-queries';
-import { selectMembers } from './member-queries';
+import { selectMembers } from '../access/member-queries';
 
 async function issueInvitation({ tx, projectId, userId, now }: ProjectWrite, email: string | null) {
   const expiresAt = timeAfter(now, limits.invitationDays * DAY_MS);

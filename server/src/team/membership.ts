@@ -1,14 +1,15 @@
 import { Refusal, tidyJoinCode } from '@pestwork/core';
-import { lockAccount } from '../accounts/lock';
+import { lockAccount } from '../access/account-lock';
 import type { Sql } from '../database/sql';
-import { logAction } from '../history/log';
-import type { ProjectContext, UserContext } from '../http/context';
+import { logAction } from '../ledger/log';
+import type { ProjectContext, UserContext } from '../access/context';
 import { limitFailures } from '../limits/failed-tries';
 import { assignRememberedParcels, unassignUnfinishedParcels } from '../parcels/queries';
 import { projectAsSeenBy } from '../projects/read';
-import { lockProject, writeProject } from '../projects/write';
+import { lockProject, writeProject } from '../ledger/project-write';
 import { closeInvitations, findInvitation, isWorking } from './invitation-queries';
-import { endMembership, findRole, insertMembership } from './member-queries';
+import { endMembership, insertMembership } from '../access/member-queries';
+import { findRole } from '../access/role-queries';
 
 /** Wrong, expired and revoked codes, and those for another address, all get the same answer. */
 async function redeem(tx: Sql, { user, now }: UserContext, code: string) {

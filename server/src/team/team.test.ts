@@ -1,6 +1,6 @@
 import { DAY_MS } from '@pestwork/core';
 import { describe, expect, it } from 'vitest';
-import { writeProject } from '../projects/write';
+import { writeProject } from '../ledger/project-write';
 import { pull, refusalOf, serverForSuite, setUpCrew } from '../testing/crew';
 import { databaseKinds } from '../testing/databases';
 

@@ -5,8 +5,8 @@ import { insertRows } from '../database/bulk';
 import { openDatabase } from '../database/open';
 import type { DatabaseKind } from '../database/sql';
 import { newParcelRows, toParcel, type NewParcel } from '../parcels/rows';
-import { writeProject } from '../projects/write';
-import { insertMembership } from '../team/member-queries';
+import { writeProject } from '../ledger/project-write';
+import { insertMembership } from '../access/member-queries';
 import { clientOf } from './client';
 import { scratchStorage } from './databases';
 

@@ -103,5 +103,7 @@ export const teamHandlers: Pick<Handlers, keyof typeof teamEndpoints> = {
     return listPositions(scope);
   },
 
+  withdrawPosition: ({ project, user }) => void project.locations.delete(user.id),
+
   listPositions,
 };

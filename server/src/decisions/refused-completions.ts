@@ -1,13 +1,13 @@
 import { afterChange, isTransition, Refusal } from '@pestwork/core';
 import { pick } from '../database/prepared';
 import { writeTogether } from '../database/write-together';
-import { aboutParcel, logAction, newEntry } from '../history/log';
-import { toHistoryEntry, type LogRow } from '../history/queries';
-import type { ProjectContext } from '../http/context';
+import { aboutParcel, logAction, newEntry } from '../ledger/log';
+import { toHistoryEntry } from '../history/queries';
+import type { ProjectContext } from '../access/context';
 import { requireParcel } from '../parcels/by-hand';
-import { workUpdate } from '../parcels/queries';
+import { workUpdate, type LogRow } from '../ledger/queries';
 import { toParcel, type ParcelRow } from '../parcels/rows';
-import { writeProject, type ProjectWrite } from '../projects/write';
+import { writeProject, type ProjectWrite } from '../ledger/project-write';
 import { findRefusedCompletion, markSettled, selectOpenRefusals } from './queries';
 
 export async function listRefusedCompletions({ database, projectId }: ProjectContext) {

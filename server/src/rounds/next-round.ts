@@ -1,10 +1,10 @@
 import type { BodyOf, Endpoints } from '@pestwork/core';
-import type { ProjectContext } from '../http/context';
-import { copyParcels } from '../parcels/copy';
-import { insertMembership, selectMembers } from '../team/member-queries';
-import { foundProject } from './create';
-import { findProject } from './queries';
-import { writeProject, type ProjectWrite } from './write';
+import type { ProjectContext } from '../access/context';
+import { copyParcels } from './copy-parcels';
+import { insertMembership, selectMembers } from '../access/member-queries';
+import { foundProject } from '../projects/create';
+import { findProject } from '../projects/queries';
+import { writeProject, type ProjectWrite } from '../ledger/project-write';
 
 type NextRound = BodyOf<Endpoints['startNextRound']>;
 

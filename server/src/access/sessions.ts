@@ -1,7 +1,7 @@
 import { DAY_MS } from '@pestwork/core';
 import type { Sql } from '../database/sql';
-import { timeAfter, type UserContext } from '../http/context';
-import { deleteIdleSessions, deleteSession, insertSession } from './queries';
+import { timeAfter, type UserContext } from './context';
+import { deleteIdleSessions, deleteSession, insertSession } from './account-queries';
 import { digest, newToken } from './secrets';
 
 export const MOST_IDLE_MS = 90 * DAY_MS;

@@ -1,6 +1,6 @@
 import { Refusal, type RefusalCode } from '@pestwork/core';
 import type { Sql } from '../database/sql';
-import { updateUser, type UserRow } from './queries';
+import { updateUser, type UserRow } from './account-queries';
 
 /** Until the transaction ends, the account cannot be deleted, and other requests that lock it wait. */
 export async function lockAccount(tx: Sql, userId: string) {

@@ -1,30 +1,9 @@
-import { prepared } from '../database/prepared';
 import type { Sql } from '../database/sql';
 import type { Tables } from '../database/tables';
-
-export interface MemberKey {
-  projectId: string;
-  userId: string;
-}
-
-const selectRole = prepared((db, { projectId, userId }: MemberKey) =>
-  db.selectFrom('memberships').select('role').where('projectId', '=', projectId).where('userId', '=', userId),
-);
-
-export const findRole = async (db: Sql, member: MemberKey) => (await selectRole(db, member))[0]?.role;
-
-/** Gives no row for someone who is not a member. */
-export const markSeen = prepared((tx, { projectId, userId, now }: MemberKey & { now: string }) =>
-  tx
-    .updateTable('memberships')
-    .set({ lastSeenAt: now })
-    .where('projectId', '=', projectId)
-    .where('userId', '=', userId)
-    .returning('role'),
-);
+import type { MemberKey } from './role-queries';
 
 /** The owner first, then by joining time. */
-export const selectMembers = prepared((db, { projectId }: { projectId: string }) =>
+export const selectMembers = (db: Sql, { projectId }: { projectId: string }) =>
   db
     .selectFrom('memberships')
     .innerJoin('users', 'users.id', 'memberships.userId')
@@ -33,17 +12,17 @@ export const selectMembers = prepared((db, { projectId }: { projectId: string })
     .orderBy('role', 'desc')
     .orderBy('joinedAt')
     .orderBy('displayName')
-    .orderBy('userId'),
-);
+    .orderBy('userId')
+    .execute();
 
-export const selectFormerMembers = prepared((db, { projectId }: { projectId: string }) =>
+export const selectFormerMembers = (db: Sql, { projectId }: { projectId: string }) =>
   db
     .selectFrom('formerMembers')
     .innerJoin('users', 'users.id', 'formerMembers.userId')
     .select(['userId', 'displayName'])
     .where('projectId', '=', projectId)
-    .orderBy('userId'),
-);
+    .orderBy('userId')
+    .execute();
 
 export async function insertMembership(tx: Sql, row: Omit<Tables['memberships'], 'lastSeenAt'>) {
   await tx.insertInto('memberships').values(row).execute();

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { LogAction } from '@pestwork/core';
 import { writeTogether } from '../database/write-together';
-import type { ProjectWrite } from '../projects/write';
+import type { ProjectWrite } from './project-write';
 import { entryInsert, type LogRow } from './queries';
 
 export type LogDetails = Partial<Omit<LogRow, 'projectId' | 'number' | 'id' | 'action' | 'serverTime'>>;

@@ -1,6 +1,6 @@
 import type { User } from '@pestwork/core';
 import type { Sql } from '../database/sql';
-import type { ProjectWrite } from '../projects/write';
+import type { ProjectWrite } from '../ledger/project-write';
 
 /** The projects that hold anything of this person's, in the order in which to lock them. */
 export const selectProjectsNaming = (db: Sql, { id, email }: User) =>

@@ -1,9 +1,9 @@
 import { Refusal, type Role } from '@pestwork/core';
 import type { WriteOptions } from '../database/database';
 import type { Sql } from '../database/sql';
-import { requireRole } from '../http/access';
-import type { ProjectContext } from '../http/context';
-import { findRole } from '../team/member-queries';
+import { requireRole } from '../access/admit';
+import type { ProjectContext } from '../access/context';
+import { findRole } from '../access/role-queries';
 import { takeChangeNumber } from './queries';
 
 /** An open transaction that holds a project's lock. */

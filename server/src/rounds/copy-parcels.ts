@@ -1,7 +1,7 @@
 import { isUnfinished, statuses } from '@pestwork/core';
 import { sql } from 'kysely';
-import type { ProjectWrite } from '../projects/write';
-import { COUNTER_DIGITS, newIdStem, pendingFields, type ParcelRow } from './rows';
+import type { ProjectWrite } from '../ledger/project-write';
+import { COUNTER_DIGITS, newIdStem, pendingFields, type ParcelRow } from '../parcels/rows';
 
 const groundColumns = ['code', 'address', 'areaHundredths', 'lat', 'lng', 'polygonWkt'] as const;
 

@@ -1,11 +1,11 @@
 import { Refusal, type Access, type Role } from '@pestwork/core';
-import { toUser, touchSession } from '../accounts/queries';
-import { digest } from '../accounts/secrets';
-import { MOST_IDLE_MS } from '../accounts/sessions';
+import { toUser, touchSession } from './account-queries';
+import { digest } from './secrets';
+import { MOST_IDLE_MS } from './sessions';
 import { StorageFailure, type Database } from '../database/database';
 import type { Sql } from '../database/sql';
-import { markSeen } from '../team/member-queries';
-import { findCallerByParcel, findCallerByProject, findCallerByReport } from './access-queries';
+import { markSeen } from './role-queries';
+import { findCallerByParcel, findCallerByProject, findCallerByReport } from './caller-queries';
 import type { Context, ProjectContext, UserContext } from './context';
 
 // Use is noted this seldom, so that nearly every poll is a read.

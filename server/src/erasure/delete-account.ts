@@ -1,9 +1,9 @@
-import type { UserContext } from '../http/context';
+import type { UserContext } from '../access/context';
 import { forgetFailures } from '../limits/failed-tries';
 import { deleteProjectRows } from '../projects/queries';
-import { lockProject } from '../projects/write';
-import { anonymiseInProject, deleteUser, selectProjectsNaming } from './erase-queries';
-import { lockAccount } from './lock';
+import { lockProject } from '../ledger/project-write';
+import { anonymiseInProject, deleteUser, selectProjectsNaming } from './queries';
+import { lockAccount } from '../access/account-lock';
 
 export const deleteAccount = ({ database, user, now }: UserContext) =>
   database.write(async (tx) => {

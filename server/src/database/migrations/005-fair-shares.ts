@@ -1,0 +1,4 @@
+import type { Sql } from '../sql';
+import { runStatements } from './statements';
+
+export const fairShares = (tx: Sql) => runStatements(tx, []);

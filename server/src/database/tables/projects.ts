@@ -1,0 +1,28 @@
+import type { Parcel, ProjectType } from '@pestwork/core';
+
+export interface ProjectTables {
+  projects: {
+    id: string;
+    ownerId: string;
+    requestId: string | null;
+    name: string;
+    type: ProjectType;
+    crop: string | null;
+    startDate: string;
+    endDate: string;
+    defaultPesticide: string | null;
+    changeNumber: number;
+    createdAt: string;
+    updatedAt: string;
+  };
+  parcels: Omit<Parcel, 'areaM2'> & {
+    areaHundredths: number;
+    /** An imported assignee who is not a member yet. */
+    assigneeEmail: string | null;
+    changeNumber: number;
+  };
+  /** Bare ids of removed parcels, and of the parcels of deleted projects. */
+  goneParcels: { id: string; projectId: string; changeNumber: number };
+}
+
+export const projectTableNames = ['projects', 'parcels', 'goneParcels'] as const;

@@ -1,0 +1,27 @@
+import type { Role } from '@pestwork/core';
+
+export interface TeamTables {
+  memberships: { projectId: string; userId: string; role: Role; joinedAt: string; lastSeenAt: string | null };
+  formerMembers: { projectId: string; userId: string };
+  invitations: {
+    id: string;
+    projectId: string;
+    email: string | null;
+    code: string;
+    /** A pending invitation past `expiresAt` is expired. */
+    status: 'pending' | 'accepted' | 'revoked';
+    expiresAt: string;
+    createdBy: string;
+  };
+  positions: {
+    projectId: string;
+    userId: string;
+    lat: number;
+    lng: number;
+    accuracyM: number;
+    heading: number | null;
+    updatedAt: string;
+  };
+}
+
+export const teamTableNames = ['memberships', 'formerMembers', 'invitations', 'positions'] as const;

@@ -1,0 +1,8 @@
+import { endpoints } from '@pestwork/core';
+import type { FastifyInstance } from 'fastify';
+import { route } from '../http/route';
+import { deleteAccount } from './delete-account';
+
+export function erasureRoutes(app: FastifyInstance) {
+  route(app, endpoints.deleteAccount, deleteAccount);
+}

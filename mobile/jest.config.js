@@ -10,6 +10,8 @@ const untranspiled = [
   'react-redux',
   '@reduxjs',
   'immer',
+  'p-limit',
+  'yocto-queue',
 ];
 
 const project = (platform) => ({

@@ -20,9 +20,9 @@ const FIELDS_PER_VILLAGE = 250;
 const VILLAGE_SPACING_METRES = 1700;
 
 const NAME_STARTS = ['가온', '한들', '솔뫼', '여울', '미르', '도담', '늘봄', '샛별', '아라'];
-const NAME_ENDS = ['', '윗', '아랫', '안', '새', '큰', '앞', '뒷', '작은'];
+const NAME_ENDS = ['', '윗', '아랫', '안', '새', '큰', '앞', '뒷', '작은', '동', '서', '남'];
 
-const villageName = (village: number) =>
+export const villageName = (village: number) =>
   `${inTurn(NAME_ENDS, Math.floor(village / NAME_STARTS.length))}${inTurn(NAME_STARTS, village)}리`;
 
 /** Villages fill a growing square, so that any number of them lie close together. */
@@ -46,9 +46,9 @@ function villageGround(village: number, random: Random) {
 }
 
 /** Rows of fields with a dyke between neighbours, a track between blocks, and a ditch or road between rows. */
-function* villagePlots(random: Random): Generator<Plot> {
+function* villagePlots(size: number, random: Random): Generator<Plot> {
   let near = 0;
-  for (let row = 0; row < FIELDS_PER_VILLAGE / FIELDS_PER_ROW; row++) {
+  for (let row = 0; row < size / FIELDS_PER_ROW; row++) {
     const length = random(75, 105);
     let left = 0;
     for (let field = 1; field <= FIELDS_PER_ROW; field++) {
@@ -63,27 +63,29 @@ function* villagePlots(random: Random): Generator<Plot> {
 const kindOf = (number: number): PaddyKind =>
   number % 100 === 23 ? 'two_part' : number % 100 === 47 ? 'holed' : 'plain';
 
-/**
- * Ten-cornered paddies in made-up villages of 250, coded from A-001 in the first village and B-001 in the
- * second. In each hundred, number 23 has two parts, 47 has a hole and 71 is only a point.
- */
+/** Ten-cornered paddies. In each hundred, number 23 has two parts, 47 has a hole and 71 is only a point. */
+export function villagePaddies(village: number, size: number, random: Random) {
+  const ground = villageGround(village, random);
+  return [...villagePlots(size, random)].slice(0, size).map((plot, index) => {
+    const number = index + 1;
+    const { parts, inside, areaM2 } = paddyShape(kindOf(number), plot, random);
+    const outline = parts.map((part) => part.map((corners) => corners.map(ground)));
+    return { areaM2, ...ground(inside), polygonWkt: number % 100 === 71 ? null : writeOutline(outline) };
+  });
+}
+
+/** Made-up villages of 250, coded from A-001 in the first village and B-001 in the second. */
 export function samplePaddies(count: number, seed = 1): SampleParcel[] {
   const random = seededRandom(seed);
   const parcels: SampleParcel[] = [];
   for (let village = 0; parcels.length < count; village++) {
-    const ground = villageGround(village, random);
     const prefix = `${String.fromCharCode(65 + (village % 26))}${Math.floor(village / 26) || ''}`;
-    [...villagePlots(random)].forEach((plot, index) => {
-      const number = index + 1;
-      const { parts, inside, areaM2 } = paddyShape(kindOf(number), plot, random);
+    villagePaddies(village, FIELDS_PER_VILLAGE, random).forEach((ground, index) => {
       const lot = `${101 + Math.floor(index / FIELDS_PER_BLOCK)}-${(index % FIELDS_PER_BLOCK) + 1}`;
-      const outline = parts.map((part) => part.map((corners) => corners.map(ground)));
       parcels.push({
-        code: `${prefix}-${String(number).padStart(3, '0')}`,
+        code: `${prefix}-${String(index + 1).padStart(3, '0')}`,
         address: `새벌군 너른면 ${villageName(village)} ${lot}`,
-        areaM2,
-        ...ground(inside),
-        polygonWkt: number % 100 === 71 ? null : writeOutline(outline),
+        ...ground,
       });
     });
   }

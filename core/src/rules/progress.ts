@@ -1,5 +1,6 @@
 import type { Parcel } from '../api/parcels';
 import { fromHundredths, toHundredths } from './area';
+import { groupBy } from './group-by';
 import { koreanDay } from './korean-time';
 import { statuses, type Status } from './transitions';
 
@@ -53,17 +54,6 @@ export function progressOf(parcels: Iterable<Counted>): Progress {
     line.hundredths += toHundredths(parcel.areaM2);
   }
   return progressOfTally(tally);
-}
-
-export function groupBy<T, K>(items: Iterable<T>, keyOf: (item: T) => K): Map<K, T[]> {
-  const groups = new Map<K, T[]>();
-  for (const item of items) {
-    const key = keyOf(item);
-    const group = groups.get(key);
-    if (group) group.push(item);
-    else groups.set(key, [item]);
-  }
-  return groups;
 }
 
 /** Progress for each assignee; the key `null` holds the unassigned rest. */

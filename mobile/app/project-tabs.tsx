@@ -6,7 +6,7 @@ import { ParcelsScreen } from '@/components/parcels/ParcelsScreen';
 import { WorkScreen } from '@/components/work-mode/WorkScreen';
 import { ProjectHomeScreen } from '@/components/project-home/ProjectHomeScreen';
 import { useProjectPolling } from '@/hooks/use-parcels';
-import type { ProjectTabs as Tabs, RootScreenProps } from './routes';
+import type { ProjectTabs as Tabs, RootScreenProps } from '@/components/common/routes';
 import { WhileInFront } from './WhileInFront';
 
 const Tab = createBottomTabNavigator<Tabs>();

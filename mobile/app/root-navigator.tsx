@@ -15,7 +15,7 @@ import { SyncStatusScreen } from '@/components/sync-status/SyncStatusScreen';
 import { useUser } from '@/hooks/use-user';
 import { ProjectTabs } from './project-tabs';
 import { ProjectGate } from './ProjectGate';
-import type { RootStack } from './routes';
+import type { RootStack } from '@/components/common/routes';
 import { WhileInFront } from './WhileInFront';
 
 const Stack = createStackNavigator<RootStack>();

@@ -1,8 +1,7 @@
 import { fieldProblems, problem, refusals } from '@pestwork/core';
 import { i18n } from '.';
-import en from './en.json';
 import { formats } from './format';
-import ko from './ko.json';
+import { en, ko } from './words';
 import { failureText, problemText } from './messages';
 
 const leaves = (tree, prefix = '') =>

@@ -2,8 +2,7 @@ import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { formatNumber, type Language } from './format';
-import en from './en.json';
-import ko from './ko.json';
+import { en, ko } from './words';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

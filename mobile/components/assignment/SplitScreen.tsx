@@ -2,7 +2,7 @@ import { sumAreaM2 } from '@pestwork/core';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { RootScreenProps } from '@/app/routes';
+import type { RootScreenProps } from '@/components/common/routes';
 import {
   Button,
   CheckRow,

@@ -2,7 +2,7 @@ import type { HistoryFilter } from '@pestwork/core';
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TabScreenProps } from '@/app/routes';
+import type { TabScreenProps } from '@/components/common/routes';
 import {
   Button,
   EmptyState,

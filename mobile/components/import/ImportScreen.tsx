@@ -1,4 +1,4 @@
-import type { RootScreenProps } from '@/app/routes';
+import type { RootScreenProps } from '@/components/common/routes';
 import { useProject } from '@/hooks/use-projects';
 import { CheckStep } from './CheckStep';
 import { ColumnsStep } from './ColumnsStep';

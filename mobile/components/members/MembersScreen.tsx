@@ -2,7 +2,7 @@ import { POLL_INTERVAL_MS, type Member } from '@pestwork/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { RootScreenProps } from '@/app/routes';
+import type { RootScreenProps } from '@/components/common/routes';
 import { Button, ErrorState, Header, Screen, SectionTitle, Skeleton } from '@/components/common';
 import { usePolling } from '@/hooks/use-polling';
 import { useProject } from '@/hooks/use-projects';

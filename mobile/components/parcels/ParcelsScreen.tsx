@@ -2,7 +2,7 @@ import type { Parcel } from '@pestwork/core';
 import { memo, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { TabScreenProps } from '@/app/routes';
+import type { TabScreenProps } from '@/components/common/routes';
 import { Header, IconButton, Screen, SearchBox } from '@/components/common';
 import { useParcelsById } from '@/hooks/use-parcels';
 import { useProject } from '@/hooks/use-projects';

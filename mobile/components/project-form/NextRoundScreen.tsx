@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { FormProvider, useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { RootScreenProps } from '@/app/routes';
+import type { RootScreenProps } from '@/components/common/routes';
 import {
   Button,
   CheckRow,

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
-import type { RootScreenProps } from '@/app/routes';
+import type { RootScreenProps } from '@/components/common/routes';
 import {
   Button,
   ConnectionNotice,

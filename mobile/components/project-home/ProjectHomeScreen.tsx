@@ -2,7 +2,7 @@ import { POLL_INTERVAL_MS } from '@pestwork/core';
 import { useIsFocused } from '@react-navigation/native';
 import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TabScreenProps } from '@/app/routes';
+import type { TabScreenProps } from '@/components/common/routes';
 import { Button, FailureNotice, Header, Screen } from '@/components/common';
 import { NotOfflineNotice, ParcelsLoading } from '@/components/parcels/ParcelStates';
 import { useParcels } from '@/hooks/use-parcels';

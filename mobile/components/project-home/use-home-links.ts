@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { TabScreenProps } from '@/app/routes';
+import type { TabScreenProps } from '@/components/common/routes';
 import { useAppDispatch } from '@/hooks/use-store';
 import { parcelsShown, type ParcelFilter } from '@/store/work-view';
 

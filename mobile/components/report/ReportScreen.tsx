@@ -2,7 +2,7 @@ import type { ReportSummary } from '@pestwork/core';
 import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { RootScreenProps } from '@/app/routes';
+import type { RootScreenProps } from '@/components/common/routes';
 import {
   Button,
   ConnectionNotice,

@@ -2,7 +2,7 @@ import { useCallback, useDeferredValue, useEffect, useMemo, useRef, useState } f
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { TabScreenProps } from '@/app/routes';
+import type { TabScreenProps } from '@/components/common/routes';
 import { Notice, Screen, useToast } from '@/components/common';
 import type { ParcelMapHandle } from '@/components/map/ParcelMap';
 import { FilterBar } from '@/components/parcels/FilterBar';

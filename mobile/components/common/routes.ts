@@ -24,6 +24,8 @@ export type RootStack = {
   Split: InProject;
   NextRound: InProject;
   ParcelForm: InProject & { parcelId?: string };
+  Correction: InProject & { parcelIds: readonly string[] };
+  ToDecide: InProject;
   Settings: undefined;
   SyncStatus: undefined;
 };

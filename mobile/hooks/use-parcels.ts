@@ -3,8 +3,9 @@ import { useCallback } from 'react';
 import { shallowEqual } from 'react-redux';
 import { pullParcels, selectParcelView } from '@/store/parcels';
 import { refreshProject } from '@/store/projects';
+import { refreshAfterWrite } from '@/store/server';
 import { usePolling } from './use-polling';
-import { useAppDispatch, useAppSelector } from './use-store';
+import { useAction, useAppDispatch, useAppSelector } from './use-store';
 
 const PEOPLE_INTERVAL_MS = 30_000;
 
@@ -31,3 +32,13 @@ export function useProjectPolling(projectId: string) {
   usePolling(() => dispatch(pullParcels(projectId)), POLL_INTERVAL_MS, true, projectId);
   usePolling(() => dispatch(refreshProject(projectId)), PEOPLE_INTERVAL_MS, true, projectId);
 }
+
+/** False when the phone had no room to keep the project. */
+export const useAvailableOffline = (projectId: string) =>
+  useAppSelector((state) => state.parcels[projectId]?.availableOffline ?? true);
+
+/** `people` fetches a project's fields and members again; `everything` also its parcels and lists. Neither rejects. */
+export const useProjectRefresh = () => ({
+  people: useAction(refreshProject),
+  everything: useAction(refreshAfterWrite),
+});

@@ -12,10 +12,16 @@ export interface MapView {
 
 export interface AccountPreferences {
   aircraftId: string | null;
+  /** The user has been reminded once to give an aircraft ID. */
+  aircraftReminded: boolean;
   mapViews: Record<string, MapView>;
   satellite: boolean;
   /** The user has been told who will see their position. */
   locationExplained: boolean;
+  /** The user answered "Not now" when asked for their position. */
+  locationPutOff: boolean;
+  /** The user has closed the hint to add the browser app to the Home Screen. */
+  installHintSeen: boolean;
 }
 
 export interface PreferencesState {
@@ -26,7 +32,15 @@ export interface PreferencesState {
 
 const initialState: PreferencesState = {
   language: null,
-  account: { aircraftId: null, mapViews: {}, satellite: false, locationExplained: false },
+  account: {
+    aircraftId: null,
+    aircraftReminded: false,
+    mapViews: {},
+    satellite: false,
+    locationExplained: false,
+    locationPutOff: false,
+    installHintSeen: false,
+  },
 };
 
 export const preferencesSlice = createSlice({

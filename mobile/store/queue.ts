@@ -1,4 +1,4 @@
-import type { MoveObstacle, RefusalCode, WorkState } from '@pestwork/core';
+import type { MoveObstacle, RefusalCode, Status, WorkState } from '@pestwork/core';
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { idOf, isPending, reviewGroups } from '@/services/sync/chains';
 import { retrySteps, type SkippedParcel, type Tap } from '@/services/sync/plan-changes';
@@ -22,11 +22,15 @@ export const queueSlice = createSlice({
 
 /** Resolves once the changes are saved on the phone. Rejects, with nothing saved, for bad text or full storage. */
 export const recordStatus =
-  (tap: Tap): AppThunk<Promise<{ recorded: string[]; skipped: SkippedParcel[] }>> =>
-  (_dispatch, getState, context) => {
+  (tap: Tap): AppThunk<Promise<TapResult>> =>
+  async (_dispatch, getState, context) => {
     const { session, preferences } = getState();
     const position = session.user?.sharesLocation ? tap.position : null;
-    return signedInAccount(context).record({ ...tap, position }, preferences.account.aircraftId);
+    const result = await signedInAccount(context).record(
+      { ...tap, position },
+      preferences.account.aircraftId,
+    );
+    return { ...result, tapId: context.services.newId() };
   };
 
 /** Answers false if the change has been sent meanwhile. */
@@ -127,4 +131,53 @@ export function selectRetryObstacle(state: RootState, review: Review): RetryObst
   if (!parcel) return view ? 'not_found' : 'not_loaded';
   const steps = retrySteps(review.changes, parcel, { userId: state.session.user.id, role: project.role });
   return typeof steps === 'string' ? steps : null;
+}
+
+export type NoteTap = Pick<Tap, 'projectId' | 'parcelIds' | 'position'> & { note: string };
+export type ResetTap = Pick<Tap, 'projectId' | 'parcelIds' | 'position' | 'note'>;
+
+export interface TapResult {
+  tapId: string;
+  recorded: string[];
+  skipped: SkippedParcel[];
+}
+
+export interface UndoableTap {
+  tapId: string;
+  parcelIds: readonly string[];
+  status: Status;
+  /** When it will be sent, by the phone's own clock. */
+  untilMs: number;
+}
+
+export interface ParcelSync {
+  /** Of the latest action that the server has not answered. */
+  unsent: 'held' | 'waiting' | 'flagged' | null;
+  review: Review | null;
+  /** This phone has asked for a reset, and the owner has not decided. */
+  resetAsked: boolean;
+}
+
+/** Counts of parcels. */
+export type TapOutcome = Record<'unsent' | 'applied' | 'refused', number>;
+
+const notQueuedYet = (): Promise<TapResult> =>
+  Promise.reject(new Error('The queue takes only status changes.'));
+export const addNote: (tap: NoteTap) => AppThunk<Promise<TapResult>> = () => notQueuedYet;
+export const requestReset: (tap: ResetTap) => AppThunk<Promise<TapResult>> = () => notQueuedYet;
+export const undoTap = withdrawChange;
+export const selectUndoableTap: (state: RootState, projectId: string) => UndoableTap | null = () => null;
+export const selectTapOutcome: (state: RootState, tapId?: string) => TapOutcome = () => ({
+  unsent: 0,
+  applied: 0,
+  refused: 0,
+});
+
+export function selectParcelSync(state: RootState, projectId: string, parcelId = ''): ParcelSync {
+  const unsent = selectParcelView(state, projectId)?.unsent.get(parcelId);
+  return {
+    unsent: unsent ? (unsent.state === 'flagged' ? 'flagged' : 'waiting') : null,
+    review: selectSyncLists(state).reviews.find((review) => review.parcelId === parcelId) ?? null,
+    resetAsked: false,
+  };
 }

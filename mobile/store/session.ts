@@ -116,6 +116,8 @@ export const saveProfile =
     await dispatch(keepProfile(account, user));
   };
 
+export const setLocationSharing = (sharesLocation: boolean) => saveProfile({ sharesLocation });
+
 /** Works offline too: the token then leaves the phone and expires by itself. */
 export const signOut = (): AppThunk => async (dispatch, _getState, context) => {
   const account = signedInAccount(context);

@@ -1,0 +1,19 @@
+import { deleteAccount, saveProfile, setLocationSharing, signIn, signOut } from '@/store/session';
+import { useAction, useAppSelector } from './use-store';
+
+/** Each rejects with what went wrong, so call it through `useAttempt`. */
+export const useSessionActions = () => ({
+  signIn: useAction(signIn),
+  signOut: useAction(signOut),
+  saveProfile: useAction(saveProfile),
+  deleteAccount: useAction(deleteAccount),
+});
+
+/** The address whose sign-in the server has ended. */
+export const useExpiredEmail = () => useAppSelector((state) => state.session.expiredEmail);
+
+/** Turning it off holds at once, also with no signal. Turning it on needs the server, and may reject. */
+export const useLocationSharing = () => ({
+  sharesLocation: useAppSelector((state) => state.session.user?.sharesLocation ?? false),
+  setSharesLocation: useAction(setLocationSharing),
+});

@@ -1,4 +1,5 @@
-import type { Actor, Member } from '@pestwork/core';
+import { distinctNames, type Actor, type ProjectDetail } from '@pestwork/core';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { useCallback, useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
 import { refreshProjects, selectListedProjects, selectProject } from '@/store/projects';
@@ -17,9 +18,25 @@ export function useProjects() {
   };
 }
 
-const nobody: Member[] = [];
+type People = Pick<ProjectDetail, 'members' | 'formerMembers'>;
 
-/** `project` becomes undefined when access to it is gone. */
+const nobody: People = { members: [], formerMembers: [] };
+
+const named = weakMapMemoize(({ members, formerMembers }: People) => {
+  const names = distinctNames([...members, ...formerMembers]);
+  const toldApart = <T extends People['formerMembers'][number]>(person: T): T => ({
+    ...person,
+    displayName: names.get(person.userId) ?? person.displayName,
+  });
+  return {
+    members: members.map(toldApart),
+    formerMembers: formerMembers.map(toldApart),
+    /** Null for a deleted account, or for someone this phone has not heard of yet. */
+    nameOf: (userId: string | null) => names.get(userId ?? '') ?? null,
+  };
+});
+
+/** `project` becomes undefined when access to it is gone. Every name tells namesakes apart. */
 export function useProject(projectId: string) {
   const project = useAppSelector((state) => selectProject(state, projectId));
   const people = useAppSelector((state) => state.projects.people[projectId]);
@@ -27,13 +44,5 @@ export function useProject(projectId: string) {
   const role = project?.role ?? 'member';
 
   const actor = useMemo((): Actor => ({ userId, role }), [userId, role]);
-  /** Null for a deleted account, or for someone this phone has not heard of yet. */
-  const nameOf = useCallback(
-    (id: string | null) =>
-      (people &&
-        [...people.members, ...people.formerMembers].find((person) => person.userId === id)?.displayName) ??
-      null,
-    [people],
-  );
-  return { project, members: people?.members ?? nobody, actor, isOwner: role === 'owner', nameOf };
+  return { project, actor, isOwner: role === 'owner', ...named(people ?? nobody) };
 }

@@ -1,9 +1,10 @@
 import {
   completedByDay,
   isUnfinished,
-  progressByAssignee,
+  progressBy,
   statuses,
   sumAreaM2,
+  type Grouping,
   type Progress,
 } from '@pestwork/core';
 import { weakMapMemoize } from '@reduxjs/toolkit';
@@ -12,7 +13,11 @@ import type { ParcelView } from '@/services/sync/parcel-view';
 export type { ParcelView };
 
 /** Like `progressOfView`, each of these is counted once for a view. */
-export const sharesOfView = weakMapMemoize((view: ParcelView) => progressByAssignee(view.parcels));
+export const groupsOfView = weakMapMemoize((view: ParcelView, by: Grouping) => progressBy(by, view.parcels));
+
+export const sharesOfView = weakMapMemoize(
+  (view: ParcelView) => new Map(groupsOfView(view, 'pilot').map(({ key, progress }) => [key, progress])),
+);
 
 export const daysOfView = weakMapMemoize((view: ParcelView) => completedByDay(view.parcels).reverse());
 

@@ -21,6 +21,8 @@ it.each([
   ['hint', 'track'],
   ['danger', 'danger-tint'],
   ['warning', 'warning-tint'],
+  ['ink', 'caution'],
+  ['ink', 'cautionGround'],
 ])('%s text can be read on %s', (text, ground) => {
   expect(contrast(colors[text], colors[ground])).toBeGreaterThanOrEqual(4.5);
 });

@@ -17,6 +17,9 @@ export const colors = {
   success: '#15803D',
   warning: '#9A3412',
   'warning-tint': '#FFF4EA',
+  /** A parcel's caution: its mark, and the ground of its text. Both carry ink. */
+  caution: '#FACC15',
+  cautionGround: '#FEF9C3',
   backdrop: 'rgba(33, 32, 43, 0.5)',
 } as const;
 export type ColorName = keyof typeof colors;

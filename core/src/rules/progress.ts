@@ -1,8 +1,12 @@
 import type { Parcel } from '../api/parcels';
 import { fromHundredths, toHundredths } from './area';
 import { groupBy } from './group-by';
+import { groupParcels, type Groupable, type Grouping, type ParcelGroup } from './groupings';
 import { koreanDay } from './korean-time';
 import { statuses, type Status } from './transitions';
+
+export * from './groupings';
+export * from './namesakes';
 
 /** A count of parcels and their area, in hundredths of a m², for each status. */
 export type Tally = Record<Status, { count: number; hundredths: number }>;
@@ -55,6 +59,15 @@ export function progressOf(parcels: Iterable<Counted>): Progress {
   }
   return progressOfTally(tally);
 }
+
+export type GroupProgress<T> = ParcelGroup<T> & { progress: Progress };
+
+/** The rows of Home and of the result list's totals. They add up to the progress of all the parcels. */
+export const progressBy = <T extends Counted & Groupable>(
+  by: Grouping,
+  parcels: Iterable<T>,
+): GroupProgress<T>[] =>
+  groupParcels(by, parcels).map((group) => ({ ...group, progress: progressOf(group.parcels) }));
 
 /** Progress for each assignee; the key `null` holds the unassigned rest. */
 export function progressByAssignee(parcels: Iterable<Counted & Pick<Parcel, 'assigneeId'>>) {

@@ -1,0 +1,12 @@
+import type { Grouping } from '@pestwork/core';
+import { progressOfView } from '@/store/parcels';
+import { groupsOfView, sharesOfView, type ParcelView } from '@/store/project-figures';
+
+// Each figure is counted once for a view, however many screens ask.
+
+export const useProgress = (view: ParcelView) => progressOfView(view);
+
+export const useGroups = (view: ParcelView, by: Grouping) => groupsOfView(view, by);
+
+/** Progress by the id of whom the parcels count for; `null` holds the unassigned rest. */
+export const useShares = (view: ParcelView) => sharesOfView(view);

@@ -2,37 +2,33 @@ import { z } from 'zod';
 import { limits } from '../limits';
 import { statuses } from '../rules/transitions';
 import type { Endpoint } from './endpoint';
-import {
-  areaField,
-  idField,
-  optionalText,
-  parcelLatField,
-  parcelLngField,
-  requiredText,
-  serverStampSchema,
-} from './fields';
+import { idField, serverStampSchema } from './fields';
+import { parcelDetailsSchema, parcelFieldsSchema } from './parcel-details';
+
+export * from './parcel-details';
 
 export const parcelSchema = z.object({
   id: z.string(),
   projectId: z.string(),
-  code: z.string(),
-  address: z.string().nullable(),
-  areaM2: z.number(),
-  lat: z.number(),
-  lng: z.number(),
-  polygonWkt: z.string().nullable(),
+  ...parcelDetailsSchema.shape,
   assigneeId: z.string().nullable(),
   status: z.enum(statuses),
   statusReason: z.string().nullable(),
-  note: z.string().nullable(),
+  note: z.string().nullable().describe('The latest note'),
+  noteBy: z.string().nullable(),
+  noteAt: z.string().nullable(),
   completedAt: z.string().nullable(),
   completedBy: z.string().nullable(),
   aircraftId: z.string().nullable(),
+  reportedBy: z.string().nullable(),
+  reportedAt: z.string().nullable().describe('Set while a refused completion of it waits for the owner'),
   updatedBy: z.string().nullable().describe('Who made the last status change, or else created the parcel'),
   updatedAt: z.string().describe('When that was done'),
-  version: z.number().describe('Starts at 1 and moves only with a status change'),
+  version: z.number().describe('Starts at 1 and moves only with a status change or a correction'),
 });
 export type Parcel = z.infer<typeof parcelSchema>;
+
+export const unreported = { reportedBy: null, reportedAt: null } satisfies Partial<Parcel>;
 
 export const parcelPageSchema = serverStampSchema.extend({
   parcels: z.array(parcelSchema),
@@ -42,14 +38,6 @@ export const parcelPageSchema = serverStampSchema.extend({
   reset: z.boolean().describe('The cursor is from before a restore: this page starts a full load'),
 });
 export type ParcelPage = z.infer<typeof parcelPageSchema>;
-
-export const parcelFieldsSchema = z.object({
-  code: requiredText(limits.parcelCode),
-  address: optionalText(limits.address),
-  areaM2: areaField,
-  lat: parcelLatField,
-  lng: parcelLngField,
-});
 
 export const assignmentSchema = z.object({
   parcelIds: z.array(idField).max(limits.parcelsPerProject),

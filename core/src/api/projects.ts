@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { limits } from '../limits';
-import { roles } from '../rules/transitions';
+import type { Progress } from '../rules/progress';
+import { isUnfinished, roles, statuses } from '../rules/transitions';
 import type { Endpoint } from './endpoint';
 import { dayField, daysInOrder, idField, optionalText, requiredText, serverStampSchema } from './fields';
 import { memberSchema, receivedInvitationSchema } from './team';
@@ -23,8 +24,27 @@ export const projectSchema = z.object({
   parcelCount: z.number(),
   totalAreaM2: z.number(),
   percentCompleted: z.number(),
+  unfinishedCount: z.number().describe('Parcels that are neither completed nor excluded'),
+  toDecide: z.number().describe('Refused completions and reset requests that wait; 0 for a member'),
 });
 export type Project = z.infer<typeof projectSchema>;
+
+export type ProjectFigures = Pick<
+  Project,
+  'parcelCount' | 'totalAreaM2' | 'percentCompleted' | 'unfinishedCount'
+>;
+
+export const projectFiguresOf = ({
+  parcelCount,
+  totalAreaM2,
+  percentCompleted,
+  byStatus,
+}: Progress): ProjectFigures => ({
+  parcelCount,
+  totalAreaM2,
+  percentCompleted,
+  unfinishedCount: statuses.filter(isUnfinished).reduce((sum, status) => sum + byStatus[status].count, 0),
+});
 
 export const projectDetailSchema = z.object({
   project: projectSchema,

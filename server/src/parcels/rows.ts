@@ -1,33 +1,31 @@
 import { randomUUID } from 'node:crypto';
-import { fromHundredths, toHundredths, untouchedWork, type Parcel } from '@pestwork/core';
+import {
+  detailsOf,
+  fromHundredths,
+  toHundredths,
+  unreported,
+  untouchedWork,
+  type GivenDetails,
+  type Parcel,
+  type ParcelDetails,
+} from '@pestwork/core';
 import type { Tables } from '../database/tables';
+import type { ParcelBookkeeping } from '../database/tables/projects';
 import type { ProjectWrite } from '../ledger/project-write';
 
 export type ParcelRow = Tables['parcels'];
 
-export const toParcel = (row: Omit<ParcelRow, 'assigneeEmail' | 'changeNumber'>): Parcel => ({
-  id: row.id,
-  projectId: row.projectId,
-  code: row.code,
-  address: row.address,
-  areaM2: fromHundredths(row.areaHundredths),
-  lat: row.lat,
-  lng: row.lng,
-  polygonWkt: row.polygonWkt,
-  assigneeId: row.assigneeId,
-  status: row.status,
-  statusReason: row.statusReason,
-  note: row.note,
-  completedAt: row.completedAt,
-  completedBy: row.completedBy,
-  aircraftId: row.aircraftId,
-  updatedBy: row.updatedBy,
-  updatedAt: row.updatedAt,
-  version: row.version,
+export function toParcel(row: Omit<ParcelRow, keyof ParcelBookkeeping> & Partial<ParcelBookkeeping>): Parcel {
+  const { areaHundredths, assigneeEmail, requestId, changeNumber, ...shown } = row;
+  return Object.assign(shown, { areaM2: fromHundredths(areaHundredths) });
+}
+
+export const detailColumns = ({ areaM2, ...details }: ParcelDetails) => ({
+  ...details,
+  areaHundredths: toHundredths(areaM2),
 });
 
-export type NewParcel = Pick<Parcel, 'code' | 'areaM2' | 'lat' | 'lng'> &
-  Partial<Pick<ParcelRow, 'address' | 'polygonWkt' | 'assigneeId' | 'assigneeEmail'>>;
+export type NewParcel = GivenDetails & Partial<Pick<ParcelRow, 'assigneeId' | 'assigneeEmail'>>;
 
 export const COUNTER_DIGITS = 4;
 
@@ -43,6 +41,10 @@ export const pendingFields = ({ projectId, userId, now, changeNumber }: ProjectW
   updatedBy: userId,
   updatedAt: now,
   changeNumber,
+  requestId: null,
+  noteBy: null,
+  noteAt: null,
+  ...unreported,
   ...untouchedWork,
 });
 
@@ -51,12 +53,7 @@ export function ownFields(parcels: readonly NewParcel[]) {
   const stem = newIdStem();
   return parcels.map((parcel, index) => ({
     id: stem + index.toString(16).padStart(COUNTER_DIGITS, '0'),
-    code: parcel.code,
-    address: parcel.address ?? null,
-    areaHundredths: toHundredths(parcel.areaM2),
-    lat: parcel.lat,
-    lng: parcel.lng,
-    polygonWkt: parcel.polygonWkt ?? null,
+    ...detailColumns(detailsOf(parcel)),
     assigneeId: parcel.assigneeId ?? null,
     assigneeEmail: parcel.assigneeEmail ?? null,
   }));

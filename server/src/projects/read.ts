@@ -2,9 +2,11 @@ import {
   emptyTally,
   isPresent,
   progressOfTally,
+  projectFiguresOf,
   Refusal,
   type Project,
   type ProjectDetail,
+  type ProjectFigures,
 } from '@pestwork/core';
 import type { Sql } from '../database/sql';
 import type { ProjectContext, UserContext } from '../access/context';
@@ -12,13 +14,13 @@ import { selectFormerMembers, selectMembers } from '../access/member-queries';
 import type { MemberKey } from '../access/role-queries';
 import { selectProject, selectProjects, selectTally } from './queries';
 
-type Figures = Pick<Project, 'parcelCount' | 'totalAreaM2' | 'percentCompleted'>;
-
-async function withProgress(db: Sql, project: Omit<Project, keyof Figures>): Promise<Project> {
+async function withProgress(
+  db: Sql,
+  project: Omit<Project, keyof ProjectFigures | 'toDecide'>,
+): Promise<Project> {
   const tally = emptyTally();
   for (const { status, ...line } of await selectTally(db, { projectId: project.id })) tally[status] = line;
-  const { parcelCount, totalAreaM2, percentCompleted } = progressOfTally(tally);
-  return { ...project, parcelCount, totalAreaM2, percentCompleted };
+  return { ...project, ...projectFiguresOf(progressOfTally(tally)), toDecide: 0 };
 }
 
 export async function projectAsSeenBy(db: Sql, member: MemberKey) {

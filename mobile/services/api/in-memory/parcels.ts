@@ -1,10 +1,13 @@
 import {
+  detailsOf,
   fromHundredths,
   limits,
   Refusal,
   toHundredths,
+  unreported,
   untouchedWork,
   type Assignment,
+  type GivenDetails,
   type Parcel,
   type parcelEndpoints,
 } from '@pestwork/core';
@@ -22,19 +25,20 @@ import {
 
 const PAGE_SIZE = 2000;
 
-export type NewParcel = Pick<Parcel, 'code' | 'areaM2' | 'lat' | 'lng'> &
-  Partial<Pick<Parcel, 'address' | 'polygonWkt' | 'assigneeId'>>;
+export type NewParcel = GivenDetails & Partial<Pick<Parcel, 'assigneeId'>>;
 
 const asStored = (parcel: Parcel) => ({ ...parcel, areaM2: fromHundredths(toHundredths(parcel.areaM2)) });
 
 export function insertParcel(scope: Pick<InProject, 'records' | 'project' | 'user'>, details: NewParcel) {
   const { records, project, user } = scope;
-  const { address = null, polygonWkt = null, assigneeId = null } = details;
   return saveParcel(
     project,
     asStored({
-      ...details,
-      ...{ address, polygonWkt, assigneeId },
+      ...detailsOf(details),
+      assigneeId: details.assigneeId ?? null,
+      noteBy: null,
+      noteAt: null,
+      ...unreported,
       ...untouchedWork,
       id: records.newId('parcel'),
       projectId: project.fields.id,

@@ -4,6 +4,7 @@ import {
   parseInput,
   progressOf,
   projectDatesSchema,
+  projectFiguresOf,
   Refusal,
   tidyJoinCode,
   type BodyOf,
@@ -16,8 +17,9 @@ import { roleIn, sentFields, writeLog, type Handlers, type ProjectRecord, type S
 import { allWorkingInvitations } from './team';
 
 function seenBy({ user }: SignedIn, project: ProjectRecord): Project {
-  const { parcelCount, totalAreaM2, percentCompleted } = progressOf(project.parcels.values());
-  return { ...project.fields, role: roleIn(project, user.id), parcelCount, totalAreaM2, percentCompleted };
+  const role = roleIn(project, user.id);
+  const toDecide = role === 'owner' ? project.unsettled.size : 0;
+  return { ...project.fields, role, toDecide, ...projectFiguresOf(progressOf(project.parcels.values())) };
 }
 
 function admit({ records }: SignedIn, project: ProjectRecord, userId: string) {

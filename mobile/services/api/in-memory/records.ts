@@ -12,12 +12,13 @@ import {
   type ParamsOf,
   type Parcel,
   type Project,
+  type ProjectFigures,
   type QueryOf,
   type ReplyOf,
   type User,
 } from '@pestwork/core';
 
-export type ProjectFields = Omit<Project, 'role' | 'parcelCount' | 'totalAreaM2' | 'percentCompleted'>;
+export type ProjectFields = Omit<Project, 'role' | 'toDecide' | keyof ProjectFigures>;
 
 export interface ProjectRecord {
   fields: ProjectFields;

@@ -1,5 +1,14 @@
 import type { Parcel, ProjectType } from '@pestwork/core';
 
+/** The columns of a parcel that never leave the server. */
+export interface ParcelBookkeeping {
+  /** An imported assignee who is not a member yet. */
+  assigneeEmail: string | null;
+  /** Of the call that added it by hand. */
+  requestId: string | null;
+  changeNumber: number;
+}
+
 export interface ProjectTables {
   projects: {
     id: string;
@@ -15,12 +24,7 @@ export interface ProjectTables {
     createdAt: string;
     updatedAt: string;
   };
-  parcels: Omit<Parcel, 'areaM2'> & {
-    areaHundredths: number;
-    /** An imported assignee who is not a member yet. */
-    assigneeEmail: string | null;
-    changeNumber: number;
-  };
+  parcels: Omit<Parcel, 'areaM2'> & { areaHundredths: number } & ParcelBookkeeping;
   /** Bare ids of removed parcels, and of the parcels of deleted projects. */
   goneParcels: { id: string; projectId: string; changeNumber: number };
 }

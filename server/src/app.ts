@@ -1,14 +1,13 @@
-import { Refusal } from '@pestwork/core';
+import { fairShares, Refusal } from '@pestwork/core';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { defaultPasswordCost, type PasswordCost } from './access/secrets';
 import type { Database } from './database/database';
 import { serveApi } from './http/api';
 import { sendError } from './http/errors';
 import { serveWebApp } from './http/web';
+import { createHeavyWork } from './limits/heavy-work';
 import type { Settings } from './settings';
 
-/** Holds the ids of a full project, or a full batch of changes with long notes. */
-const BODY_LIMIT_BYTES = 2 * 1024 * 1024;
 const REQUEST_TIMEOUT_MS = 300_000;
 
 export interface AppOptions extends Pick<Settings, 'webDir' | 'mapTileUrl' | 'trustProxy'> {
@@ -29,12 +28,12 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
     logger: { level: 'warn', stream: options.log ?? process.stderr },
     // A child logger for each request would only add its id, at a cost to every poll.
     childLoggerFactory: (logger) => logger,
-    bodyLimit: BODY_LIMIT_BYTES,
+    bodyLimit: fairShares.requestBytes,
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: Array.isArray(trustProxy) ? trustProxy : (_address, hop) => hop < trustProxy,
     frameworkErrors: sendError,
   });
-  app.decorate('services', { database, now, passwordCost });
+  app.decorate('services', { database, now, passwordCost, heavyWork: createHeavyWork() });
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(() => {
     throw new Refusal('not_found', { message: 'There is nothing at this address.' });

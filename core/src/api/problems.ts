@@ -5,6 +5,7 @@ import { Refusal } from '../refusals';
 export const fieldProblems = {
   required: 'is required',
   too_long: 'can have up to {{limit}} characters',
+  too_many: 'can have up to {{limit}} items',
   too_short: 'needs at least {{limit}} characters',
   bad_characters: 'has characters that cannot be stored',
   not_email: 'is not an e-mail address',
@@ -12,6 +13,7 @@ export const fieldProblems = {
   not_number: 'is not a number',
   not_positive: 'must be greater than 0',
   too_big: 'can be at most {{limit}}',
+  too_small: 'must be at least {{limit}}',
   end_before_start: 'must not be before the start',
   latitude_range: 'must be between 33 and 39',
   longitude_range: 'must be between 124 and 132',
@@ -46,8 +48,27 @@ export function invalidInput(issues: readonly { path: readonly PropertyKey[]; me
   return new Refusal('invalid_input', { message: `${causes.join('; ')}.`, fields });
 }
 
+const boundProblems: Partial<Record<string, FieldProblem>> = {
+  'too_big array': 'too_many',
+  'too_big string': 'too_long',
+  'too_big number': 'too_big',
+  'too_big int': 'too_big',
+  'too_small array': 'required',
+  'too_small string': 'too_short',
+  'too_small number': 'too_small',
+  'too_small int': 'too_small',
+};
+
+/** Words every bound that a schema sets without words of its own. */
+const nameBound: z.core.$ZodErrorMap = (issue) => {
+  if (issue.code !== 'too_big' && issue.code !== 'too_small') return undefined;
+  const name = boundProblems[`${issue.code} ${issue.origin}`];
+  const limit = Number(issue.code === 'too_big' ? issue.maximum : issue.minimum);
+  return name && problem(name, name === 'required' ? undefined : limit);
+};
+
 export function parseInput<Schema extends z.ZodType>(schema: Schema, input: unknown): z.output<Schema> {
-  const result = schema.safeParse(input);
+  const result = schema.safeParse(input, { error: nameBound });
   if (!result.success) throw invalidInput(result.error.issues);
   return result.data;
 }

@@ -13,13 +13,14 @@ import type { PasswordCost } from '../access/secrets';
 import type { Database } from '../database/database';
 import { admit, type PathParams } from '../access/admit';
 import type { Context, ProjectContext, UserContext } from '../access/context';
+import type { HeavyWork } from '../limits/heavy-work';
 
 /** Smaller replies are sent as they are: compressing them costs more than it saves. */
 const COMPRESS_FROM_LENGTH = 8192;
 
 declare module 'fastify' {
   interface FastifyInstance {
-    services: { database: Database; now: () => number; passwordCost: PasswordCost };
+    services: { database: Database; now: () => number; passwordCost: PasswordCost; heavyWork: HeavyWork };
   }
   interface FastifyRequest {
     admitted: Context | null;

@@ -1,4 +1,15 @@
 import type { Sql } from '../sql';
 import { runStatements } from './statements';
 
-export const fairShares = (tx: Sql) => runStatements(tx, []);
+export const fairShares = (tx: Sql) =>
+  runStatements(tx, [
+    `create table "projectSizes" (
+      "projectId" text primary key references projects (id) on delete cascade, bytes bigint not null
+    )`,
+    `insert into "projectSizes" ("projectId", bytes)
+      select id,
+        (select count(*) * 1000 + coalesce(sum(octet_length("polygonWkt")), 0)
+          from parcels where "projectId" = projects.id)
+        + (select coalesce(sum("parcelCount"), 0) * 300 from reports where "projectId" = projects.id)
+      from projects`,
+  ]);

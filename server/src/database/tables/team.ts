@@ -22,6 +22,14 @@ export interface TeamTables {
     heading: number | null;
     updatedAt: string;
   };
+  /** What each project takes of its owner's quota. */
+  projectSizes: { projectId: string; bytes: number };
 }
 
-export const teamTableNames = ['memberships', 'formerMembers', 'invitations', 'positions'] as const;
+export const teamTableNames = [
+  'memberships',
+  'formerMembers',
+  'invitations',
+  'positions',
+  'projectSizes',
+] as const;

@@ -1,0 +1,11 @@
+/** What one account or one client address may take of a server that it shares with other crews. */
+export const fairShares = {
+  requestBytes: 2 * 1024 * 1024,
+  projectsPerAccount: 1000,
+  storageMbPerAccount: 500,
+  heavyJobsPerAccount: 10,
+  signUpsPerAddressAnHour: 100,
+  passwordChecksPerAddress: 100,
+  invitationsToOnePerson: 20,
+  invitationsPerProject: 500,
+} as const;

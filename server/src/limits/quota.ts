@@ -1,0 +1,40 @@
+import { fairShares, Refusal } from '@pestwork/core';
+import { sql } from 'kysely';
+import type { Sql } from '../database/sql';
+import { addStoredBytes, countOwnedProjects, sumStoredBytes } from './quota-queries';
+
+const QUOTA_BYTES = fairShares.storageMbPerAccount * 1_000_000;
+
+/** About what a row takes on disk, with its indexes. */
+const BYTES_PER_PARCEL = 1000;
+const BYTES_PER_RECORD = 300;
+
+export const parcelBytes = (parcels: readonly { polygonWkt?: string | null }[]) =>
+  parcels.reduce((sum, { polygonWkt }) => sum + BYTES_PER_PARCEL + (polygonWkt?.length ?? 0), 0);
+
+/** `parcelBytes` of the rows that a query on `parcels` selects. */
+export const sumOfParcelBytes = sql<number>`
+  count(*) * ${sql.lit(BYTES_PER_PARCEL)} + coalesce(sum(octet_length("polygonWkt")), 0)`;
+
+/** For the rows of a report, or the log entries of a correction. */
+export const recordBytes = (count: number) => count * BYTES_PER_RECORD;
+
+/** Refuses work that would not fit the owner's quota, before any of it is done. */
+export async function requireStorage(db: Sql, ownerId: string, bytes: number) {
+  if (bytes > 0 && (await sumStoredBytes(db, ownerId)) + bytes > QUOTA_BYTES)
+    throw new Refusal('account_full');
+}
+
+/** Counts what an owner's write adds to their project, or frees when negative. Deleting it frees all. */
+export async function claimStorage(
+  { tx, projectId, userId }: { tx: Sql; projectId: string; userId: string },
+  bytes: number,
+) {
+  await requireStorage(tx, userId, bytes);
+  await addStoredBytes(tx, projectId, bytes);
+}
+
+export async function requireRoomForProject(db: Sql, ownerId: string) {
+  const owned = await countOwnedProjects(db, ownerId);
+  if (owned >= fairShares.projectsPerAccount) throw new Refusal('too_many_projects');
+}

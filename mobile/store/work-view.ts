@@ -2,6 +2,12 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Status } from '@pestwork/core';
 import type { RootState } from '.';
 
+/** A row of Home. Its key is null for the parcels with no village or no grower. */
+export interface ParcelGroup {
+  by: 'village' | 'grower' | 'day';
+  key: string | null;
+}
+
 export interface ParcelFilter {
   /** `all`, `unassigned` or a user's id. "Mine" is one's own id. */
   assignee: string;
@@ -10,9 +16,16 @@ export interface ParcelFilter {
   text: string;
   /** A Korean day. */
   completedOn: string | null;
+  group: ParcelGroup | null;
 }
 
-export const noFilter: ParcelFilter = { assignee: 'all', statuses: [], text: '', completedOn: null };
+export const noFilter: ParcelFilter = {
+  assignee: 'all',
+  statuses: [],
+  text: '',
+  completedOn: null,
+  group: null,
+};
 
 type Change = PayloadAction<Partial<ParcelFilter> & { projectId: string }>;
 

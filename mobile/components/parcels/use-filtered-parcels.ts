@@ -35,10 +35,10 @@ export function useFilteredParcels(projectId: string) {
   }, [dispatch, projectId, assignee, isUnsettled]);
   useEffect(() => () => void dispatch(filterForgotten(projectId)), [dispatch, projectId]);
 
-  const { statuses, text, completedOn } = { ...noFilter, ...chosen };
+  const { statuses, text, completedOn, group } = { ...noFilter, ...chosen };
   const filter = useMemo(
-    () => ({ assignee, statuses, text, completedOn }),
-    [assignee, statuses, text, completedOn],
+    () => ({ assignee, statuses, text, completedOn, group }),
+    [assignee, statuses, text, completedOn, group],
   );
   const change = useCallback(
     (changed: Partial<ParcelFilter>) => void dispatch(filterChanged({ projectId, ...changed })),

@@ -1,5 +1,12 @@
 import type { ExpoConfig } from 'expo/config';
-import { AndroidConfig, withGradleProperties, type ConfigPlugin } from 'expo/config-plugins';
+import {
+  AndroidConfig,
+  withAndroidManifest,
+  withGradleProperties,
+  withInfoPlist,
+  type ConfigPlugin,
+} from 'expo/config-plugins';
+import { version } from './package.json';
 
 const settings = process.env as Record<string, string | undefined>;
 
@@ -21,10 +28,36 @@ const withRoomForParcels: ConfigPlugin = (config) =>
     return gradle;
   });
 
-export default withRoomForParcels({
+function requireSetting(name: string, pattern: RegExp, wanted: string) {
+  if (!pattern.test(settings[name] ?? ''))
+    throw new Error(`Set ${name} to ${wanted}. See docs/phone-builds.md.`);
+}
+
+const requireHttpsServer = () =>
+  requireSetting('EXPO_PUBLIC_API_URL', /^https:\/\/\S+$/, 'your server’s https:// address');
+
+/** Stops a phone build that would fail only in the field. These run when the native project is generated. */
+const withRequiredSettings: ConfigPlugin = (config) => {
+  const needing =
+    (key: string) =>
+    <Mod>(mod: Mod) => {
+      requireSetting(key, /\S/, 'a Google Maps key');
+      if (settings.APP_VARIANT !== 'development') requireHttpsServer();
+      return mod;
+    };
+  return withInfoPlist(
+    withAndroidManifest(config, needing('GOOGLE_MAPS_ANDROID_KEY')),
+    needing('GOOGLE_MAPS_IOS_KEY'),
+  );
+};
+
+// The address is fixed only when Gradle or Xcode bundles a release, perhaps from a project made for development.
+if (process.argv.includes('export:embed') && settings.NODE_ENV === 'production') requireHttpsServer();
+
+const app = {
   name: 'Pest Control Work Manager',
   slug: 'pestwork',
-  version: '0.1.0',
+  version,
   icon: './assets/icon.png',
   orientation: 'portrait',
   userInterfaceStyle: 'light',
@@ -66,7 +99,11 @@ export default withRoomForParcels({
         motionUsagePermission: false,
       },
     ],
+    // iOS 27 ends an app at launch unless it uses scenes.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-localization', { supportedLocales: ['en', 'ko'] }],
   ],
-} satisfies ExpoConfig);
+} satisfies ExpoConfig;
+
+export default withRequiredSettings(withRoomForParcels(app));

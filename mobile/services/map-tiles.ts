@@ -1,8 +1,13 @@
 import axios from 'axios';
 
-/** The operator's tile address for the browser map. With none set, or no server, there is no base layer. */
-export const readTileUrl = () =>
-  axios.get<{ mapTileUrl?: string | null }>('/web-settings.json').then(
-    ({ data }) => data.mapTileUrl ?? null,
+export interface BaseLayer {
+  url: string;
+  attribution: string | null;
+}
+
+/** The operator's tiles for the browser map. With none set, or no server, there is no base layer. */
+export const readBaseLayer = (): Promise<BaseLayer | null> =>
+  axios.get<{ mapTileUrl: string | null; tileAttribution: string | null }>('/web-settings.json').then(
+    ({ data }) => (data.mapTileUrl ? { url: data.mapTileUrl, attribution: data.tileAttribution } : null),
     () => null,
   );

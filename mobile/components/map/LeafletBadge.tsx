@@ -7,7 +7,7 @@ import type { Badge } from './scene/scene';
 type Props = Pick<RendererProps, 'onTap'> & { map: LeafletMap; badge: Badge };
 
 const FLOOR_HEIGHT = 10_000;
-const floorOf = { label: 0, cluster: 1, own: 2, teammate: 3, pin: 4 };
+const floorOf = { label: 0, cluster: 1, village: 2, own: 3, teammates: 4, pin: 5 };
 
 /**
  * React fills the marker, so a name or code is never read as HTML. Leaflet moves the content out of its

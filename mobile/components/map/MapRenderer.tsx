@@ -1,4 +1,4 @@
-import { memo, useImperativeHandle, useMemo, useRef } from 'react';
+import { memo, useImperativeHandle, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import MapView, { Marker, Polygon, PROVIDER_GOOGLE, type LatLng, type MapMarker } from 'react-native-maps';
 import type { Point } from '@pestwork/core';
@@ -8,6 +8,7 @@ import { MAX_ZOOM, MIN_ZOOM, zoomOfSpan, type Camera } from './scene/camera';
 import type { Badge, PaintedShape } from './scene/scene';
 
 export const hasSatellite: boolean = true;
+export const hasBackdrop: boolean = false;
 
 const MOVE_MS = 300;
 const CENTRE = { x: 0.5, y: 0.5 };
@@ -20,6 +21,15 @@ const toLatLng = ({ lat, lng }: Point): LatLng => ({ latitude: lat, longitude: l
 const toPoint = ({ latitude, longitude }: LatLng): Point => ({ lat: latitude, lng: longitude });
 const toGoogle = (camera: Camera) => ({ center: toLatLng(camera), zoom: camera.zoom, heading: 0, pitch: 0 });
 
+const ringNumbers = new WeakMap<PaintedShape['rings'], number>();
+let ringsNumbered = 0;
+
+/** Android draws a polygon from its first options when its tab comes back, so a new look needs a new polygon. */
+function polygonKey({ key, rings, fill, stroke, strokeWidth }: PaintedShape) {
+  if (!ringNumbers.has(rings)) ringNumbers.set(rings, ringsNumbered++);
+  return [key, ringNumbers.get(rings), fill, stroke, strokeWidth].join();
+}
+
 // No zIndex: it reorders the native views, and on iOS a polygon that is moved among them disappears.
 const ShapePolygon = memo(function ShapePolygon({
   rings,
@@ -27,10 +37,7 @@ const ShapePolygon = memo(function ShapePolygon({
   stroke,
   strokeWidth,
 }: Omit<PaintedShape, 'key'>) {
-  const { outer, holes } = useMemo(() => {
-    const [first = [], ...rest] = rings.map((ring) => ring.map(toLatLng));
-    return { outer: first, holes: rest };
-  }, [rings]);
+  const [outer = [], ...holes] = rings.map((ring) => ring.map(toLatLng));
   return (
     <Polygon
       coordinates={outer}
@@ -106,7 +113,7 @@ export function MapRenderer(props: RendererProps) {
       onPoiClick={({ nativeEvent }) => onTap(toPoint(nativeEvent.coordinate))}
     >
       {shapes.map(({ key, ...shape }) => (
-        <ShapePolygon key={key} {...shape} />
+        <ShapePolygon key={polygonKey({ key, ...shape })} {...shape} />
       ))}
       {badges.map(({ key, ...badge }) => (
         // A marker is a bitmap taken once, so a new look needs a new marker.

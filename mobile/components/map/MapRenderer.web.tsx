@@ -1,25 +1,17 @@
 import 'leaflet/dist/leaflet.css';
-import { canvas, map as createMap, tileLayer, type Map as LeafletMap } from 'leaflet';
-import {
-  useEffect,
-  useEffectEvent,
-  useImperativeHandle,
-  useLayoutEffect,
-  useMemo,
-  useRef,
-  useState,
-} from 'react';
+import { canvas, map as createMap, type LeafletEventHandlerFnMap, type Map as LeafletMap } from 'leaflet';
+import { useEffectEvent, useImperativeHandle, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { readTileUrl } from '@/services/map-tiles';
 import { colors } from '@/theme/tokens';
+import { createBackdropPainter } from './leaflet-backdrop';
 import { createShapePainter } from './leaflet-shapes';
 import { LeafletBadge } from './LeafletBadge';
+import { LeafletTiles } from './LeafletTiles';
 import type { RendererProps } from './renderer';
 import { MAX_ZOOM, MIN_ZOOM, ZOOM_STEP } from './scene/camera';
 
 export const hasSatellite: boolean = false;
-
-const LAST_TILE_ZOOM = 18;
+export const hasBackdrop: boolean = true;
 
 // The z-index keeps Leaflet's own panes under the app's controls.
 const fill = { position: 'absolute', inset: 0, zIndex: 0, background: colors.tint } as const;
@@ -29,6 +21,7 @@ export function MapRenderer({
   initialCamera,
   size,
   shapes,
+  backdrop,
   badges,
   onCameraRest,
   onTap,
@@ -40,8 +33,9 @@ export function MapRenderer({
   const tap = useEffectEvent(onTap);
   const rest = useEffectEvent(onCameraRest);
 
+  // It outlives effects, which also end while a tab is hidden. It listens to nothing outside its element.
   useLayoutEffect(() => {
-    if (!element.current) return;
+    if (!element.current || map) return;
     const created = createMap(element.current, {
       center: start,
       zoom: start.zoom,
@@ -53,22 +47,20 @@ export function MapRenderer({
       attributionControl: false,
       trackResize: false,
     });
-    created.on('click', ({ latlng: { lat, lng } }) => tap({ lat, lng }));
-    created.on('moveend', () => {
-      const { lat, lng } = created.getCenter();
-      rest({ lat, lng, zoom: created.getZoom() });
-    });
     setMap(created);
-    return () => void created.off('moveend').remove();
-  }, [start]);
+  }, [map, start]);
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (!map) return;
-    let isShown = true;
-    void readTileUrl().then((url) => {
-      if (url && isShown) tileLayer(url, { maxZoom: MAX_ZOOM, maxNativeZoom: LAST_TILE_ZOOM }).addTo(map);
-    });
-    return () => void (isShown = false);
+    const handlers: LeafletEventHandlerFnMap = {
+      click: ({ latlng: { lat, lng } }) => tap({ lat, lng }),
+      moveend() {
+        const { lat, lng } = map.getCenter();
+        rest({ lat, lng, zoom: map.getZoom() });
+      },
+    };
+    map.on(handlers);
+    return () => void map.off(handlers);
   }, [map]);
 
   useLayoutEffect(() => void map?.invalidateSize(), [map, size]);
@@ -76,11 +68,19 @@ export function MapRenderer({
   const paint = useMemo(() => map && createShapePainter(map), [map]);
   useLayoutEffect(() => paint?.(shapes), [paint, shapes]);
 
-  useImperativeHandle(ref, () => ({ moveTo: (camera) => void map?.setView(camera, camera.zoom) }), [map]);
+  const paintBackdrop = useMemo(() => map && createBackdropPainter(map), [map]);
+  useLayoutEffect(() => paintBackdrop?.(backdrop), [paintBackdrop, backdrop]);
+
+  // Leaflet drops a move that is asked for while a zoom is being animated.
+  useImperativeHandle(ref, () => ({
+    moveTo: (camera) =>
+      void map?.setView(camera, camera.zoom, camera.zoom === map.getZoom() ? {} : { animate: false }),
+  }));
 
   return (
     <>
       <div ref={element} role="application" aria-label={t('map.name')} style={fill} />
+      {map && <LeafletTiles map={map} />}
       {map && badges.map((badge) => <LeafletBadge key={badge.key} map={map} badge={badge} onTap={onTap} />)}
     </>
   );

@@ -1,10 +1,9 @@
-import { useEffect, useEffectEvent, useImperativeHandle, useMemo, useRef, useState, type Ref } from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState, type Ref } from 'react';
 import { View, type LayoutChangeEvent } from 'react-native';
 import type { Point, Parcel } from '@pestwork/core';
 import { useStableHandler } from '@/hooks/use-stable-handler';
 import { MapRenderer } from './MapRenderer';
 import type { RendererHandle } from './renderer';
-import { arrange } from './scene/arrange';
 import {
   cameraFitting,
   cameraOn,
@@ -16,12 +15,12 @@ import {
   type Insets,
   type Size,
 } from './scene/camera';
-import { Geometry } from './scene/geometry';
 import { cameraInto, hitTest } from './scene/hit-test';
-import { mosaic } from './scene/mosaic';
-import { clusterBadge, labelBadges, paintShapes, type ColourOf } from './scene/paint';
+import type { ColourOf } from './scene/paint';
 import { spotBadge, teammateBadges } from './scene/people';
 import type { Teammate } from './scene/scene';
+import { PADDY_ZOOM } from './scene/villages';
+import { useScene } from './use-scene';
 
 export interface ParcelMapHandle {
   fit: () => void;
@@ -34,15 +33,19 @@ export interface ParcelMapHandle {
 interface Props {
   ref?: Ref<ParcelMapHandle>;
   parcels: readonly Parcel[];
+  /** The project's parcels, where `parcels` are only some: villages take their names and progress from these. */
+  allParcels?: readonly Parcel[];
   colourOf?: ColourOf;
   /** Outlined in ink, and kept clear of the insets. */
   selected?: Parcel;
+  /** The map goes to these whenever they are replaced, such as a search's results. */
+  target?: readonly Parcel[];
   pin?: Point | null;
   own?: Point | null;
   teammates?: readonly Teammate[];
   insets?: Insets;
   satellite?: boolean;
-  /** Without one, the map opens on the pin, or else on the parcels. */
+  /** The map opens on the pin, target or selection; or else here, if that shows a parcel; or else on them all. */
   initialCamera?: Camera;
   onCameraRest?: (camera: Camera) => void;
   /** None for a tap on the ground; several when they lie on top of each other. */
@@ -57,57 +60,62 @@ function MeasuredMap({
   ref,
   size,
   parcels,
+  allParcels = parcels,
   colourOf,
   selected,
+  target,
   insets = uncovered,
   ...props
 }: Props & { size: Size }) {
   const renderer = useRef<RendererHandle>(null);
-  const [geometry] = useState(() => new Geometry());
-  const [start] = useState(
-    () => props.initialCamera ?? cameraFitting(props.pin ? [props.pin] : parcels, size, insets),
-  );
-  const [camera, setCamera] = useState(start);
-  const moveTo = (target: Camera) => renderer.current?.moveTo(target);
+  const showsNothing = (from: Camera) =>
+    parcels.length > 0 && !parcels.some((parcel) => isUncovered(parcel, from, size, insets));
 
-  const layOut = colourOf ? mosaic : arrange;
-  const scene = useMemo(
-    () => layOut(parcels, camera, size, geometry),
-    [layOut, parcels, camera, size, geometry],
-  );
-  const shapes = useMemo(() => paintShapes(scene, selected?.id, colourOf), [scene, selected?.id, colourOf]);
-  const parcelBadges = useMemo(
-    () => [
-      ...labelBadges(scene, camera, size, !colourOf),
-      ...scene.clusters.map((cluster) => clusterBadge(cluster, colourOf)),
-    ],
-    [scene, camera, size, colourOf],
-  );
+  const [start] = useState(() => {
+    const { initialCamera, pin } = props;
+    const focus = pin ? [pin] : target?.length ? target : selected && [selected];
+    if (!focus && initialCamera && !showsNothing(initialCamera)) return initialCamera;
+    return cameraFitting(focus ?? parcels, size, insets);
+  });
+  const [atRest, setAtRest] = useState({ camera: start, insets });
+  const { camera } = atRest;
+  // Where a move under way will end, so that a sheet opening meanwhile does not undo its zoom.
+  const heading = useRef(start);
+  const moveTo = (next: Camera) => renderer.current?.moveTo((heading.current = next));
 
+  const drawing = useScene({ parcels, allParcels, colourOf, selected, size, ...atRest });
+
+  const centreOn = (point: Point) => moveTo(cameraOn(point, Math.max(camera.zoom, FIELD_ZOOM), insets));
   const fit = () => moveTo(cameraFitting(parcels, size, insets));
   useImperativeHandle(ref, () => ({
     fit,
     reveal() {
-      if (parcels.length > 0 && !parcels.some((parcel) => isUncovered(parcel, camera, size, insets))) fit();
+      if (showsNothing(camera)) fit();
     },
-    centreOn: (point) => moveTo(cameraOn(point, Math.max(camera.zoom, FIELD_ZOOM), insets)),
+    centreOn,
     zoomBy: (levels) =>
       moveTo({ ...camera, zoom: Math.min(Math.max(camera.zoom + levels, MIN_ZOOM), MAX_ZOOM) }),
   }));
 
-  const revealSelected = useEffectEvent(() => {
+  const reached = useRef(target);
+  const follow = useEffectEvent(() => {
+    const isNewTarget = target !== reached.current;
+    reached.current = target;
+    if (isNewTarget && target?.length) return moveTo(cameraFitting(target, size, insets));
     if (!selected) return;
-    const rings = scene.shapes.flatMap(({ parcel, rings }) => (parcel.id === selected.id ? rings : []));
+    const isOwnShape = drawing.scene.shapes.some(({ parcel }) => parcel.id === selected.id);
+    if (!isOwnShape && camera.zoom < PADDY_ZOOM) return centreOn(selected);
+    const corners = drawing.chosen.flatMap(({ rings }) => rings.flat());
     const isInFullView =
-      isUncovered(selected, camera, size, insets) &&
-      rings.flat().every((corner) => isUncovered(corner, camera, size, insets, 0));
-    if (!isInFullView) moveTo(cameraOn(selected, camera.zoom, insets));
+      isUncovered(selected, heading.current, size, insets) &&
+      corners.every((corner) => isUncovered(corner, heading.current, size, insets, 0));
+    if (!isInFullView) moveTo(cameraOn(selected, heading.current.zoom, insets));
   });
-  useEffect(() => revealSelected(), [selected?.id, insets.top, insets.bottom]);
+  useEffect(() => follow(), [target, selected?.id, insets.top, insets.bottom]);
 
   const onTap = useStableHandler((point: Point) => {
     if (props.onPick) return props.onPick(point);
-    const hit = hitTest(scene, point, camera.zoom);
+    const hit = hitTest(drawing.scene, point, camera.zoom, drawing.geometry);
     const closer = 'cluster' in hit && cameraInto(hit.cluster, camera, size, insets);
     if (closer) moveTo(closer);
     else props.onParcelsPress?.(('cluster' in hit ? hit.cluster.members : hit.parcels).map(({ id }) => id));
@@ -118,9 +126,10 @@ function MeasuredMap({
       ref={renderer}
       initialCamera={start}
       size={size}
-      shapes={shapes}
+      shapes={drawing.shapes}
+      backdrop={drawing.backdrop}
       badges={[
-        ...parcelBadges,
+        ...drawing.badges,
         ...spotBadge('own', props.own),
         ...teammateBadges(props.teammates ?? [], camera),
         ...spotBadge('pin', props.pin),
@@ -128,7 +137,8 @@ function MeasuredMap({
       satellite={props.satellite ?? false}
       onTap={onTap}
       onCameraRest={(rested) => {
-        setCamera(rested);
+        heading.current = rested;
+        setAtRest({ camera: rested, insets });
         props.onCameraRest?.(rested);
       }}
     />

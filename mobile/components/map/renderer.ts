@@ -1,7 +1,15 @@
 import type { Ref } from 'react';
-import type { Point } from '@pestwork/core';
+import type { Parcel, Point } from '@pestwork/core';
 import type { Camera, Size } from './scene/camera';
+import type { Geometry } from './scene/geometry';
+import type { ColourOf } from './scene/paint';
 import type { Badge, PaintedShape } from './scene/scene';
+
+export interface Backdrop {
+  parcels: readonly Parcel[];
+  colourOf: ColourOf;
+  geometry: Geometry;
+}
 
 export interface RendererHandle {
   moveTo: (camera: Camera) => void;
@@ -14,6 +22,8 @@ export interface RendererProps {
   size: Size;
   /** Shapes that stay keep their order among themselves. */
   shapes: readonly PaintedShape[];
+  /** Empty unless the renderer says `hasBackdrop`. */
+  backdrop: Backdrop;
   badges: readonly Badge[];
   satellite: boolean;
   onCameraRest: (camera: Camera) => void;

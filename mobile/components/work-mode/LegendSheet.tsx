@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Sheet, StatusBadge, Text } from '@/components/common';
 import { MapBadge } from '@/components/map/MapBadge';
-import type { BadgeLook } from '@/components/map/scene/scene';
+import type { BadgeLook, Warning } from '@/components/map/scene/scene';
 import { statusColors } from '@/theme/tokens';
 
 const exampleCluster: BadgeLook = {
@@ -16,12 +16,29 @@ const exampleCluster: BadgeLook = {
   ],
 };
 
+const warningLook = (warning: Warning): BadgeLook => ({
+  kind: 'label',
+  text: null,
+  status: null,
+  warnings: [warning],
+  raised: false,
+});
+
 export function LegendSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
   const marks: [BadgeLook, string][] = [
+    [warningLook('caution'), t('map.caution')],
+    [warningLook('reported'), t('map.reported')],
+    [
+      { kind: 'village', name: t('map.village'), neighbours: 0, percentDone: 75, form: 'wide' },
+      t('workMode.legendVillage'),
+    ],
     [exampleCluster, t('workMode.legendCluster')],
     [{ kind: 'own' }, t('map.ownPosition')],
-    [{ kind: 'teammate', name: t('role.member'), heading: null }, t('workMode.legendTeammate')],
+    [
+      { kind: 'teammates', people: [{ name: t('role.member'), heading: null }] },
+      t('workMode.legendTeammate'),
+    ],
   ];
   return (
     <Sheet title={t('workMode.legend')} onClose={onClose}>
@@ -31,8 +48,8 @@ export function LegendSheet({ onClose }: { onClose: () => void }) {
         ))}
       </View>
       {marks.map(([look, meaning]) => (
-        <View key={look.kind} className="flex-row items-center gap-3">
-          <View aria-hidden className="min-w-24 items-center">
+        <View key={meaning} className="flex-row items-center gap-3">
+          <View aria-hidden className="min-w-28 items-center">
             <MapBadge look={look} />
           </View>
           <Text variant="detail" className="flex-1">

@@ -1,4 +1,4 @@
-import { METRES_PER_DEGREE, type Parcel } from '@pestwork/core';
+import type { Parcel } from '@pestwork/core';
 import {
   boundsInView,
   contains,
@@ -10,34 +10,24 @@ import {
   type Camera,
   type Size,
 } from './camera';
-import type { Geometry } from './geometry';
+import { reachingInto, type Geometry } from './geometry';
 import { Grid } from './grid';
-import { budget, type Scene, type Shape } from './scene';
+import { budget, type Scene, type VillageGroup } from './scene';
 
 const OUTLINE_SIZE = { typical: 5, alone: 40 };
 const DOT_SPACING = 22;
 const DOTS_IN_A_CELL = 8;
 const PAN_MARGIN = 0.3;
-const LEAST_REACH_METRES = 400;
-const MOST_REACH_IN_SIDES = 10;
 
 interface View {
   camera: Camera;
   grid: Grid;
   geometry: Geometry;
+  /** Markers that the villages have taken. */
+  taken: number;
 }
 
-/** A one-piece outline is not even read when its point is much further away than the parcel is wide. */
-function reachingInto({ south, north, west, east }: Bounds) {
-  return ({ lat, lng, areaM2, polygonWkt }: Parcel) => {
-    const metresOutside = Math.max(south - lat, lat - north, west - lng, lng - east) * METRES_PER_DEGREE;
-    return (
-      metresOutside < LEAST_REACH_METRES ||
-      metresOutside ** 2 < MOST_REACH_IN_SIDES ** 2 * areaM2 ||
-      polygonWkt?.startsWith('MULTI')
-    );
-  };
-}
+type Pieces = Pick<Scene, 'shapes' | 'clusters'>;
 
 const areCrowded = (dots: Parcel[], zoom: number) =>
   dots.length > DOTS_IN_A_CELL ||
@@ -45,19 +35,13 @@ const areCrowded = (dots: Parcel[], zoom: number) =>
     dots.slice(0, index).some((other) => pixelsBetween(dot, other, zoom) < DOT_SPACING),
   );
 
-function gather(parcels: Parcel[], view: View, shouldCluster: (members: Parcel[]) => boolean): Scene {
-  const scene: Scene = { shapes: [], clusters: [] };
+function gather(parcels: Parcel[], view: View, shouldCluster: (members: Parcel[]) => boolean): Pieces {
+  const pieces: Pieces = { shapes: [], clusters: [] };
   for (const [cell, members] of view.grid.group(parcels)) {
-    if (shouldCluster(members)) {
-      scene.clusters.push(view.grid.cluster(cell, members));
-      continue;
-    }
-    for (const parcel of members) {
-      const rings = view.geometry.dotOf(parcel, view.camera.zoom);
-      scene.shapes.push({ key: `${parcel.id} dot`, parcel, rings, isDot: true });
-    }
+    if (shouldCluster(members)) pieces.clusters.push(view.grid.cluster(cell, members));
+    else pieces.shapes.push(...members.map((parcel) => view.geometry.dotOf(parcel, view.camera.zoom)));
   }
-  return scene;
+  return pieces;
 }
 
 /** Neighbours turn into outlines together: a rule for each parcel would strew clusters over drawn fields. */
@@ -71,39 +55,66 @@ function outlineRule(inView: Parcel[], camera: Camera) {
 }
 
 /** Outlines wherever they are large enough to see; null when that is more than a phone can draw. */
-function inDetail(parcels: readonly Parcel[], bounds: Bounds, view: View): Scene | null {
-  const { camera, geometry } = view;
+function inDetail(parcels: readonly Parcel[], bounds: Bounds, view: View): Pieces | null {
+  const { camera, geometry, taken } = view;
   const inside = parcels.filter((parcel) => contains(bounds, parcel));
   const isOutlined = outlineRule(inside, camera);
   const points = inside.filter((parcel) => !isOutlined(parcel));
   if (inside.length - points.length > budget.parcels) return null;
 
-  const outlines: Shape[] = [];
-  for (const parcel of parcels) {
-    if (!parcel.polygonWkt || !isOutlined(parcel)) continue;
-    const outline = geometry.outlineOf(parcel.polygonWkt);
-    if (!overlaps(outline.bounds, bounds)) continue;
-    outline.parts.forEach((rings, part) => {
-      outlines.push({ key: `${parcel.id} ${part}`, parcel, rings, isDot: false });
-    });
-  }
+  const outlines = parcels
+    .filter(isOutlined)
+    .filter(({ polygonWkt }) => polygonWkt && overlaps(geometry.outlineOf(polygonWkt).bounds, bounds))
+    .flatMap((parcel) => geometry.shapesOf(parcel, camera.zoom));
 
   const { shapes, clusters } = gather(points, view, (members) => areCrowded(members, camera.zoom));
-  const fits =
-    clusters.length <= budget.markers && outlines.length + shapes.length + clusters.length <= budget.parcels;
+  const markers = taken + clusters.length;
+  const fits = markers <= budget.markers && outlines.length + shapes.length + markers <= budget.parcels;
   return fits ? { shapes: [...outlines, ...shapes], clusters } : null;
 }
 
-function inOverview(parcels: readonly Parcel[], bounds: Bounds, view: View) {
+/** With a backdrop, outlines that are large enough to see need no cluster over them. */
+function inOverview(parcels: readonly Parcel[], bounds: Bounds, view: View, hasBackdrop: boolean) {
   const inside = parcels.filter((parcel) => contains(bounds, parcel));
-  return gather(inside, view, (members) => members.length > 1);
+  const isOutlined = outlineRule(inside, view.camera);
+  const unseen = hasBackdrop ? inside.filter((parcel) => !isOutlined(parcel)) : inside;
+  return gather(unseen, view, (members) => members.length > 1);
 }
 
-/** Decides what stands for each parcel in view: its outline, a dot or a cluster. */
-export function arrange(parcels: readonly Parcel[], camera: Camera, size: Size, geometry: Geometry): Scene {
-  const view = { camera, geometry, grid: new Grid(camera.zoom, size) };
+export interface Overview {
+  /** Each stands for its parcels wherever they cannot be drawn one by one. */
+  villages?: VillageGroup[];
+  hasBackdrop?: boolean;
+}
+
+function without(parcels: readonly Parcel[], others: Parcel[]) {
+  const left = new Set(others);
+  return parcels.filter((parcel) => !left.has(parcel));
+}
+
+/** Decides what stands for each parcel in view: its outline, a dot, its village or a cluster. */
+export function arrange(
+  parcels: readonly Parcel[],
+  camera: Camera,
+  size: Size,
+  geometry: Geometry,
+  { villages = [], hasBackdrop = false }: Overview = {},
+): Scene {
+  const view = { camera, geometry, grid: new Grid(camera.zoom, size), taken: villages.length };
   const visible = view.grid.cover(boundsInView(camera, size));
   const withMargin = view.grid.cover(boundsInView(camera, size, PAN_MARGIN));
+  const detailOf = (some: Parcel[]) => inDetail(some, withMargin, view) ?? inDetail(some, visible, view);
+
   const near = parcels.filter(reachingInto(withMargin));
-  return inDetail(near, withMargin, view) ?? inDetail(near, visible, view) ?? inOverview(near, visible, view);
+  const detail = detailOf(near);
+  if (detail?.clusters.length === 0) return { ...detail, villages, backdrop: [] };
+
+  const loose = without(
+    near,
+    villages.flatMap(({ members }) => members),
+  );
+  const pieces =
+    (villages.length > 0 ? detailOf(loose) : detail) ?? inOverview(loose, visible, view, hasBackdrop);
+  const drawn = pieces.shapes.map(({ parcel }) => parcel);
+  return { ...pieces, villages, backdrop: hasBackdrop ? without(parcels, drawn) : [] };
 }

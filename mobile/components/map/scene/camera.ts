@@ -112,6 +112,9 @@ function groundOf(parcels: readonly (Point & { areaM2?: number })[]): Bounds {
 export const cameraFitting = (places: readonly Point[], size: Size, insets: Insets) =>
   cameraAround(places.length > 0 ? groundOf(places) : koreaBounds, size, insets);
 
+/** Whether going to the first camera would be a zoom in that is worth a tap. */
+export const isCloser = (target: Camera, camera: Camera) => target.zoom > camera.zoom + 1.5 * ZOOM_STEP;
+
 export function isUncovered(point: Point, camera: Camera, size: Size, insets: Insets, margin = EDGE_MARGIN) {
   const { x, y } = offsetOf(point, camera);
   const fromTop = y + size.height / 2;

@@ -1,12 +1,27 @@
-import { readOutline, type OutlinePart, type Point, type Parcel } from '@pestwork/core';
+import { METRES_PER_DEGREE, readOutline, type OutlinePart, type Point, type Parcel } from '@pestwork/core';
 import { boundsOf, latPerPixel, lngPerPixel, type Bounds } from './camera';
+import type { Shape } from './scene';
 
 const DOT_RADIUS = 10;
 const DOT_CORNERS = 16;
+const LEAST_REACH_METRES = 400;
+const MOST_REACH_IN_SIDES = 10;
 
 export interface Outline {
   parts: OutlinePart[];
   bounds: Bounds;
+}
+
+/** A one-piece outline is not even read when its point is much further away than the parcel is wide. */
+export function reachingInto({ south, north, west, east }: Bounds) {
+  return ({ lat, lng, areaM2, polygonWkt }: Parcel) => {
+    const metresOutside = Math.max(south - lat, lat - north, west - lng, lng - east) * METRES_PER_DEGREE;
+    return (
+      metresOutside < LEAST_REACH_METRES ||
+      metresOutside ** 2 < MOST_REACH_IN_SIDES ** 2 * areaM2 ||
+      polygonWkt?.startsWith('MULTI')
+    );
+  };
 }
 
 function drawDot({ lat, lng }: Point, zoom: number): OutlinePart {
@@ -35,7 +50,14 @@ export class Geometry {
     return outline;
   }
 
-  dotOf(parcel: Parcel, zoom: number): OutlinePart {
+  /** A shape for each part of its outline, or else its dot. */
+  shapesOf(parcel: Parcel, zoom: number): Shape[] {
+    if (!parcel.polygonWkt) return [this.dotOf(parcel, zoom)];
+    const { parts } = this.outlineOf(parcel.polygonWkt);
+    return parts.map((rings, part) => ({ key: `${parcel.id} ${part}`, parcel, rings, isDot: false }));
+  }
+
+  dotOf(parcel: Parcel, zoom: number): Shape {
     // A phone reports a slightly different zoom after each pan.
     const nearestZoom = Math.round(zoom * 4) / 4;
     if (nearestZoom !== this.dotZoom) this.dots.clear();
@@ -46,6 +68,6 @@ export class Geometry {
       dot = drawDot(parcel, nearestZoom);
       this.dots.set(place, dot);
     }
-    return dot;
+    return { key: `${parcel.id} dot`, parcel, rings: dot, isDot: true };
   }
 }

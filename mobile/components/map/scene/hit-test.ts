@@ -1,9 +1,11 @@
 import type { Point, Parcel } from '@pestwork/core';
 import {
+  boundsInView,
   boundsOf,
   cameraFitting,
   cameraOn,
   centreOf,
+  isCloser,
   MAX_ZOOM,
   offsetOf,
   pixelsBetween,
@@ -11,8 +13,10 @@ import {
   type Insets,
   type Size,
 } from './camera';
+import { reachingInto, type Geometry } from './geometry';
 import { CLUSTER_SIZE } from './grid';
 import type { Cluster, Scene, Shape } from './scene';
+import { isOnVillageBadge } from './villages';
 
 /** With this much slack around it, a dot is a 48-point target. */
 const GLOVE_SLACK = 14;
@@ -36,21 +40,36 @@ function distanceTo({ rings }: Shape, tap: Camera) {
   return inside ? 0 : nearest;
 }
 
-/** What a tap means: a cluster, every parcel under the finger, or else the nearest one within reach. */
-export function hitTest({ shapes, clusters }: Scene, { lat, lng }: Point, zoom: number): Hit {
+/** Every parcel under the finger, or else the nearest one within reach. */
+function parcelsAt(shapes: Shape[], tap: Camera) {
+  const measured = shapes.map((shape) => ({ parcel: shape.parcel, distance: distanceTo(shape, tap) }));
+  const nearest = measured.reduce((least, { distance }) => Math.min(least, distance), GLOVE_SLACK);
+  return [...new Set(measured.filter((hit) => hit.distance <= nearest).map((hit) => hit.parcel))];
+}
+
+/** What a tap means: a village or a cluster to zoom to, or parcels to open. */
+export function hitTest(scene: Scene, { lat, lng }: Point, zoom: number, geometry: Geometry): Hit {
   const tap = { lat, lng, zoom };
-  const cluster = clusters.find((candidate) => pixelsBetween(candidate, tap, zoom) <= CLUSTER_SIZE / 2);
+  const cluster =
+    scene.villages.find((village) => isOnVillageBadge(village, tap)) ??
+    scene.clusters.find((candidate) => pixelsBetween(candidate, tap, zoom) <= CLUSTER_SIZE / 2);
   if (cluster) return { cluster };
 
-  const measured = shapes.map((shape) => ({ parcel: shape.parcel, distance: distanceTo(shape, tap) }));
-  const nearest = Math.min(GLOVE_SLACK, ...measured.map(({ distance }) => distance));
-  return {
-    parcels: [...new Set(measured.filter((hit) => hit.distance <= nearest).map((hit) => hit.parcel))],
-  };
+  const underFinger = boundsInView(tap, { width: 2 * GLOVE_SLACK, height: 2 * GLOVE_SLACK });
+  const pictured = scene.backdrop
+    .filter(reachingInto(underFinger))
+    .flatMap((parcel) => geometry.shapesOf(parcel, zoom));
+  const parcels = parcelsAt([...scene.shapes, ...pictured], tap);
+  // While a village has its badge, its paddies are too small to choose between.
+  const village = scene.villages.find(({ members }) => parcels.some((parcel) => members.includes(parcel)));
+  return village ? { cluster: village } : { parcels };
 }
 
 /** The camera that opens a cluster up, or null when no zoom would tell its members apart. */
 export function cameraInto({ members }: Cluster, camera: Camera, size: Size, insets: Insets): Camera | null {
+  const fitting = cameraFitting(members, size, insets);
+  if (isCloser(fitting, camera)) return fitting;
+
   const bounds = boundsOf(members);
   const spread = pixelsBetween(
     { lat: bounds.south, lng: bounds.west },
@@ -58,8 +77,5 @@ export function cameraInto({ members }: Cluster, camera: Camera, size: Size, ins
     MAX_ZOOM,
   );
   if (spread < CLUSTER_SIZE / 2 || camera.zoom > MAX_ZOOM - 0.1) return null;
-  const fitting = cameraFitting(members, size, insets);
-  const leastZoom = Math.min(camera.zoom + 1, MAX_ZOOM);
-  if (fitting.zoom >= leastZoom) return fitting;
-  return cameraOn(centreOf(bounds), leastZoom, insets);
+  return cameraOn(centreOf(bounds), Math.min(camera.zoom + 1, MAX_ZOOM), insets);
 }

@@ -1,5 +1,5 @@
 import { groupBy, type Parcel } from '@pestwork/core';
-import { arrange } from './arrange';
+import { arrange, type Overview } from './arrange';
 import { boundsInView, contains, latPerPixel, lngPerPixel, type Camera, type Size } from './camera';
 import type { Geometry } from './geometry';
 import { budget, type Scene } from './scene';
@@ -7,10 +7,17 @@ import { budget, type Scene } from './scene';
 const SMALLEST_TILE_PIXELS = 12;
 const COLUMNS = 2 ** 24;
 
-/** Like `arrange`, with an even sample of dots in place of clusters, which would hide where a colour ends. */
-export function mosaic(parcels: readonly Parcel[], camera: Camera, size: Size, geometry: Geometry): Scene {
-  const scene = arrange(parcels, camera, size, geometry);
-  if (scene.clusters.length === 0) return scene;
+/** Like `arrange`, but clusters would hide where a colour ends: the backdrop serves, or an even sample of dots. */
+export function mosaic(
+  parcels: readonly Parcel[],
+  camera: Camera,
+  size: Size,
+  geometry: Geometry,
+  overview: Overview = {},
+): Scene {
+  const { villages = [], hasBackdrop } = overview;
+  const scene = { ...arrange(parcels, camera, size, geometry, { hasBackdrop }), villages };
+  if (hasBackdrop || scene.clusters.length === 0) return { ...scene, clusters: [] };
   const bounds = boundsInView(camera, size);
   let sample = parcels.filter((parcel) => contains(bounds, parcel));
   for (let pixels = SMALLEST_TILE_PIXELS; ; pixels *= 1.25) {
@@ -22,11 +29,5 @@ export function mosaic(parcels: readonly Parcel[], camera: Camera, size: Size, g
     sample = [...tiles.values()].flatMap((tile) => tile.slice(0, 1));
     if (sample.length <= budget.parcels) break;
   }
-  const shapes = sample.map((parcel) => ({
-    key: `${parcel.id} dot`,
-    parcel,
-    rings: geometry.dotOf(parcel, camera.zoom),
-    isDot: true,
-  }));
-  return { shapes, clusters: [] };
+  return { ...scene, shapes: sample.map((parcel) => geometry.dotOf(parcel, camera.zoom)), clusters: [] };
 }

@@ -14,7 +14,8 @@ import {
 import { Geometry } from './geometry';
 import { CLUSTER_SIZE } from './grid';
 import { cameraInto, hitTest } from './hit-test';
-import { clusterBadge, labelBadges, paintShapes } from './paint';
+import { labelBadges } from './labels';
+import { clusterBadge, paintShapes } from './paint';
 import { teammateBadges } from './people';
 import { budget } from './scene';
 
@@ -81,7 +82,7 @@ test('any view holds at most 500 pieces, and few of them are markers', () => {
   const crew = Array.from({ length: 90 }, (_, index) => ({ userId: `u${index}`, ...at(index, 0) }));
   forAnyView(({ scene, camera, size }) => {
     const markers = scene.clusters.length + labelBadges(scene, camera, size, true).length;
-    const shapes = paintShapes(scene, scene.shapes[0]?.parcel.id);
+    const shapes = paintShapes(scene, scene.shapes);
     const ownAndPin = 2;
     expect(markers).toBeLessThanOrEqual(budget.markers);
     expect(shapes.length + markers + teammateBadges(crew, camera).length + ownAndPin).toBeLessThanOrEqual(
@@ -113,7 +114,7 @@ test('tapping clusters always ends at parcels that can be opened', () => {
     for (;;) {
       const cluster = scene.clusters.find(({ members }) => members.includes(wanted));
       if (!cluster) return;
-      expect(hitTest(scene, cluster, camera.zoom)).toEqual({ cluster });
+      expect(hitTest(scene, cluster, camera.zoom, new Geometry())).toEqual({ cluster });
       const closer = cameraInto(cluster, camera, size, NO_INSETS);
       if (!closer) return;
       expect(closer.zoom).toBeGreaterThan(camera.zoom);
@@ -153,14 +154,17 @@ test('outlines are read only near the view, and only once', () => {
 
 test('a far-off part of a parcel is drawn although its point is out of view', () => {
   const scattered = parcel('A', 0, 0, { parts: [[square(0, 0, 40)], [square(5000, 0, 40)]] });
-  expect(hitTest(sceneOf([scattered], 18, at(5000, 0)), at(5000, 0), 18)).toEqual({ parcels: [scattered] });
+  expect(hitTest(sceneOf([scattered], 18, at(5000, 0)), at(5000, 0), 18, new Geometry())).toEqual({
+    parcels: [scattered],
+  });
 });
 
 describe('a tap', () => {
   const ring = parcel('ring', 0, 80, { parts: [[square(0, 0, 200), square(0, 0, 100)]] });
   const [east, twin] = [parcel('east', 125, 0), parcel('twin', 125, 0)];
   const dot = parcel('dot', 0, -200, { parts: [] });
-  const tapped = (parcels, point) => hitTest(sceneOf(parcels, 17), point, 17).parcels.map(({ id }) => id);
+  const tapped = (parcels, point) =>
+    hitTest(sceneOf(parcels, 17), point, 17, new Geometry()).parcels.map(({ id }) => id);
 
   test.each([
     ['inside an outline', at(0, 80), ['ring']],
@@ -194,4 +198,42 @@ test('a cluster shows its share by area, and never 100% while anything is left',
     percentDone: null,
     slices: [['#123456', 1]],
   });
+});
+
+test('teammates 2 m apart share a badge that shows both names', () => {
+  const crew = [0, 2, 300].map((east) => ({
+    userId: `u${east}`,
+    displayName: `조종사 ${east}`,
+    ...at(east, 0),
+  }));
+  const names = teammateBadges(crew, { ...ORIGIN, zoom: 18 }).map(({ look }) =>
+    look.people.map(({ name }) => name),
+  );
+  expect(names).toEqual([['조종사 0', '조종사 2'], ['조종사 300']]);
+});
+
+test('a label is the lot, and a warning shows also where lots do not', () => {
+  const parcels = [
+    parcel('4715034021102140003', 0, 0, { address: '새들면 들녘리 214-3', caution: '벌통' }),
+    parcel('4715034021102140004', 44, 0, {
+      address: '새들면 들녘리 214-4',
+      reportedAt: '2027-07-14T21:00:00Z',
+    }),
+    parcel('4715034021102140005', -44, 0, { address: '새들면 들녘리 산 5' }),
+  ];
+  const labelsAt = (zoom) =>
+    labelBadges(sceneOf(parcels, zoom), { ...ORIGIN, zoom }, PHONE, true).map(({ look }) => [
+      look.text,
+      ...look.warnings,
+    ]);
+  expect(labelsAt(18)).toEqual([['214-3', 'caution'], ['214-4', 'reported'], ['산 5']]);
+  expect(labelsAt(15.5)).toEqual([
+    [null, 'caution'],
+    [null, 'reported'],
+  ]);
+  expect(paintShapes(sceneOf(parcels, 18)).map(({ stroke }) => stroke)).toEqual([
+    statusColors.pending,
+    statusColors.completed,
+    statusColors.pending,
+  ]);
 });

@@ -14,15 +14,31 @@ export interface Cluster extends Point {
   members: Parcel[];
 }
 
+/** A village, with any neighbours whose badges would lie on its own. */
+export interface VillageGroup extends Cluster {
+  name: string;
+  neighbours: number;
+  /** All the project's parcels there, whatever the map is showing. */
+  whole: Parcel[];
+  form: VillageForm;
+}
+
+export type VillageForm = 'wide' | 'compact';
+
 export interface Scene {
   shapes: Shape[];
   clusters: Cluster[];
+  villages: VillageGroup[];
+  /** Parcels with no shape of their own, for a renderer that can draw thousands as one picture. */
+  backdrop: readonly Parcel[];
 }
 
 export interface Teammate extends Point {
   userId: string;
   displayName: string;
   heading?: number | null;
+  /** Left out while the position is current. */
+  ageSeconds?: number;
 }
 
 export interface PaintedShape {
@@ -33,12 +49,17 @@ export interface PaintedShape {
   strokeWidth: number;
 }
 
+export type Warning = 'caution' | 'reported';
+
 export type BadgeLook =
   | { kind: 'cluster'; count: number; percentDone: number | null; slices: [colour: string, share: number][] }
-  | { kind: 'label'; code: string; status: Status | null; raised: boolean }
-  | { kind: 'teammate'; name: string; heading: number | null }
+  | { kind: 'village'; name: string; neighbours: number; percentDone: number | null; form: VillageForm }
+  | { kind: 'label'; text: string | null; status: Status | null; warnings: Warning[]; raised: boolean }
+  | { kind: 'teammates'; people: { name: string; heading: number | null; ageSeconds?: number }[] }
   | { kind: 'own' }
   | { kind: 'pin' };
+
+export type Look<Kind> = Extract<BadgeLook, { kind: Kind }>;
 
 /** A view pinned to a point. Phones draw each into a bitmap, so there are few. */
 export interface Badge extends Point {
@@ -50,10 +71,11 @@ export interface Badge extends Point {
 
 /** With the own position and the pin, these come to 500 pieces. */
 export const budget = {
-  /** Outline parts, dots, clusters and labels. */
+  /** Outline parts, dots, villages, clusters and labels. */
   parcels: 450,
-  /** Clusters and labels. */
+  /** Villages, clusters and labels. */
   markers: 80,
+  villages: 30,
   teammates: 40,
   highlightParts: 8,
 } as const;

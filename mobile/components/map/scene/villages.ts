@@ -1,0 +1,85 @@
+import { groupByVillage, type Parcel, type Point } from '@pestwork/core';
+import { sizes } from '@/theme/tokens';
+import { badgeText, collide, textWidth, type Box } from './boxes';
+import {
+  boundsInView,
+  cameraFitting,
+  contains,
+  isCloser,
+  offsetOf,
+  type Camera,
+  type Insets,
+  type Size,
+} from './camera';
+import { budget, type VillageForm, type VillageGroup } from './scene';
+
+/** From here on a paddy is about 20 points wide, and can be tapped. */
+export const PADDY_ZOOM = 15.5;
+
+const BADGE_MARGIN = 0.1;
+const NEIGHBOURS_WIDTH = 20;
+
+export type MappedVillage = Omit<VillageGroup, 'form'>;
+
+const middleOf = (parcels: Parcel[], axis: keyof Point) =>
+  parcels.reduce((sum, parcel) => sum + parcel[axis], 0) / parcels.length;
+
+/** The villages of the shown parcels, largest first. */
+export function mapVillages(shown: readonly Parcel[], all: readonly Parcel[]): MappedVillage[] {
+  const shownById = new Map(shown.map((parcel) => [parcel.id, parcel]));
+  return groupByVillage(all)
+    .flatMap(({ name, parcels: whole }) => {
+      const members = whole.flatMap(({ id }) => shownById.get(id) ?? []);
+      if (!name || members.length === 0) return [];
+      const middle = { lat: middleOf(members, 'lat'), lng: middleOf(members, 'lng') };
+      return { key: `village ${name}`, name, neighbours: 0, members, whole, ...middle };
+    })
+    .sort((a, b) => b.members.length - a.members.length);
+}
+
+function boxOf(village: VillageGroup, camera: Camera, spread = 1): Box {
+  const { name, form, neighbours } = village;
+  const [width, height] =
+    form === 'wide'
+      ? [textWidth(name, badgeText.large.fontSize) + 62, 46]
+      : [textWidth(name, badgeText.medium.fontSize) + 16 + (neighbours && NEIGHBOURS_WIDTH), 38];
+  return { ...offsetOf(village, camera), width: width * spread, height: height * spread };
+}
+
+export function isOnVillageBadge(village: VillageGroup, tap: Camera) {
+  const { x, y, width } = boxOf(village, tap);
+  return Math.abs(x) <= Math.max(width, sizes.target) / 2 && Math.abs(y) <= sizes.target / 2;
+}
+
+/** A village whose badge would lie on a larger one's is counted with it. */
+function mergeTouching(villages: VillageGroup[], camera: Camera, spread = 1): VillageGroup[] {
+  const placed: { group: VillageGroup; box: Box }[] = [];
+  for (const village of villages) {
+    const box = boxOf(village, camera, spread);
+    const host = placed.find((other) => collide(other.box, box))?.group;
+    if (host) {
+      host.neighbours += village.neighbours + 1;
+      host.members = host.members.concat(village.members);
+      host.whole = host.whole.concat(village.whole);
+    } else placed.push({ group: { ...village }, box });
+  }
+  const groups = placed.map(({ group }) => group);
+  // Counting its neighbours makes a badge wider.
+  if (groups.length < villages.length) return mergeTouching(groups, camera, spread);
+  return groups.length > budget.villages ? mergeTouching(groups, camera, spread * 1.3) : groups;
+}
+
+/** A badge for each village in view that a tap would zoom in on: wide while all have room, or else compact. */
+export function placeVillages(villages: MappedVillage[], camera: Camera, size: Size, insets: Insets) {
+  const bounds = boundsInView(camera, size, BADGE_MARGIN);
+  const far = villages.filter(
+    (village) => contains(bounds, village) && isCloser(cameraFitting(village.members, size, insets), camera),
+  );
+  const inForm = (form: VillageForm) =>
+    mergeTouching(
+      far.map((village) => ({ ...village, form })),
+      camera,
+    );
+  const wide = inForm('wide');
+  return wide.length === far.length ? wide : inForm('compact');
+}

@@ -1,30 +1,31 @@
 import { metresBetween, type Point } from '@pestwork/core';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
-import { askPermission, readPermission, type LocationPermission } from '@/services/location/permission';
-import { followPosition, freshFix } from '@/services/location/position-feed';
+import { useEffect, useState, useSyncExternalStore } from 'react';
+import {
+  askPermission,
+  followPosition,
+  freshFix,
+  knownPermission,
+  readPermission,
+  watchPermission,
+} from '@/services/location/position-feed';
 import { useIsForeground, usePolling } from './use-polling';
+import { useLocationSharing } from './use-session';
 
-const STALE_CHECK_MS = 5000;
+const CHECK_MS = 3000;
 
 export function useIsInFront() {
   const isFocused = useIsFocused();
   return useIsForeground() && isFocused;
 }
 
-/** Null until known. It is read again whenever the screen comes back, as from the system settings. */
+/** Null until known. No system tells of a change, so it is read again while the screen is in front. */
 export function useLocationPermission() {
-  const isInFront = useIsInFront();
-  const [permission, setPermission] = useState<LocationPermission | null>(null);
-
-  useEffect(() => {
-    if (isInFront) void readPermission().then(setPermission);
-  }, [isInFront]);
-
+  usePolling(readPermission, CHECK_MS, useIsInFront());
   return {
-    permission,
-    ask: () => askPermission().then(setPermission),
-    recheck: () => readPermission().then(setPermission),
+    permission: useSyncExternalStore(watchPermission, knownPermission),
+    ask: askPermission,
+    recheck: readPermission,
   };
 }
 
@@ -40,7 +41,15 @@ export function useOwnPosition(enabled: boolean, stepMetres: number) {
     );
   }, [isActive, stepMetres]);
 
-  usePolling(() => Promise.resolve(freshFix() ?? setPosition(null)), STALE_CHECK_MS, isActive);
+  usePolling(() => Promise.resolve(freshFix() ?? setPosition(null)), CHECK_MS, isActive && position !== null);
 
-  return position;
+  return enabled ? position : null;
+}
+
+/** Keeps a position at hand while the screen is in front, and gives the function that reads it at a tap. */
+export function useTapPosition(): () => Point | null {
+  const { sharesLocation } = useLocationSharing();
+  const isActive = useIsInFront() && sharesLocation;
+  useEffect(() => (isActive ? followPosition(() => {}) : undefined), [isActive]);
+  return freshFix;
 }

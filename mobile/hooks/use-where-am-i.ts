@@ -1,13 +1,15 @@
 import type { Point } from '@pestwork/core';
 import { useState } from 'react';
-import { askPermission, readPermission } from '@/services/location/permission';
-import { nextFix } from '@/services/location/position-feed';
+import type { LocationObstacle } from '@/services/location/fix';
+import { askPermission, nextFix, readPermission } from '@/services/location/position-feed';
+import { usePreference } from './use-preferences';
 
 /** The object is a question: the user must hear who will see their position before the system asks. */
-export type LocationHitch = 'denied' | 'unavailable' | { answer: (agreed: boolean) => void };
+export type LocationHitch = LocationObstacle | 'unavailable' | { answer: (agreed: boolean) => void };
 
 /** One position, on request. Render `LocationProblem` with `problem`. */
 export function useWhereAmI() {
+  const [, setExplained] = usePreference('locationExplained');
   const [locating, setLocating] = useState(false);
   const [problem, setProblem] = useState<LocationHitch | null>(null);
 
@@ -17,10 +19,15 @@ export function useWhereAmI() {
       const agreed = await new Promise<boolean>((answer) => setProblem({ answer }));
       setProblem(null);
       if (!agreed) return null;
+      void setExplained(true);
       permission = await askPermission();
     }
-    const fix = permission === 'granted' ? await nextFix() : null;
-    if (!fix) setProblem(permission === 'granted' ? 'unavailable' : 'denied');
+    if (permission !== 'granted') {
+      setProblem(permission === 'unasked' ? 'denied' : permission);
+      return null;
+    }
+    const fix = await nextFix();
+    if (!fix) setProblem('unavailable');
     return fix && { lat: fix.lat, lng: fix.lng };
   }
 
@@ -30,5 +37,5 @@ export function useWhereAmI() {
     return find().finally(() => setLocating(false));
   }
 
-  return { locate, locating, problem };
+  return { locate, locating, problem, dismiss: () => setProblem(null) };
 }

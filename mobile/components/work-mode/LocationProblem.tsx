@@ -1,25 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog, Notice } from '@/components/common';
 import type { LocationHitch } from '@/hooks/use-where-am-i';
-import { openSystemSettings } from '@/services/location/system-settings';
+import { adviceOn } from './location-advice';
 
 /** Shows what stands in the way of `useWhereAmI`, and nothing while all is well. */
 export function LocationProblem({ problem }: { problem: LocationHitch | null }) {
   const { t } = useTranslation();
   if (!problem) return null;
-  if (problem === 'unavailable') return <Notice kind="warning" message={t('location.unavailable')} />;
-  if (problem === 'denied') {
-    const message = t('location.deniedBriefly');
-    return openSystemSettings ? (
-      <Notice
-        kind="warning"
-        message={message}
-        action={{ label: t('location.openSettings'), onPress: openSystemSettings }}
-      />
-    ) : (
-      <Notice kind="warning" message={`${message} ${t('location.inBrowser')}`} />
-    );
-  }
+  if (typeof problem === 'string') return <Notice kind="warning" {...adviceOn(t, problem)} />;
   return (
     <ConfirmDialog
       icon="map-marker-account-outline"

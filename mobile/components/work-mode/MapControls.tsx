@@ -1,30 +1,42 @@
 import { memo, useState, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { IconButton } from '@/components/common';
+import { IconButton, Sheet } from '@/components/common';
 import { hasSatellite } from '@/components/map/MapRenderer';
 import type { ParcelMapHandle } from '@/components/map/ParcelMap';
-import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
-import { savePreferences } from '@/store/preferences';
+import { usePreference } from '@/hooks/use-preferences';
+import { useWhereAmI } from '@/hooks/use-where-am-i';
+import { freshFix } from '@/services/location/position-feed';
 import { LegendSheet } from './LegendSheet';
+import { LocationProblem } from './LocationProblem';
 
 interface Props {
   map: RefObject<ParcelMapHandle | null>;
-  onLocate: () => unknown;
 }
 
 /** All on the right, since Google's logo must stay visible at the bottom left. Zoom has buttons for gloves. */
-export const MapControls = memo(function MapControls({ map, onLocate }: Props) {
+export const MapControls = memo(function MapControls({ map }: Props) {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const satellite = useAppSelector((state) => state.preferences.account.satellite);
   const [isLegendOpen, setLegendOpen] = useState(false);
+  const [satellite, setSatellite] = usePreference('satellite');
+  const { locate, problem, dismiss } = useWhereAmI();
+
+  async function goToOwnPosition() {
+    const position = freshFix() ?? (await locate());
+    if (position) map.current?.centreOn(position);
+  }
+
   return (
     <View
       pointerEvents="box-none"
       className="flex-1 flex-col-reverse flex-wrap-reverse content-start gap-2 p-3"
     >
-      <IconButton variant="floating" icon="crosshairs-gps" label={t('workMode.locate')} onPress={onLocate} />
+      <IconButton
+        variant="floating"
+        icon="crosshairs-gps"
+        label={t('workMode.locate')}
+        onPress={goToOwnPosition}
+      />
       <IconButton
         variant="floating"
         icon="fit-to-screen-outline"
@@ -48,7 +60,7 @@ export const MapControls = memo(function MapControls({ map, onLocate }: Props) {
           variant="floating"
           icon={satellite ? 'map-outline' : 'satellite-variant'}
           label={t(satellite ? 'workMode.showPlain' : 'workMode.showSatellite')}
-          onPress={() => void dispatch(savePreferences({ satellite: !satellite }))}
+          onPress={() => void setSatellite(!satellite)}
         />
       )}
       <IconButton
@@ -58,6 +70,13 @@ export const MapControls = memo(function MapControls({ map, onLocate }: Props) {
         onPress={() => setLegendOpen(true)}
       />
       {isLegendOpen && <LegendSheet onClose={() => setLegendOpen(false)} />}
+      {typeof problem === 'string' ? (
+        <Sheet title={t('map.ownPosition')} onClose={dismiss}>
+          <LocationProblem problem={problem} />
+        </Sheet>
+      ) : (
+        <LocationProblem problem={problem} />
+      )}
     </View>
   );
 });

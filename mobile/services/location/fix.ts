@@ -1,5 +1,9 @@
 import type { Position } from '@pestwork/core';
 
+/** `insecure` is a page served over plain HTTP, which browsers give no position. */
+export type LocationObstacle = 'denied' | 'approximate' | 'insecure';
+export type LocationPermission = 'unasked' | 'granted' | LocationObstacle;
+
 export const FIX_INTERVAL_MS = 2000;
 
 /** A fix older than this says where the phone was, not where it is. */

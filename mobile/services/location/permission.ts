@@ -2,25 +2,16 @@ import {
   getForegroundPermissionsAsync,
   PermissionStatus,
   requestForegroundPermissionsAsync,
-  type PermissionResponse,
+  type LocationPermissionResponse,
 } from 'expo-location';
+import type { LocationPermission } from './fix';
 
-export type LocationPermission = 'unasked' | 'granted' | 'denied';
+/** Both systems call it granted when only the neighbourhood is. */
+function toPermission({ status, android, ios }: LocationPermissionResponse): LocationPermission {
+  if (status !== PermissionStatus.GRANTED) return status === PermissionStatus.DENIED ? 'denied' : 'unasked';
+  return android?.accuracy === 'coarse' || ios?.accuracy === 'reduced' ? 'approximate' : 'granted';
+}
 
-const byStatus: Record<PermissionStatus, LocationPermission> = {
-  [PermissionStatus.UNDETERMINED]: 'unasked',
-  [PermissionStatus.GRANTED]: 'granted',
-  [PermissionStatus.DENIED]: 'denied',
-};
+export const queryPermission = () => getForegroundPermissionsAsync().then(toPermission);
 
-// A browser with no Permissions API throws. Work goes on without a position, as after a refusal.
-const settle = (answer: Promise<PermissionResponse>) =>
-  answer.then(
-    ({ status }) => byStatus[status],
-    (): LocationPermission => 'denied',
-  );
-
-export const readPermission = () => settle(getForegroundPermissionsAsync());
-
-/** Shows the system's question. Say first who will see the position. */
-export const askPermission = () => settle(requestForegroundPermissionsAsync());
+export const requestPermission = () => requestForegroundPermissionsAsync().then(toPermission);

@@ -1,5 +1,6 @@
 import type { Position } from '@pestwork/core';
 import { FIX_INTERVAL_MS, toFix, type WatchFixes } from './fix';
+import { noteAnswer } from './permission.web';
 
 /**
  * A browser speaks only when the position changes or is lost, so the last one is repeated until then.
@@ -15,7 +16,10 @@ export const watchFixes: WatchFixes = (onFix) => {
       standing = toFix(coords);
       repeat();
     },
-    () => (standing = null),
+    (error) => {
+      standing = null;
+      noteAnswer(error);
+    },
     { enableHighAccuracy: true },
   );
   const timer = setInterval(repeat, FIX_INTERVAL_MS);

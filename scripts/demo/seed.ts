@@ -1,7 +1,7 @@
 import { addDays, dayStart, koreanDay, sortByCode, splitEvenly, type Parcel } from '@pestwork/core';
 import { applyChanges, assign, changesFor, createJob, signUp, type Person } from '../samples/crew';
-import { samplePaddies } from '../samples/paddies';
 import { inTurn } from '../samples/random';
+import { seasonParcels } from '../samples/season';
 
 export const demoLead = { email: 'lead@example.com', name: '김민준' };
 export const demoPilots = ['박서연', '이도윤', '최하은', '정지호'].map((name, index) => ({
@@ -42,7 +42,7 @@ async function seedJointJob(lead: Person, pilots: Person[]) {
     defaultPesticide: '트리사이클라졸 액상수화제',
     startDate: dayFromToday(-DAYS_WORKED),
     endDate: dayFromToday(4),
-    parcels: 2000,
+    parcels: seasonParcels(2000),
     members: pilots,
   });
   // One share stays unassigned, to be handed out in the app.
@@ -68,7 +68,11 @@ async function seedIndividualJob(lead: Person) {
     type: 'individual',
     crop: '콩',
     defaultPesticide: '에토펜프록스 유제',
-    parcels: samplePaddies(6, 2),
+    parcels: seasonParcels(6, 2).map((parcel) => ({
+      ...parcel,
+      grower: '한영수',
+      growerPhone: '010-0000-0417',
+    })),
   });
   await applyChanges(lead, job.id, mornings(job.parcels, 1, 'C4CM-0009'));
 }

@@ -13,10 +13,10 @@ const appLayers = ['app', 'components', 'hooks', 'store', 'services', 'storage']
 /** A folder of the server may import those in the rows below its own, and no other. */
 const serverLayers = [
   ['cli'],
-  ['erasure', 'import', 'overview', 'reports', 'results', 'rounds'],
+  ['changes', 'erasure', 'import', 'overview', 'reports', 'results', 'rounds'],
   ['decisions'],
   ['corrections'],
-  ['accounts', 'changes', 'health', 'history', 'team'],
+  ['accounts', 'health', 'history', 'team'],
   ['parcels', 'positions', 'projects'],
   ['http', 'ledger', 'spreadsheets'],
   ['limits'],

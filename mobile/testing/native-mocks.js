@@ -19,15 +19,10 @@ jest.mock('expo-font', () => ({
   useFonts: () => [true, null],
 }));
 
+jest.mock('expo-location', () => require('./fake-location').expoLocation);
+
 // Native views become host elements of the same name, whose props a test can read and fire.
-jest.mock('react-native-maps', () => ({
-  __esModule: true,
-  default: 'MapView',
-  Marker: 'Marker',
-  Polygon: 'Polygon',
-  Circle: 'Circle',
-  PROVIDER_GOOGLE: 'google',
-}));
+jest.mock('react-native-maps', () => require('./fake-maps'));
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
   default: 'DateTimePicker',

@@ -2,16 +2,15 @@ import { PRESENCE_MS, writeOutline } from '@pestwork/core';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { openSettings } from 'expo-linking';
 import { saveProfile } from '@/store/session';
+import { putAppIn } from '@/testing/fake-app-state';
 import { expoLocation, gps } from '@/testing/fake-location';
-import { animateCamera } from '@/testing/fake-maps';
+import { animateCamera, nativeMap } from '@/testing/fake-maps';
 import { openJob } from '@/testing/open-job';
 import { press, settle } from '@/testing/render-app';
 import { loggedChanges, openTab, steady } from '@/testing/work-screens';
 import { statusColors } from '@/theme/tokens';
 
-jest.mock('expo-location', () => jest.requireActual('@/testing/fake-location').expoLocation);
 jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
-jest.mock('react-native-maps', () => jest.requireActual('@/testing/fake-maps'));
 
 const HERE = { lat: 36.0001, lng: 127.0002 };
 
@@ -28,6 +27,22 @@ async function moveTo(point) {
   await settle();
   act(() => gps.report(point));
   await settle();
+}
+
+async function completeFirst(job) {
+  await tapMap(job.parcels[0]);
+  await press('Complete');
+  await act(async () => job.park.phone.runTimers());
+  await settle();
+}
+
+async function sharingJob() {
+  const job = await openJob(1);
+  await openTab(job, job.park, 'Work');
+  await press('Got it');
+  await moveTo(HERE);
+  expect(await positions(job)).toMatchObject([HERE]);
+  return job;
 }
 
 const box = (lat, lng, half) =>
@@ -77,6 +92,19 @@ describe('the phone map', () => {
     expect(screen.getByTestId('work-progress')).toHaveTextContent(/Project 16.7%/);
   });
 
+  test('keeps a completed parcel green when its tab comes back', async () => {
+    const job = await openJob(2);
+    await openTab(job, job.park, 'Work');
+    await tapMap(job.parcels[1]);
+    await press('Complete');
+    await press('Parcels', 'tab');
+    await press('Work', 'tab');
+    nativeMap.reattach();
+    expect(nativeMap.drawn().map(({ fillColor }) => fillColor)).toEqual(
+      expect.arrayContaining([statusColors.pending, statusColors.completed]),
+    );
+  });
+
   test('clusters 3,000 parcels, zooms in on a tap, and reopens where it was left', async () => {
     const job = await openJob(3000);
     await openTab(job, job.park, 'Work');
@@ -109,9 +137,7 @@ describe('positions', () => {
     await moveTo(HERE);
     expect(screen.queryByTestId('location-prompt')).toBeNull();
     expect(await positions(job)).toMatchObject([{ displayName: 'Park', ...HERE }]);
-    await tapMap(job.parcels[0]);
-    await press('Complete');
-    await steady();
+    await completeFirst(job);
     expect(await loggedChanges(job)).toMatchObject([HERE]);
   });
 
@@ -125,13 +151,59 @@ describe('positions', () => {
     expect([openSettings.mock.calls.length, gps.watchers.size]).toEqual([1, 0]);
   });
 
-  test('none is sent once Work mode is left', async () => {
+  test('with the permission already given, nothing is sent or logged before the explanation is accepted', async () => {
     const job = await openJob(1);
     await openTab(job, job.park, 'Work');
     await moveTo(HERE);
+    await completeFirst(job);
+    expect(await positions(job)).toEqual([]);
+    expect(await loggedChanges(job)).toMatchObject([{ lat: null, lng: null }]);
+  });
+
+  test('leaving Work mode takes the position back, and no more is sent', async () => {
+    const job = await sharingJob();
     await press('Parcels', 'tab');
     await moveTo({ ...HERE, lat: 36.01 });
+    expect(await positions(job)).toEqual([]);
+  });
+
+  test('in the background the watch ends and the marker stays; a permission withdrawn there takes both away', async () => {
+    const job = await sharingJob();
+    await putAppIn('background');
+    expect(gps.watchers.size).toBe(0);
     expect(await positions(job)).toMatchObject([HERE]);
+
+    gps.permission = 'denied';
+    await putAppIn('active');
+    expect(screen.queryByLabelText('Your position')).toBeNull();
+    expect(await positions(job)).toEqual([]);
+    await completeFirst(job);
+    expect(await loggedChanges(job)).toMatchObject([{ lat: null, lng: null }]);
+  });
+
+  test('an approximate position is neither shared nor logged, and the prompt says how to allow the precise one', async () => {
+    gps.reset('undetermined');
+    gps.isPrecise = false;
+    const job = await openJob(1);
+    await openTab(job, job.park, 'Work');
+    await press('Allow location');
+    await moveTo(HERE);
+    expect(screen.getByTestId('location-prompt')).toHaveTextContent(/Precise location.*Open settings/);
+    await completeFirst(job);
+    expect(await positions(job)).toEqual([]);
+    expect(await loggedChanges(job)).toMatchObject([{ lat: null, lng: null }]);
+  });
+
+  test('after "Not now" only a small prompt remains, also on the next visit', async () => {
+    gps.reset('denied');
+    const job = await openJob(1);
+    await openTab(job, job.park, 'Work');
+    await press('Not now');
+    screen.unmount();
+    await openTab(job, job.park, 'Work');
+    expect(screen.queryByText(/Location is off/)).toBeNull();
+    await press('Allow location');
+    expect(screen.getByText(/Location is off/)).toBeTruthy();
   });
 
   test('with sharing off, the own position is shown and never leaves the phone', async () => {
@@ -140,9 +212,7 @@ describe('positions', () => {
     await openTab(job, job.park, 'Work');
     await moveTo(HERE);
     expect(screen.getByLabelText('Your position')).toBeTruthy();
-    await tapMap(job.parcels[0]);
-    await press('Complete');
-    await steady();
+    await completeFirst(job);
     expect(await positions(job)).toEqual([]);
     expect(await loggedChanges(job)).toMatchObject([{ lat: null, lng: null }]);
   });

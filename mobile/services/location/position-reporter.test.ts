@@ -3,8 +3,6 @@ import { expoLocation, gps } from '@/testing/fake-location';
 import { freshFix, nextFix } from './position-feed';
 import { reportPosition } from './position-reporter';
 
-jest.mock('expo-location', () => jest.requireActual('@/testing/fake-location').expoLocation);
-
 const north = (metres) => ({ lat: 36 + metres / 111_195, lng: 127 });
 
 let sent;

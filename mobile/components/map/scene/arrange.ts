@@ -4,7 +4,6 @@ import {
   contains,
   FIELD_ZOOM,
   metresPerPixel,
-  overlaps,
   pixelsBetween,
   type Bounds,
   type Camera,
@@ -64,8 +63,7 @@ function inDetail(parcels: readonly Parcel[], bounds: Bounds, view: View): Piece
 
   const outlines = parcels
     .filter(isOutlined)
-    .filter(({ polygonWkt }) => polygonWkt && overlaps(geometry.outlineOf(polygonWkt).bounds, bounds))
-    .flatMap((parcel) => geometry.shapesOf(parcel, camera.zoom));
+    .flatMap((parcel) => geometry.shapesOf(parcel, camera.zoom, bounds));
 
   const { shapes, clusters } = gather(points, view, (members) => areCrowded(members, camera.zoom));
   const markers = taken + clusters.length;

@@ -1,5 +1,5 @@
 import { METRES_PER_DEGREE, readOutline, type OutlinePart, type Point, type Parcel } from '@pestwork/core';
-import { boundsOf, latPerPixel, lngPerPixel, type Bounds } from './camera';
+import { boundsOf, latPerPixel, lngPerPixel, overlaps, type Bounds } from './camera';
 import type { Shape } from './scene';
 
 const DOT_RADIUS = 10;
@@ -50,10 +50,11 @@ export class Geometry {
     return outline;
   }
 
-  /** A shape for each part of its outline, or else its dot. */
-  shapesOf(parcel: Parcel, zoom: number): Shape[] {
+  /** A shape for each part of its outline, if that reaches into the bounds, or else its dot. */
+  shapesOf(parcel: Parcel, zoom: number, reaching?: Bounds): Shape[] {
     if (!parcel.polygonWkt) return [this.dotOf(parcel, zoom)];
-    const { parts } = this.outlineOf(parcel.polygonWkt);
+    const { parts, bounds } = this.outlineOf(parcel.polygonWkt);
+    if (reaching && !overlaps(bounds, reaching)) return [];
     return parts.map((rings, part) => ({ key: `${parcel.id} ${part}`, parcel, rings, isDot: false }));
   }
 

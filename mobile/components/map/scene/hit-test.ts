@@ -58,7 +58,7 @@ export function hitTest(scene: Scene, { lat, lng }: Point, zoom: number, geometr
   const underFinger = boundsInView(tap, { width: 2 * GLOVE_SLACK, height: 2 * GLOVE_SLACK });
   const pictured = scene.backdrop
     .filter(reachingInto(underFinger))
-    .flatMap((parcel) => geometry.shapesOf(parcel, zoom));
+    .flatMap((parcel) => geometry.shapesOf(parcel, zoom, underFinger));
   const parcels = parcelsAt([...scene.shapes, ...pictured], tap);
   // While a village has its badge, its paddies are too small to choose between.
   const village = scene.villages.find(({ members }) => parcels.some((parcel) => members.includes(parcel)));

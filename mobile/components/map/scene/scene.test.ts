@@ -79,7 +79,11 @@ function forAnyView(check) {
 }
 
 test('any view holds at most 500 pieces, and few of them are markers', () => {
-  const crew = Array.from({ length: 90 }, (_, index) => ({ userId: `u${index}`, ...at(index, 0) }));
+  const crew = Array.from({ length: 90 }, (_, index) => ({
+    userId: `u${index}`,
+    displayName: 'Lee',
+    ...at(index, 0),
+  }));
   forAnyView(({ scene, camera, size }) => {
     const markers = scene.clusters.length + labelBadges(scene, camera, size, true).length;
     const shapes = paintShapes(scene, scene.shapes);

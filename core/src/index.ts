@@ -10,6 +10,7 @@ export * from './rules/korean-time';
 export * from './rules/places';
 export * from './rules/presence';
 export * from './rules/progress';
+export * from './rules/search';
 export * from './rules/split';
 export * from './rules/status-change';
 export * from './rules/transitions';

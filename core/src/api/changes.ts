@@ -6,31 +6,73 @@ import type { Endpoint } from './endpoint';
 import {
   idField,
   instantField,
+  lastReceiptField,
   optionalText,
   phoneLatField,
   phoneLngField,
+  receiptField,
+  requiredText,
   serverStampSchema,
 } from './fields';
 import { historyEntrySchema } from './history';
 import { parcelReply, parcelSchema } from './parcels';
 
-const changeFields = z.object({
+const tapFields = z.object({
   actionId: idField.describe('Made at the tap. The same id again returns the first outcome.'),
-  version: z.int32().min(0),
-  afterActionId: idField
-    .optional()
-    .describe('Apply only on top of this earlier change of yours; version is then not compared'),
-  status: z.enum(statuses),
   clientTime: instantField,
-  reason: optionalText(limits.reason),
-  note: optionalText(limits.note),
-  aircraftId: optionalText(limits.shortText),
   lat: phoneLatField.nullish(),
   lng: phoneLngField.nullish(),
 });
 
-export const statusChangeSchema = changeFields.extend({ parcelId: idField });
+const versionedFields = tapFields.extend({
+  version: z.int32().min(0),
+  afterActionId: idField
+    .optional()
+    .describe('Apply only on top of this earlier status change of yours; version is then not compared'),
+  note: optionalText(limits.note),
+});
+
+const changeFields = versionedFields.extend({
+  status: z.enum(statuses),
+  reason: optionalText(limits.reason),
+  aircraftId: optionalText(limits.shortText),
+});
+
+const noteFields = tapFields.extend({ note: requiredText(limits.note) });
+
+const batchFields = {
+  parcelId: idField,
+  parcelCode: optionalText(limits.parcelCode).describe('Names the parcel if a restore has lost its id'),
+  receipt: receiptField.optional().describe('After a restore, brings back the answer that it came with'),
+};
+
+export const statusChangeSchema = changeFields.extend(batchFields);
 export type StatusChange = z.infer<typeof statusChangeSchema>;
+
+const queued = <Kind extends string>(kind: Kind) => ({
+  kind: z.literal(kind).prefault(kind),
+  ...batchFields,
+});
+
+const actionByKind = z.discriminatedUnion('kind', [
+  changeFields.extend(queued('status_change')),
+  noteFields.extend(queued('note')),
+  versionedFields.extend({ ...batchFields, kind: z.literal('reset_request') }),
+]);
+
+type SentAction = z.input<typeof actionByKind>;
+
+function withKind(action: SentAction): unknown {
+  const sent: unknown = action;
+  if (typeof sent !== 'object' || sent === null || action.kind !== undefined) return sent;
+  return { ...sent, kind: 'note' in sent && !('status' in sent) ? 'note' : 'status_change' };
+}
+
+/** What a phone queues. `actionRules` says what each kind does. */
+export const queuedActionSchema = z.preprocess(withKind, actionByKind);
+export type QueuedAction = z.infer<typeof queuedActionSchema>;
+export type ActionKind = QueuedAction['kind'];
+export type ActionOf<Kind extends ActionKind> = Extract<QueuedAction, { kind: Kind }>;
 
 export const changeOutcomeSchema = z.object({
   actionId: z.string(),
@@ -51,16 +93,28 @@ export const changeEndpoints = {
     body: changeFields,
     reply: parcelReply,
   },
+  addNote: {
+    method: 'POST',
+    path: '/parcels/:parcelId/notes',
+    access: 'member',
+    summary: 'Write a note on a parcel of any status. Its version stays.',
+    body: noteFields,
+    reply: parcelReply,
+  },
   sendChanges: {
     method: 'POST',
     path: '/projects/:projectId/changes',
     access: 'member',
-    summary: 'Apply status changes in order, each with its own outcome.',
+    summary: 'Apply status changes, notes and requests for a reset in order, each with its own outcome.',
     body: z.object({
       databaseId: idField.optional().describe("If it is not the server's, nothing is applied or answered"),
-      changes: z.array(statusChangeSchema).max(limits.changesPerBatch),
+      lastReceipt: lastReceiptField,
+      changes: z.array(queuedActionSchema).max(limits.changesPerBatch),
     }),
-    reply: serverStampSchema.extend({ outcomes: z.array(changeOutcomeSchema) }),
+    reply: serverStampSchema.extend({
+      outcomes: z.array(changeOutcomeSchema),
+      receipts: z.record(z.string(), z.string()).optional().describe('By actionId. Keep them for a restore.'),
+    }),
   },
   listRefusedCompletions: {
     method: 'GET',

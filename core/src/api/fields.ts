@@ -89,3 +89,20 @@ export const daysInOrder = <Start extends string, End extends string>(start: Sta
 /** On the replies that a phone polls: it corrects its clock and notices a restored database. */
 export const serverStampSchema = z.object({ serverTime: z.string(), databaseId: z.string() });
 export type ServerStamp = z.infer<typeof serverStampSchema>;
+
+/** The server's signed word on a write. The part before `~` names the write; the rest, what it did. */
+export const receiptField = z.string().regex(/^[\w.~-]+$/, 'is not a receipt');
+
+export const lastReceiptField = receiptField
+  .optional()
+  .describe('Your latest receipt in this project. By it the server notices that it was put back in time.');
+
+/** Receipts of one project sort in the order of their writes. */
+export const lastReceiptOf = (receipts: readonly string[]) =>
+  receipts.reduce((last, receipt) => (receipt > last ? receipt : last), '').split('~', 1)[0] || undefined;
+
+export const restoreSchema = z.object({
+  restoredAt: z.string().describe('When the database was restored, or found to have been'),
+  backupAt: z.string().describe('The last action that the backup holds'),
+});
+export type Restore = z.infer<typeof restoreSchema>;

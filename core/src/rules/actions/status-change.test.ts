@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { DAY_MS, koreanDay } from './korean-time';
+import { DAY_MS, koreanDay } from '../korean-time';
 import {
   afterChange,
   isRefusedCompletion,
@@ -8,7 +8,7 @@ import {
   settleWorkTime,
   untouchedWork,
 } from './status-change';
-import { needsReason, statuses } from './transitions';
+import { needsReason, statuses } from '../transitions';
 
 const pilot = { userId: 'pilot', role: 'member' };
 const parcel = { id: 'p', code: 'A-001', areaM2: 3000, assigneeId: 'pilot', ...untouchedWork };
@@ -46,8 +46,8 @@ describe('judgeChange', () => {
 });
 
 test('the owner hears of a completion that lost a race, and of no other refusal', () => {
-  const raced = ['stale_version', 'not_assignee', 'predecessor_refused'];
-  const codes = [...raced, 'illegal_transition', 'not_found', 'action_id_reused'];
+  const raced = ['stale_version', 'not_assignee', 'predecessor_refused', 'not_found'];
+  const codes = [...raced, 'illegal_transition', 'action_id_reused'];
   expect(codes.filter((code) => isRefusedCompletion({ status: 'completed' }, code))).toEqual(raced);
   expect(isRefusedCompletion({ status: 'in_progress' }, 'stale_version')).toBe(false);
 });

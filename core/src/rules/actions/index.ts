@@ -1,0 +1,5 @@
+export * from '../pick';
+export * from './decide';
+export * from './kinds';
+export * from './status-change';
+export * from './to-decide';

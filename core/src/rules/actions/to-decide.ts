@@ -1,0 +1,44 @@
+import type { HistoryEntry } from '../../api/history';
+import type { Parcel } from '../../api/parcels';
+import { isUnfinished } from '../transitions';
+
+export const decisionKinds = ['refused_completion', 'reset_request'] as const;
+export type DecisionKind = (typeof decisionKinds)[number];
+
+/** `superseded` is closed by what happened to the parcel, not by the owner. */
+export const decisionStates = ['waiting', 'accepted', 'dismissed', 'superseded'] as const;
+export type DecisionState = (typeof decisionStates)[number];
+
+/** The log entry of a refused completion or a request for a reset, while it waits for the owner. */
+export type WaitingEntry = Pick<HistoryEntry, 'action' | 'userId' | 'fromStatus' | 'clientTime'>;
+
+/**
+ * Whether nothing is left to decide: the record already says what the pilot reported or asked for, or the
+ * parcel has been finished since the mistake, and a reset would wipe true work.
+ */
+export function isMoot(entry: WaitingEntry, { status, completedBy }: Pick<Parcel, 'status' | 'completedBy'>) {
+  if (entry.action === 'refused_completion') return status === 'completed' && completedBy === entry.userId;
+  return status === 'pending' || (!isUnfinished(status) && status !== entry.fromStatus);
+}
+
+type Reported = Pick<Parcel, 'reportedBy' | 'reportedAt'>;
+
+/** The "reported as sprayed" mark of a parcel for which these entries wait: the latest spraying among them. */
+export function reportOf(waiting: readonly WaitingEntry[]): Reported {
+  let latest: WaitingEntry | undefined;
+  for (const entry of waiting) {
+    if (entry.action === 'refused_completion' && entry.clientTime >= (latest?.clientTime ?? ''))
+      latest = entry;
+  }
+  return { reportedBy: latest?.userId ?? null, reportedAt: latest?.clientTime ?? null };
+}
+
+/** Gives the same object when its mark is right already. */
+export function withReport<Marked extends Reported>(
+  parcel: Marked,
+  waiting: readonly WaitingEntry[],
+): Marked {
+  const report = reportOf(waiting);
+  const isRight = report.reportedAt === parcel.reportedAt && report.reportedBy === parcel.reportedBy;
+  return isRight ? parcel : { ...parcel, ...report };
+}

@@ -3,14 +3,17 @@ import Fastify, { type FastifyInstance } from 'fastify';
 import { defaultPasswordCost, type PasswordCost } from './access/secrets';
 import type { Database } from './database/database';
 import { serveApi } from './http/api';
-import { sendError } from './http/errors';
+import { faultOf, routeOf, sendError } from './http/errors';
 import { serveWebApp } from './http/web';
-import { createHeavyWork } from './limits/heavy-work';
+import { createShares } from './limits/shares';
 import type { Settings } from './settings';
 
 const REQUEST_TIMEOUT_MS = 300_000;
 
-export interface AppOptions extends Pick<Settings, 'webDir' | 'mapTileUrl' | 'trustProxy'> {
+export interface AppOptions extends Pick<
+  Settings,
+  'webDir' | 'mapTileUrl' | 'mapAttribution' | 'trustProxy'
+> {
   database: Database;
   /** The server's clock, in milliseconds. */
   now?: () => number;
@@ -25,7 +28,11 @@ export interface AppOptions extends Pick<Settings, 'webDir' | 'mapTileUrl' | 'tr
 export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
   const { database, now = Date.now, passwordCost = defaultPasswordCost, trustProxy = 0 } = options;
   const app = Fastify({
-    logger: { level: 'warn', stream: options.log ?? process.stderr },
+    logger: {
+      level: 'warn',
+      stream: options.log ?? process.stderr,
+      serializers: { err: faultOf, req: (request) => ({ route: routeOf(request) }) },
+    },
     // A child logger for each request would only add its id, at a cost to every poll.
     childLoggerFactory: (logger) => logger,
     bodyLimit: fairShares.requestBytes,
@@ -33,7 +40,7 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
     trustProxy: Array.isArray(trustProxy) ? trustProxy : (_address, hop) => hop < trustProxy,
     frameworkErrors: sendError,
   });
-  app.decorate('services', { database, now, passwordCost, heavyWork: createHeavyWork() });
+  app.decorate('services', { database, now, ...createShares(passwordCost) });
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(() => {
     throw new Refusal('not_found', { message: 'There is nothing at this address.' });
@@ -41,7 +48,9 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
 
   await options.beforeRoutes?.(app);
   await app.register(serveApi);
-  await app.register(serveWebApp, { webDir: options.webDir, mapTileUrl: options.mapTileUrl });
+  const { webDir, mapTileUrl, mapAttribution } = options;
+  const webSettings = { webDir, mapTileUrl, mapAttribution };
+  await app.register(serveWebApp, webSettings);
   await app.ready();
   return app;
 }

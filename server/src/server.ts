@@ -1,4 +1,5 @@
 import type { AddressInfo } from 'node:net';
+import ipaddr from 'ipaddr.js';
 import { buildApp, type AppOptions } from './app';
 import { openDatabase } from './database/open';
 import { StartupError, type Settings } from './settings';
@@ -20,12 +21,19 @@ function explainListenFailure(error: NodeJS.ErrnoException, { host, port }: Sett
   return `Cannot listen on ${host} (${error.code ?? error.message}). Set HOST to an address of this machine.`;
 }
 
+/** Others reach a server on loopback only through a proxy on the same machine, so that one is believed. */
+function trustedProxies({ trustProxy, host }: Settings) {
+  const isLoopback =
+    host === 'localhost' || (ipaddr.isValid(host) && ipaddr.process(host).range() === 'loopback');
+  return trustProxy ?? (isLoopback ? ['loopback'] : 0);
+}
+
 export async function startServer(
   settings: Settings,
   options: Omit<AppOptions, 'database'> = {},
 ): Promise<RunningServer> {
   const database = await openDatabase(settings);
-  const app = await buildApp({ ...settings, ...options, database });
+  const app = await buildApp({ ...settings, trustProxy: trustedProxies(settings), ...options, database });
 
   async function close() {
     const impatience = setTimeout(() => app.server.closeAllConnections(), CLOSE_GRACE_MS);

@@ -32,7 +32,7 @@ const environmentSchema = z.object({
     .string()
     .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
     .optional(),
-  TRUST_PROXY: trustedProxies.default(0),
+  TRUST_PROXY: trustedProxies.optional(),
   WEB_DIR: z.string().optional(),
   MAP_TILE_URL: z
     .string()
@@ -41,6 +41,7 @@ const environmentSchema = z.object({
       'must look like https://tiles.example.com/{z}/{x}/{y}.png',
     )
     .optional(),
+  MAP_TILE_ATTRIBUTION: z.string().max(200, 'must have at most 200 characters').optional(),
 });
 
 export interface Settings {
@@ -51,6 +52,7 @@ export interface Settings {
   trustProxy?: number | string[];
   webDir?: string;
   mapTileUrl?: string;
+  mapAttribution?: string;
 }
 
 /** A variable that is set but blank counts as not set. */
@@ -68,5 +70,6 @@ export function readSettings(environment: Record<string, string | undefined> = p
     trustProxy: data.TRUST_PROXY,
     webDir: data.WEB_DIR && resolve(data.WEB_DIR),
     mapTileUrl: data.MAP_TILE_URL,
+    mapAttribution: data.MAP_TILE_ATTRIBUTION,
   };
 }

@@ -67,13 +67,14 @@ export const accountEndpoints = {
     method: 'POST',
     path: '/me/password',
     access: 'signed_in',
-    summary: 'Change your password and revoke your other tokens.',
+    summary: 'Change your password and revoke your other tokens. Sending it again succeeds again.',
     body: passwordChangeSchema,
   },
   deleteAccount: {
     method: 'DELETE',
     path: '/me',
     access: 'signed_in',
-    summary: 'Delete your account and the projects you own, and anonymise your entries elsewhere.',
+    summary:
+      'Delete your account and the projects you own, and anonymise your entries elsewhere. Its tokens then get 401 with accountDeleted beside the error.',
   },
 } as const satisfies Record<string, Endpoint>;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { roles } from '../rules/transitions';
 import type { Endpoint } from './endpoint';
-import { emailField, phoneLatField, phoneLngField } from './fields';
+import { emailField, phoneLatField, phoneLngField, requiredText } from './fields';
 
 export const memberSchema = z.object({
   userId: z.string(),
@@ -69,13 +69,23 @@ export const teamEndpoints = {
     method: 'DELETE',
     path: '/projects/:projectId/invitations/:invitationId',
     access: 'owner',
-    summary: 'Stop an invitation from working.',
+    summary: 'Stop an invitation from working. Refused if its addressee has joined.',
   },
   declineInvitation: {
     method: 'DELETE',
     path: '/me/invitations/:invitationId',
     access: 'signed_in',
-    summary: 'Decline an invitation to your address.',
+    summary: 'Take an invitation to your address off your list. Its code still works.',
+  },
+  previewJoin: {
+    method: 'POST',
+    path: '/join/preview',
+    access: 'signed_in',
+    summary: 'Name the project that a code leads to, without joining. A wrong code counts as a failed join.',
+    body: z.object({ code: requiredText(32) }),
+    reply: receivedInvitationSchema
+      .omit({ id: true })
+      .extend({ projectId: z.string().nullable().describe('Given if you are a member already') }),
   },
   removeMember: {
     method: 'DELETE',

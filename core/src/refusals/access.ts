@@ -36,9 +36,13 @@ export const accessRefusals = {
     422,
     `An account's projects can hold up to ${fairShares.storageMbPerAccount} MB. Delete one that you no longer need.`,
   ],
+  sent_too_much: [
+    429,
+    `An account can send up to ${fairShares.sentMbPerAccountADay} MB a day, files aside. Send the rest tomorrow.`,
+  ],
   too_many_jobs: [
     429,
-    `An account can have up to ${fairShares.heavyJobsPerAccount} imports, exports, reports and next rounds under way. Wait for them to finish.`,
+    `An account can have up to ${fairShares.heavyJobsPerAccount} imports, exports or other large jobs under way. Wait for them to finish.`,
   ],
   too_many_sign_ups: [
     429,
@@ -48,7 +52,7 @@ export const accessRefusals = {
     429,
     `Up to ${fairShares.passwordChecksPerAddress} people can sign in at once from one network. Try again in a moment.`,
   ],
-  too_many_tries: [429, 'Too many tries. Wait a few minutes and try again.'],
+  too_many_tries: [429, 'Too many tries. Wait up to 15 minutes and try again.'],
   server_fault: [500, 'The server failed. Try again.'],
   storage_unavailable: [503, 'The server cannot reach its storage right now. Try again.'],
 } as const satisfies RefusalEntries;

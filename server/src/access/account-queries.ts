@@ -5,7 +5,7 @@ import type { Tables } from '../database/tables';
 
 export type UserRow = Tables['users'];
 
-export const toUser = (row: Omit<UserRow, 'passwordHash'>): User => ({
+export const toUser = (row: Pick<UserRow, keyof User>): User => ({
   id: row.id,
   email: row.email,
   displayName: row.displayName,
@@ -45,8 +45,20 @@ export const touchSession = (tx: Sql, tokenHash: string, lastUsedAt: string) =>
 export const deleteSession = (tx: Sql, tokenHash: string) =>
   tx.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute();
 
-export const deleteIdleSessions = (tx: Sql, userId: string, usedBefore: string) =>
-  tx.deleteFrom('sessions').where('userId', '=', userId).where('lastUsedAt', '<', usedBefore).execute();
+const sessionsOf = (db: Sql, userId: string) =>
+  db.selectFrom('sessions').select('tokenHash').where('userId', '=', userId);
+
+export const selectTokenHashes = async (db: Sql, userId: string) =>
+  (await sessionsOf(db, userId).execute()).map(({ tokenHash }) => tokenHash);
+
+/** Leaves the `most` latest of those used since then. */
+export function deleteSpareSessions(tx: Sql, userId: string, usedSince: string, most: number) {
+  const kept = sessionsOf(tx, userId)
+    .where('lastUsedAt', '>=', usedSince)
+    .orderBy('lastUsedAt', 'desc')
+    .limit(most);
+  return tx.deleteFrom('sessions').where('userId', '=', userId).where('tokenHash', 'not in', kept).execute();
+}
 
 export const deleteOtherSessions = (tx: Sql, userId: string, keptTokenHash: string) =>
   tx.deleteFrom('sessions').where('userId', '=', userId).where('tokenHash', '!=', keptTokenHash).execute();

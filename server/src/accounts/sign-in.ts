@@ -1,23 +1,23 @@
 import { randomUUID } from 'node:crypto';
 import { newAccountSchema, parseInput, Refusal, type BodyOf, type Endpoints } from '@pestwork/core';
-import type { Context } from '../access/context';
-import { limitFailures } from '../limits/failed-tries';
 import { lockCheckedAccount } from '../access/account-lock';
 import { findUserByEmail, insertUser, toUser, type UserRow } from '../access/account-queries';
-import { hashPassword, passwordMatches, type PasswordCost } from '../access/secrets';
 import { openSession } from '../access/sessions';
+import type { Sql } from '../database/sql';
+import { limitSignIns, limitSignUps, rememberNetwork, type ClientContext } from '../limits/failed-tries';
+import type { Hashing } from '../limits/hashing';
 
 type Credentials = BodyOf<Endpoints['signIn']>;
 
-export interface PasswordContext extends Context {
-  clientAddress: string;
-  passwordCost: PasswordCost;
+export interface PasswordContext extends ClientContext {
+  hashing: Hashing;
 }
 
 export const newUserRow = (email: string, passwordHash: string, now: string): UserRow => ({
   id: randomUUID(),
   email,
   passwordHash,
+  passwordChangedAt: null,
   displayName: '',
   organisation: null,
   operatorRegNo: null,
@@ -25,18 +25,25 @@ export const newUserRow = (email: string, passwordHash: string, now: string): Us
   createdAt: now,
 });
 
+async function letIn(tx: Sql, context: PasswordContext, account: UserRow) {
+  await rememberNetwork(tx, context, account.id);
+  return { token: await openSession(tx, account.id, context.now), user: toUser(account) };
+}
+
 /** Gives nothing if another request took the address first. */
-async function createAccount({ database, now, passwordCost }: PasswordContext, credentials: Credentials) {
+async function createAccount(context: PasswordContext, credentials: Credentials) {
+  const { database, now, client, hashing } = context;
   const { email, password } = parseInput(newAccountSchema, credentials);
-  const row = newUserRow(email, await hashPassword(password, passwordCost), now);
+  await limitSignUps(context);
+  const row = newUserRow(email, await hashing.hash(client, password), now);
   return database.write(async (tx) => {
-    const user = await insertUser(tx, row);
-    return user && { token: await openSession(tx, user.id, now), user: toUser(user) };
+    const account = await insertUser(tx, row);
+    return account && letIn(tx, context, account);
   });
 }
 
 export async function signIn(context: PasswordContext, credentials: Credentials) {
-  const { database, now, clientAddress } = context;
+  const { database, client, hashing } = context;
   let account = await findUserByEmail(database.read, credentials.email);
   if (!account && credentials.createAccount) {
     const created = await createAccount(context, credentials);
@@ -44,15 +51,12 @@ export async function signIn(context: PasswordContext, credentials: Credentials)
     account = await findUserByEmail(database.read, credentials.email);
   }
 
-  const guess = { secret: 'password', clientAddress, userId: account?.id } as const;
-  const checked = await limitFailures(context, guess, async () => {
+  const checked = await limitSignIns(context, account?.id, async () => {
     if (!account) throw new Refusal('unknown_account');
-    if (await passwordMatches(credentials.password, account.passwordHash)) return account;
+    if (await hashing.matches(client, credentials.password, account.passwordHash)) return account;
     throw new Refusal('wrong_password');
   });
-
-  return database.write(async (tx) => {
-    const user = await lockCheckedAccount(tx, checked, 'wrong_password');
-    return { token: await openSession(tx, user.id, now), user: toUser(user) };
-  });
+  return database.write(async (tx) =>
+    letIn(tx, context, await lockCheckedAccount(tx, checked, 'wrong_password')),
+  );
 }

@@ -3,7 +3,7 @@ import type { Sql } from '../database/sql';
 import type { ProjectWrite } from '../ledger/project-write';
 
 /** The projects that hold anything of this person's, in the order in which to lock them. */
-export const selectProjectsNaming = (db: Sql, { id, email }: User) =>
+export const selectProjectsNaming = (db: Sql, { id, email }: Pick<User, 'id' | 'email'>) =>
   db
     .selectFrom('projects')
     .select(['id', 'ownerId'])
@@ -25,7 +25,14 @@ export const selectProjectsNaming = (db: Sql, { id, email }: User) =>
 export async function anonymiseInProject(write: ProjectWrite, email: string) {
   const { tx, projectId, userId, changeNumber } = write;
 
-  for (const column of ['assigneeId', 'assigneeEmail', 'completedBy', 'updatedBy'] as const) {
+  for (const column of [
+    'assigneeId',
+    'assigneeEmail',
+    'completedBy',
+    'updatedBy',
+    'noteBy',
+    'reportedBy',
+  ] as const) {
     await tx
       .updateTable('parcels')
       .set({ [column]: null, changeNumber })

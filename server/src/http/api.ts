@@ -1,7 +1,9 @@
 import compress from '@fastify/compress';
 import { Refusal } from '@pestwork/core';
 import type { FastifyInstance } from 'fastify';
+import { BULKY_BYTES } from '../limits/pace';
 import { routeModules } from '../routes';
+import { senderOf } from './route';
 
 // Fixed, because working them out for each request would show in the cost of a poll.
 const apiHeaders = {
@@ -15,11 +17,16 @@ const zlibOptions = { level: 4, chunkSize: 256 * 1024 };
 
 /** Clients send their JSON content type on calls without a body too. */
 function parseJsonBodies(app: FastifyInstance) {
+  const { maySend, paceBody, now } = app.services;
   const parse = app.getDefaultJsonParser('remove', 'remove');
   app.removeAllContentTypeParsers();
-  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, text, done) => {
-    if (text === '') return done(null, undefined);
-    void parse(request, text, done);
+  app.addContentTypeParser<Buffer>('application/json', { parseAs: 'buffer' }, (request, bytes, done) => {
+    if (bytes.length === 0) return done(null, undefined);
+    const user = request.admitted?.user;
+    if (user && !maySend(user.id, bytes.length, now())) return done(new Refusal('sent_too_much'));
+    const parseBody = () => void parse(request, bytes.toString(), done);
+    if (bytes.length < BULKY_BYTES) parseBody();
+    else paceBody(senderOf(request), bytes.length).then(parseBody, done);
   });
   app.addContentTypeParser<string>('*', { parseAs: 'string' }, (_request, text, done) => {
     const message = 'Send the body as application/json.';

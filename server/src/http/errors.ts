@@ -15,12 +15,21 @@ function toRefusal(error: FastifyError | Refusal) {
   return new Refusal('invalid_input', { message });
 }
 
-/** Logs the route and the stack only: an error's other fields, and the request, can hold users' data. */
+/** What failed and where. An error's message and other fields can quote users' data, so they stay out. */
+export function faultOf({ name, code, message, stack = '' }: Error & { code?: string }) {
+  const frames = stack.replace(message, '').match(/^ +at .*$/gm) ?? [];
+  return { type: name, message: code ?? name, stack: frames.join('\n') };
+}
+
+/** In place of the address, whose query is users' text. */
+export const routeOf = ({ method, routeOptions }: FastifyRequest) => `${method} ${routeOptions.url ?? ''}`;
+
 export function sendError(error: FastifyError | Refusal, request: FastifyRequest, reply: FastifyReply) {
   const refusal = toRefusal(error);
   if (refusal.status >= 500) {
-    const route = `${request.method} ${request.routeOptions.url}`;
-    request.log.error({ route }, error instanceof StorageFailure ? error.detail : error.stack);
+    const route = routeOf(request);
+    if (error instanceof StorageFailure) request.log.error({ route }, error.detail);
+    else request.log.error({ route, err: error }, 'The server failed');
   }
   void reply
     .code(refusal.status)

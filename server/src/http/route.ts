@@ -9,21 +9,22 @@ import {
   type ReplyOf,
 } from '@pestwork/core';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import type { PasswordCost } from '../access/secrets';
 import type { Database } from '../database/database';
 import { admit, type PathParams } from '../access/admit';
 import type { Context, ProjectContext, UserContext } from '../access/context';
-import type { HeavyWork } from '../limits/heavy-work';
+import { networkOf } from '../limits/client';
+import type { Shares } from '../limits/shares';
+import { requireBoundedLists } from './list-bounds';
 
 /** Smaller replies are sent as they are: compressing them costs more than it saves. */
 const COMPRESS_FROM_LENGTH = 8192;
 
 declare module 'fastify' {
   interface FastifyInstance {
-    services: { database: Database; now: () => number; passwordCost: PasswordCost; heavyWork: HeavyWork };
+    services: { database: Database; now: () => number } & Shares;
   }
   interface FastifyRequest {
-    admitted: Context | null;
+    admitted: (Context & Partial<UserContext>) | null;
   }
   interface FastifyContextConfig {
     endpoint?: Endpoint;
@@ -56,10 +57,12 @@ function blankMalformedIds(params: PathParams) {
   return params;
 }
 
+export const senderOf = (request: FastifyRequest) => request.admitted?.user?.id ?? networkOf(request.ip);
+
 /** Registers an endpoint. Its access rule is enforced before the body is read, then its input is parsed. */
 export function route<E extends Endpoint>(app: FastifyInstance, endpoint: E, handler: Handler<E>) {
   const { access, method } = endpoint;
-  const { database, now } = app.services;
+  const { database, now, paceReply } = app.services;
 
   app.route<{ Params: PathParams }>({
     method,
@@ -75,14 +78,18 @@ export function route<E extends Endpoint>(app: FastifyInstance, endpoint: E, han
           : await admit(context, { access, authorization, params, isPoll: method === 'GET' });
     },
     async handler(request, reply) {
+      if (endpoint.body) requireBoundedLists(endpoint.body, request.body);
       const body = endpoint.body && parseInput(endpoint.body, request.body ?? {});
       const query = endpoint.query && parseInput(endpoint.query, request.query);
       const input = { params: request.params, body, query, request, reply } as Input<E>;
-      const result = await handler(request.admitted as Contexts[E['access']], input);
+      const answer = () => handler(request.admitted as Contexts[E['access']], input);
+      if (!endpoint.reply) {
+        await answer();
+        return reply.sent ? reply : reply.code(204).send();
+      }
 
-      if (reply.sent) return reply;
-      if (!endpoint.reply) return reply.code(204).send();
-      const json = JSON.stringify(result);
+      const makeJson = async () => JSON.stringify(await answer());
+      const json = await (method === 'GET' ? paceReply(senderOf(request), makeJson) : makeJson());
       reply.type('application/json; charset=utf-8');
       if (json.length < COMPRESS_FROM_LENGTH) return json;
       reply.compress(json);

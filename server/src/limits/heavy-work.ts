@@ -36,5 +36,3 @@ export function createHeavyWork() {
       }),
     );
 }
-
-export type HeavyWork = ReturnType<typeof createHeavyWork>;

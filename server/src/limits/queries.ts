@@ -1,4 +1,5 @@
 import type { Sql } from '../database/sql';
+import type { Tables } from '../database/tables';
 
 export const deleteExpiredTries = (tx: Sql, now: string) =>
   tx.deleteFrom('failedTries').where('expiresAt', '<=', now).execute();
@@ -24,5 +25,25 @@ export const uncountTry = (tx: Sql, keyHash: string) =>
     .where('count', '>', 0)
     .execute();
 
-export const deleteTries = (tx: Sql, keyHashes: string[]) =>
-  tx.deleteFrom('failedTries').where('keyHash', 'in', keyHashes).execute();
+export const deleteTries = (tx: Sql, keyStart: string) =>
+  tx.deleteFrom('failedTries').where('keyHash', 'like', `${keyStart}%`).execute();
+
+const networksOf = (db: Sql, userId: string) =>
+  db.selectFrom('knownNetworks').select('keyHash').where('userId', '=', userId);
+
+export const isKnownNetwork = async (db: Sql, userId: string, keyHash: string) =>
+  !!(await networksOf(db, userId).where('keyHash', '=', keyHash).executeTakeFirst());
+
+/** Leaves the account with this network and its latest others, `most` in all. */
+export async function saveKnownNetwork(tx: Sql, row: Tables['knownNetworks'], most: number) {
+  const kept = networksOf(tx, row.userId)
+    .where('keyHash', '!=', row.keyHash)
+    .orderBy('lastUsedAt', 'desc')
+    .limit(most - 1);
+  await tx
+    .deleteFrom('knownNetworks')
+    .where('userId', '=', row.userId)
+    .where('keyHash', 'not in', kept)
+    .execute();
+  await tx.insertInto('knownNetworks').values(row).execute();
+}

@@ -8,22 +8,44 @@ export const isWorking = ({ status, expiresAt }: InvitationRow, now: string) =>
   status === 'pending' && expiresAt > now;
 
 const working = (db: Sql, now: string) =>
-  db
-    .selectFrom('invitations')
-    .where('status', '=', 'pending')
-    .where('expiresAt', '>', now)
-    .orderBy('expiresAt');
+  db.selectFrom('invitations').where('invitations.status', '=', 'pending').where('expiresAt', '>', now);
 
 export const selectWorkingInvitations = (db: Sql, projectId: string, now: string) =>
-  working(db, now).selectAll().where('projectId', '=', projectId).execute();
+  working(db, now).selectAll().where('projectId', '=', projectId).orderBy('expiresAt').execute();
 
-export const selectReceivedInvitations = (db: Sql, { email, now }: { email: string; now: string }) =>
-  working(db, now)
+type Invitations = ReturnType<typeof working>;
+
+const withNames = (invitations: Invitations) =>
+  invitations
     .innerJoin('projects', 'projects.id', 'invitations.projectId')
     .innerJoin('users', 'users.id', 'invitations.createdBy')
-    .select(['invitations.id', 'projects.name as projectName', 'users.displayName as inviterName'])
+    .select(['projects.name as projectName', 'users.displayName as inviterName']);
+
+/** The latest first. */
+export const selectReceivedInvitations = (db: Sql, email: string, now: string, most: number) =>
+  withNames(working(db, now))
+    .select('invitations.id')
     .where('invitations.email', '=', email)
+    .where('declined', '=', 0)
+    .orderBy('expiresAt', 'desc')
+    .limit(most)
     .execute();
+
+export const findInvitationNames = (db: Sql, id: string) =>
+  withNames(db.selectFrom('invitations')).where('invitations.id', '=', id).executeTakeFirst();
+
+const countOf = async (invitations: Invitations) =>
+  (await invitations.select(({ fn }) => fn.countAll<number>().as('count')).executeTakeFirstOrThrow()).count;
+
+export const countInvitations = ({ tx, projectId }: ProjectWrite) =>
+  countOf(tx.selectFrom('invitations').where('projectId', '=', projectId));
+
+/** From all of the writer's projects. */
+export const countWorkingInvitationsTo = ({ tx, userId, now }: ProjectWrite, email: string) =>
+  countOf(working(tx, now).where('email', '=', email).where('createdBy', '=', userId));
+
+export const deleteExpiredInvitations = ({ tx, projectId, now }: ProjectWrite) =>
+  tx.deleteFrom('invitations').where('projectId', '=', projectId).where('expiresAt', '<=', now).execute();
 
 export const findInvitation = (db: Sql, by: 'id' | 'code', value: string) =>
   db.selectFrom('invitations').selectAll().where(by, '=', value).executeTakeFirst();
@@ -37,13 +59,8 @@ export const insertInvitation = (tx: Sql, row: InvitationRow) =>
     .returningAll()
     .executeTakeFirst();
 
-export const markRevoked = (tx: Sql, id: string) =>
-  tx
-    .updateTable('invitations')
-    .set({ status: 'revoked' })
-    .where('id', '=', id)
-    .where('status', '=', 'pending')
-    .execute();
+export const updateInvitation = (tx: Sql, id: string, fields: Partial<InvitationRow>) =>
+  tx.updateTable('invitations').set(fields).where('id', '=', id).execute();
 
 /** Closes the pending invitations of one address or, for null, the shared codes. */
 export const closeInvitations = (

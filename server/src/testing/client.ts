@@ -13,8 +13,13 @@ import type { FastifyInstance, InjectOptions } from 'fastify';
 type Arguments<Name extends EndpointName> =
   object extends CallOf<Endpoints[Name]> ? [call?: CallOf<Endpoints[Name]>] : [call: CallOf<Endpoints[Name]>];
 
+let addressCount = 0;
+
+/** A client address on a network of its own, from the range kept for documentation. */
+export const newAddress = () => `2001:db8:ffff:${(++addressCount % 0x10000).toString(16)}::1`;
+
 /** Calls the app in process, as the holder of a token or as nobody. */
-export function clientOf(app: FastifyInstance, token?: string, remoteAddress?: string) {
+export function clientOf(app: FastifyInstance, token?: string, remoteAddress = newAddress()) {
   const authorization = token ? { authorization: `Bearer ${token}` } : {};
 
   const inject = (options: InjectOptions) =>

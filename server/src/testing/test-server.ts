@@ -43,7 +43,7 @@ export async function openTestServer(kind: DatabaseKind, options: Partial<AppOpt
 
   async function signUp(displayName = 'Kim Minsu', email = `${randomUUID()}@example.com`) {
     const body = { email, password: TEST_PASSWORD, createAccount: true };
-    const { token } = await anonymous.call('signIn', { body });
+    const { token } = await clientOf(app).call('signIn', { body });
     const client = clientOf(app, token);
     const { user } = await client.call('editProfile', { body: { displayName } });
     return { ...client, id: user.id, email, token, user };

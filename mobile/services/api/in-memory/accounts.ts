@@ -22,13 +22,9 @@ function anonymise(project: ProjectRecord, userId: string) {
     entry.subjectId = others(entry.subjectId);
   }
   for (const parcel of project.parcels.values()) {
-    if (![parcel.assigneeId, parcel.completedBy, parcel.updatedBy].includes(userId)) continue;
-    saveParcel(project, {
-      ...parcel,
-      assigneeId: others(parcel.assigneeId),
-      completedBy: others(parcel.completedBy),
-      updatedBy: others(parcel.updatedBy),
-    });
+    const naming = Object.entries(parcel).filter(([, value]) => value === userId);
+    const blanked = Object.fromEntries(naming.map(([field]) => [field, null]));
+    if (naming.length > 0) saveParcel(project, { ...parcel, ...blanked });
   }
 }
 
@@ -57,6 +53,7 @@ export const accountHandlers: Pick<Handlers, keyof typeof accountEndpoints> = {
 
   changePassword({ records, user, token }, { body }) {
     const account = found(records.accounts.get(user.id));
+    if (account.password !== body.currentPassword && account.password === body.newPassword) return;
     if (account.password !== body.currentPassword) throw new Refusal('current_password_wrong');
     account.password = body.newPassword;
     for (const [other, holderId] of records.tokens) {

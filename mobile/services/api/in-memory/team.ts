@@ -5,6 +5,8 @@ import {
   limits,
   makeJoinCode,
   Refusal,
+  tidyJoinCode,
+  type Invitation,
   type teamEndpoints,
 } from '@pestwork/core';
 import {
@@ -15,6 +17,7 @@ import {
   type InProject,
   type ProjectRecord,
   type Records,
+  type SignedIn,
 } from './records';
 
 const workingInvitations = (records: Records, project: ProjectRecord) =>
@@ -26,6 +29,48 @@ export const allWorkingInvitations = (records: Records) =>
   [...records.projects.values()].flatMap((project) =>
     workingInvitations(records, project).map((invitation) => ({ project, invitation })),
   );
+
+/** The invitations that their addressees have taken off their lists. */
+const declined = new WeakSet<Invitation>();
+
+const findInvitation = ({ projects }: Records, matches: (invitation: Invitation) => boolean) =>
+  [...projects.values()].flatMap(({ invitations }) => [...invitations.values()]).find(matches);
+
+const hasMemberAt = ({ records, project }: InProject, email: string | null) =>
+  project.members.has(records.accountAt(email ?? '')?.user.id ?? '');
+
+const namesOf = (records: Records, project: ProjectRecord) => ({
+  projectName: project.fields.name,
+  inviterName: records.nameOf(project.fields.ownerId) ?? '',
+});
+
+export const receivedInvitations = ({ records, user }: SignedIn) =>
+  allWorkingInvitations(records)
+    .filter(({ invitation }) => invitation.email === user.email && !declined.has(invitation))
+    .map(({ invitation, project }) => ({ id: invitation.id, ...namesOf(records, project) }));
+
+function projectOfCode({ records, user }: SignedIn, typedCode: string) {
+  const invitation = findInvitation(records, ({ code }) => code === tidyJoinCode(typedCode));
+  if (!invitation || (invitation.email ?? user.email) !== user.email) throw new Refusal('invalid_code');
+  const project = found(records.projects.get(invitation.projectId));
+  if (project.members.has(user.id) || workingInvitations(records, project).includes(invitation))
+    return project;
+  throw new Refusal('invalid_code');
+}
+
+export function redeemCode(scope: SignedIn, { code, invitationId }: { code: string; invitationId?: string }) {
+  const { records, user } = scope;
+  const project = projectOfCode(scope, code);
+  if (invitationId && !project.invitations.has(invitationId)) throw new Refusal('code_of_other_project');
+  if (project.members.has(user.id)) return project;
+  project.members.set(user.id, { joinedAt: records.now(), lastSeen: null });
+  project.formerMemberIds.delete(user.id);
+  for (const invitation of workingInvitations(records, project)) {
+    if (invitation.email === user.email) invitation.status = 'accepted';
+  }
+  writeLog({ ...scope, project }, 'join');
+  return project;
+}
 
 export function endMembership(project: ProjectRecord, userId: string) {
   project.members.delete(userId);
@@ -47,8 +92,7 @@ const listPositions = ({ records, project }: InProject) => ({
 export const teamHandlers: Pick<Handlers, keyof typeof teamEndpoints> = {
   invite(scope, { body: { email = null } }) {
     const { records, project, user } = scope;
-    const invitee = email && records.accountAt(email);
-    if (invitee && project.members.has(invitee.user.id)) throw new Refusal('already_member');
+    if (hasMemberAt(scope, email)) throw new Refusal('already_member');
     const earlier = workingInvitations(records, project).find((invitation) => invitation.email === email);
     if (earlier) return { invitation: earlier };
     const invitation = {
@@ -69,16 +113,24 @@ export const teamHandlers: Pick<Handlers, keyof typeof teamEndpoints> = {
 
   revokeInvitation(scope, { invitationId }) {
     const invitation = found(scope.project.invitations.get(invitationId));
+    if (invitation.status === 'accepted' && hasMemberAt(scope, invitation.email)) {
+      throw new Refusal('invitation_accepted');
+    }
     if (invitation.status !== 'pending') return;
     invitation.status = 'revoked';
     writeLog(scope, 'revoke_invitation');
   },
 
   declineInvitation({ records, user }, { invitationId }) {
-    const received = allWorkingInvitations(records).find(
-      ({ invitation }) => invitation.id === invitationId && invitation.email === user.email,
+    declined.add(
+      found(findInvitation(records, ({ id, email }) => id === invitationId && email === user.email)),
     );
-    found(received).invitation.status = 'revoked';
+  },
+
+  previewJoin(scope, { body }) {
+    const project = projectOfCode(scope, body.code);
+    const projectId = project.members.has(scope.user.id) ? project.fields.id : null;
+    return { ...namesOf(scope.records, project), projectId };
   },
 
   removeMember(scope, { userId }) {

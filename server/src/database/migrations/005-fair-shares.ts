@@ -12,4 +12,12 @@ export const fairShares = (tx: Sql) =>
           from parcels where "projectId" = projects.id)
         + (select coalesce(sum("parcelCount"), 0) * 300 from reports where "projectId" = projects.id)
       from projects`,
+
+    `create table "knownNetworks" (
+      "userId" text not null references users (id) on delete cascade, "keyHash" text not null,
+      "lastUsedAt" text not null, primary key ("userId", "keyHash")
+    )`,
+    `create table erased ("idHash" text primary key)`,
+    `alter table users add column "passwordChangedAt" text`,
+    `alter table invitations add column declined integer not null default 0`,
   ]);

@@ -7,6 +7,7 @@ export interface AccountTables {
     id: string;
     email: string;
     passwordHash: string;
+    passwordChangedAt: string | null;
     displayName: string;
     organisation: string | null;
     operatorRegNo: string | null;
@@ -15,6 +16,17 @@ export interface AccountTables {
   };
   sessions: { tokenHash: string; userId: string; lastUsedAt: string };
   failedTries: { keyHash: string; count: number; expiresAt: string };
+  /** Where each account last signed in from. */
+  knownNetworks: { userId: string; keyHash: string; lastUsedAt: string };
+  /** Deleted accounts, their tokens, and deleted projects. */
+  erased: { idHash: string };
 }
 
-export const accountTableNames = ['meta', 'users', 'sessions', 'failedTries'] as const;
+export const accountTableNames = [
+  'meta',
+  'users',
+  'sessions',
+  'failedTries',
+  'knownNetworks',
+  'erased',
+] as const;

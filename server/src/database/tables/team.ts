@@ -1,4 +1,5 @@
 import type { Role } from '@pestwork/core';
+import type { Flag } from './flag';
 
 export interface TeamTables {
   memberships: { projectId: string; userId: string; role: Role; joinedAt: string; lastSeenAt: string | null };
@@ -10,6 +11,8 @@ export interface TeamTables {
     code: string;
     /** A pending invitation past `expiresAt` is expired. */
     status: 'pending' | 'accepted' | 'revoked';
+    /** Its addressee has taken it off their list. */
+    declined: Flag;
     expiresAt: string;
     createdBy: string;
   };

@@ -1,0 +1,64 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { DAY_MS, fairShares } from '@pestwork/core';
+import { createLines } from './turns';
+
+/** From this size, making or parsing JSON holds up every other request for a time that adds up. */
+export const BULKY_BYTES = 256 * 1024;
+const BODY_BYTES_PER_MS = 10_000;
+const REPLY_BYTES_PER_MS = 20_000;
+const BULKY_FOR_MS = 1000;
+
+/** Bulky bodies that come in a stream are parsed at a pace that leaves time for everyone else. */
+export function createBodyPace() {
+  const inLine = createLines({
+    atOnce: 1,
+    full: { at: fairShares.heavyJobsPerAccount, refusal: 'too_many_jobs' },
+  });
+  return (sender: string, bytes: number) =>
+    new Promise<void>((letIn, refuse) => {
+      inLine(sender, () => {
+        letIn();
+        return sleep(bytes / BODY_BYTES_PER_MS);
+      }).catch(refuse);
+    });
+}
+
+/** After a bulky reply, its reader's next ones are made one at a time, with a pause if they came together. */
+export function createReplyPace() {
+  const inLine = createLines({ atOnce: 1 });
+  const bulkyReaders = new Map<string, { bytes: number; madeAt: number; expiry: NodeJS.Timeout }>();
+
+  async function makeAndWeigh(reader: string, make: () => Promise<string>) {
+    const reply = await make();
+    if (reply.length >= BULKY_BYTES) {
+      clearTimeout(bulkyReaders.get(reader)?.expiry);
+      const expiry = setTimeout(() => bulkyReaders.delete(reader), BULKY_FOR_MS).unref();
+      bulkyReaders.set(reader, { bytes: reply.length, madeAt: performance.now(), expiry });
+    }
+    return reply;
+  }
+
+  return (reader: string, make: () => Promise<string>) => {
+    if (!bulkyReaders.has(reader)) return makeAndWeigh(reader, make);
+    const askedAt = performance.now();
+    return inLine(reader, async () => {
+      const last = bulkyReaders.get(reader);
+      if (last && last.madeAt > askedAt) await sleep(last.bytes / REPLY_BYTES_PER_MS);
+      return makeAndWeigh(reader, make);
+    });
+  };
+}
+
+/** Bounds what an account adds to the log, which no quota may refuse for good: tomorrow it goes through. */
+export function createDailyAllowance() {
+  const sent = new Map<string, number>();
+  let today = 0;
+  return (userId: string, bytes: number, nowMs: number) => {
+    const day = Math.floor(nowMs / DAY_MS);
+    if (day !== today) sent.clear();
+    today = day;
+    const total = (sent.get(userId) ?? 0) + bytes;
+    sent.set(userId, total);
+    return total <= fairShares.sentMbPerAccountADay * 1_000_000;
+  };
+}

@@ -22,7 +22,6 @@ describe('settings', () => {
       port: 4000,
       host: '127.0.0.1',
       dataDir: resolve('data'),
-      trustProxy: 0,
     });
   });
 

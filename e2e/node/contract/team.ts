@@ -13,25 +13,42 @@ export function teamContract(world: World) {
     ]);
     const body = { code: ` ${invitation.code.toLowerCase()} ` };
     await expectRefusal(other.api.joinProject({ body }), 'invalid_code');
+    expect(await invited.api.previewJoin({ body })).toEqual({
+      projectName: JULY_JOB.name,
+      inviterName: 'Owner',
+      projectId: null,
+    });
     expect((await invited.api.joinProject({ body })).project).toMatchObject({
       id: projectId,
       role: 'member',
     });
     expect((await invited.api.listProjects({})).invitations).toEqual([]);
+    await expectRefusal(
+      owner.api.revokeInvitation({ projectId, invitationId: invitation.id }),
+      'invitation_accepted',
+    );
   });
 
-  test('declined, revoked and expired codes get the same answer', async () => {
+  test('a declined invitation leaves the list, and its code still works', async () => {
     const { owner, projectId } = await world.startJob();
-    const { api, email } = await world.signUp('Latecomer');
-    const invite = async (body = {}) => (await owner.api.invite({ projectId, body })).invitation;
-    const [declined, revoked] = [await invite({ email }), await invite()];
-    await api.declineInvitation({ invitationId: declined.id });
+    const { api, email } = await world.signUp('Invited');
+    const { id: invitationId, code } = (await owner.api.invite({ projectId, body: { email } })).invitation;
+    await api.declineInvitation({ invitationId });
+    expect((await api.listProjects({})).invitations).toEqual([]);
+    expect((await api.joinProject({ body: { code } })).project.id).toBe(projectId);
+  });
+
+  test('revoked and expired codes get the same answer', async () => {
+    const { owner, projectId } = await world.startJob();
+    const { api } = await world.signUp('Latecomer');
+    const invite = async () => (await owner.api.invite({ projectId, body: {} })).invitation;
+    const revoked = await invite();
     await owner.api.revokeInvitation({ projectId, invitationId: revoked.id });
     const expired = await invite();
     expect(await invite()).toEqual(expired);
     expect(await owner.api.listInvitations({ projectId })).toEqual({ invitations: [expired] });
     world.pass(7 * DAY_MS + 1);
-    for (const { code } of [declined, revoked, expired]) {
+    for (const { code } of [revoked, expired]) {
       await expectRefusal(api.joinProject({ body: { code } }), 'invalid_code');
     }
   });

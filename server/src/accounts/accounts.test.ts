@@ -1,9 +1,10 @@
-import { DAY_MS } from '@pestwork/core';
+import { DAY_MS, fairShares } from '@pestwork/core';
 import { describe, expect, it } from 'vitest';
 import { clientOf } from '../testing/client';
 import { dumpTables, refusalOf, serverForSuite } from '../testing/crew';
 import { databaseKinds } from '../testing/databases';
 import { TEST_PASSWORD } from '../testing/test-server';
+import { times } from '../testing/together';
 import { resetPassword } from './passwords';
 
 describe.each(databaseKinds)('accounts on %s', (kind) => {
@@ -76,6 +77,27 @@ describe.each(databaseKinds)('accounts on %s', (kind) => {
     expect(await refusalOf(phone.call('readProfile'))).toBe('not_signed_in');
     expect(await refusalOf(signIn(user.email))).toBe('wrong_password');
     expect(await refusalOf(signIn(user.email, 'a new password'))).toBeNull();
+  });
+
+  it('answers a password change that is sent again, or twice at once, as it did the first', async () => {
+    const user = await server.signUp();
+    const change = (currentPassword, newPassword) =>
+      refusalOf(user.call('changePassword', { body: { currentPassword, newPassword } }));
+    const toNew = () => change(TEST_PASSWORD, 'a new password');
+
+    expect(await change('a wrong guess', TEST_PASSWORD)).toBe('current_password_wrong');
+    expect([...(await times(2, toNew)), await toNew()]).toEqual([null, null, null]);
+    expect(await change(TEST_PASSWORD, 'yet another one')).toBe('current_password_wrong');
+    expect(await refusalOf(signIn(user.email, 'a new password'))).toBeNull();
+  });
+
+  it('ends the longest unused sign-in of an account that has too many', async () => {
+    const user = await server.signUp();
+    server.clock.advance(1);
+    for (let count = 1; count < fairShares.signInsPerAccount; count++) await signIn(user.email);
+    expect(await refusalOf(user.call('readProfile'))).toBeNull();
+    await signIn(user.email);
+    expect(await refusalOf(user.call('readProfile'))).toBe('not_signed_in');
   });
 
   it('lets only one of two simultaneous password changes through', async () => {

@@ -57,7 +57,7 @@ describe.each(databaseKinds)('account deletion on %s', (kind) => {
 
     const traces = [leaver.id, leaver.email, 'Yoon', 'YOON', spot.lat, spot.lng];
     expect((await tablesHolding(traces)).join(' ')).toBe(
-      'users sessions projects memberships formerMembers invitations positions parcels logEntries outcomes reports reportRows',
+      'users sessions knownNetworks projects parcels memberships formerMembers invitations positions logEntries outcomes reports reportRows',
     );
     const totals = () =>
       Promise.all([current, former].map(async (crew) => [await crew.figures(), (await crew.log()).length]));

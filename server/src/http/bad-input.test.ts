@@ -31,12 +31,37 @@ describe.each(databaseKinds)('bad input on %s', (kind) => {
     ['no body', json, '', 400, /name is required/],
     ['another content type', { 'content-type': 'text/plain' }, '{}', 400, /application\/json/],
     ['no content type', {}, '{}', 400, /application\/json/],
-    ['a body past the limit', json, `"${'x'.repeat(3_000_000)}"`, 413, /too large/],
+    ['a body past the limit', json, `"${'x'.repeat(3_000_000)}"`, 413, /up to 2 MB/],
   ])('names the cause for %s', async (_, headers, payload, status, message) => {
     const user = await server.signUp();
     const response = await user.inject({ method: 'POST', url: '/projects', headers, payload });
     expect(response.statusCode).toBe(status);
     expect(response.json().error.message).toMatch(message);
+  });
+
+  const list = (length, item) => Array.from({ length }, () => item);
+  const share = (length) => ({ assigneeId: null, parcelIds: list(length, 'a') });
+
+  it.each([
+    ['changes', { changes: list(101, {}) }, 'changes can have up to 100 items.'],
+    ['changes', { changes: list(600_000, {}) }, 'changes can have up to 100 items.'],
+    ['assignments', share(20_001), 'parcelIds can have up to 20000 items.'],
+    ['shares', { shares: [share(1), share(20_001)] }, 'shares.1.parcelIds can have up to 20000 items.'],
+    ['shares', { shares: list(3, share(20_000)) }, 'body can have up to 50000 items.'],
+  ])('names the limit of a list sent to %s', async (path, payload, message) => {
+    const { owner, projectId } = await setUpCrew(server);
+    const response = await owner.inject({ method: 'POST', url: `/projects/${projectId}/${path}`, payload });
+    expect(response.json().error).toMatchObject({ code: 'invalid_input', message });
+  });
+
+  it('names the bounds of numbers and texts', async () => {
+    const { owner, projectId } = await setUpCrew(server);
+    await expect(
+      owner.call('sendPosition', { projectId, body: { lat: 91, lng: 127, accuracyM: -1 } }),
+    ).rejects.toThrow('lat can be at most 90; accuracyM must be at least 0.');
+    await expect(
+      owner.call('listParcels', { projectId, query: { cursor: 'x'.repeat(5000) } }),
+    ).rejects.toThrow(/^cursor can have up to \d+ characters\.$/);
   });
 
   it.each(['application/json', 'application/x-www-form-urlencoded'])(

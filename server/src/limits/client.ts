@@ -8,8 +8,8 @@ export interface Client {
   hasGone: () => boolean;
 }
 
-/** One IPv6 subscriber holds a whole /64. Whatever a proxy gives that is no address shares one name. */
-export function networkOf(address: string) {
+/** One IPv6 subscriber holds a whole /64. A closed connection has no address, and a proxy may give none. */
+export function networkOf(address = '') {
   if (!ipaddr.isValid(address)) return 'unknown';
   const parsed = ipaddr.process(address);
   return parsed instanceof ipaddr.IPv6 ? parsed.parts.slice(0, 4).join(':') : parsed.toString();

@@ -3,10 +3,8 @@ import { clientOf } from '../testing/client';
 import { refusalOf, serverForSuite, setUpCrew } from '../testing/crew';
 import { databaseKinds } from '../testing/databases';
 import { TEST_PASSWORD } from '../testing/test-server';
+import { countOf, times } from '../testing/together';
 import { tryLimits } from './failed-tries';
-
-const times = (count, make) => Promise.all(Array.from({ length: count }, (_, at) => make(at)));
-const countOf = (answers, code) => answers.filter((answer) => answer === code).length;
 
 describe.each(databaseKinds)('limits on failed tries on %s', (kind) => {
   const server = serverForSuite(kind, { trustProxy: ['127.0.0.1'] });
@@ -15,12 +13,25 @@ describe.each(databaseKinds)('limits on failed tries on %s', (kind) => {
   const signInFrom = (address, email, password = TEST_PASSWORD) =>
     refusalOf(clientOf(server.app, undefined, address).call('signIn', { body: { email, password } }));
 
-  it("checks no more than an account's limit of parallel guesses, from any addresses, until the window ends", async () => {
+  it('stops a stranger who guesses, while the lead signs in from another address', async () => {
     const { email } = await server.signUp();
-    const answers = await times(30, (at) => signInFrom(`192.0.2.${at}`, email, `guess ${at}`));
+    const answers = await times(12, (at) => signInFrom('192.0.2.1', email, `guess ${at}`));
+
+    expect(countOf(answers, 'wrong_password')).toBe(tryLimits.perGuesser);
+    expect(await signInFrom('192.0.2.1', email)).toBe('too_many_tries');
+    expect(await signInFrom('192.0.2.2', email)).toBeNull();
+  });
+
+  it('bounds guesses from many addresses until the window ends, and spares networks that the lead has used', async () => {
+    const { email, call } = await server.signUp();
+    await signInFrom('198.51.100.1', email);
+    const answers = await times(80, (at) => signInFrom(`192.0.2.${at}`, email, `guess ${at}`));
 
     expect(countOf(answers, 'wrong_password')).toBe(tryLimits.perAccount);
-    expect(countOf(answers, 'too_many_tries')).toBe(30 - tryLimits.perAccount);
+    expect(countOf(answers, 'too_many_tries')).toBe(80 - tryLimits.perAccount);
+    expect(await signInFrom('198.51.100.1', email)).toBeNull();
+    const body = { currentPassword: TEST_PASSWORD, newPassword: TEST_PASSWORD };
+    expect(await refusalOf(call('changePassword', { body }))).toBeNull();
     expect(await signInFrom('192.0.2.99', email)).toBe('too_many_tries');
     server.clock.advance(tryLimits.windowMs);
     expect(await signInFrom('192.0.2.99', email)).toBeNull();
@@ -60,7 +71,7 @@ describe.each(databaseKinds)('limits on failed tries on %s', (kind) => {
     const guesser = await server.signUp();
     const join = (code) => refusalOf(guesser.call('joinProject', { body: { code } }));
 
-    expect(countOf(await times(25, () => join('OOOOOO')), 'invalid_code')).toBe(tryLimits.perAccount);
+    expect(countOf(await times(25, () => join('OOOOOO')), 'invalid_code')).toBe(tryLimits.perGuesser);
     expect(await join(code)).toBe('too_many_tries');
   });
 
@@ -69,7 +80,9 @@ describe.each(databaseKinds)('limits on failed tries on %s', (kind) => {
     const answers = await times(30, async (at) => {
       const email = `crew-${at}@example.com`;
       const seen = [await signInFrom('127.0.0.1', email)];
-      const user = await server.signUp('Crew', email);
+      const body = { email, password: TEST_PASSWORD, createAccount: true };
+      const { token } = await clientOf(server.app, undefined, '127.0.0.1').call('signIn', { body });
+      const user = clientOf(server.app, token, '127.0.0.1');
       for (const password of ['typo 1', 'typo 2', 'typo 3', 'typo 4', TEST_PASSWORD]) {
         seen.push(await signInFrom('127.0.0.1', email, password));
       }

@@ -32,7 +32,7 @@ export function RootNavigator() {
         screenOptions={screenOptions}
         screenLayout={({ route: { params }, children }) => {
           const screen = <WhileInFront>{children}</WhileInFront>;
-          return params?.projectId ? (
+          return params && 'projectId' in params && params.projectId ? (
             <ProjectGate projectId={params.projectId}>{screen}</ProjectGate>
           ) : (
             screen

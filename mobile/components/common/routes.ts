@@ -1,3 +1,4 @@
+import type { Grouping } from '@pestwork/core';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
@@ -15,16 +16,17 @@ export type ProjectTabs = {
 export type RootStack = {
   SignIn: undefined;
   ProfileSetup: undefined;
-  Projects: undefined;
+  /** `join` is the code of the link that the app was opened with. */
+  Projects: { join?: string } | undefined;
   ProjectForm: { projectId?: string } | undefined;
   Project: InProject & Partial<NavigatorScreenParams<ProjectTabs>>;
   Import: InProject;
   Members: InProject;
   Report: InProject;
-  Split: InProject;
-  NextRound: InProject;
+  Split: InProject & { by?: Grouping; group?: string | null };
+  NextRound: InProject & { parcelIds?: readonly string[] };
   ParcelForm: InProject & { parcelId?: string };
-  Correction: InProject & { parcelIds: readonly string[] };
+  Correction: InProject & { parcelIds?: readonly string[] };
   ToDecide: InProject;
   Settings: undefined;
   SyncStatus: undefined;

@@ -78,11 +78,12 @@ export function MapRenderer(props: RendererProps) {
   const { ref, initialCamera, size, shapes, badges, satellite, onCameraRest, onTap } = props;
   const map = useRef<MapView>(null);
   const isReady = useRef(false);
-  const earlyMove = useRef<Camera>(null);
+  // A map that is still being made ignores a move, so it is repeated once the map is ready.
+  const unfinishedMove = useRef<Camera>(null);
 
   function moveTo(camera: Camera) {
     if (isReady.current) map.current?.animateCamera(toGoogle(camera), { duration: MOVE_MS });
-    else earlyMove.current = camera;
+    unfinishedMove.current = camera;
   }
   useImperativeHandle(ref, () => ({ moveTo }));
 
@@ -101,12 +102,12 @@ export function MapRenderer(props: RendererProps) {
       moveOnMarkerPress={false}
       onMapReady={() => {
         isReady.current = true;
-        if (earlyMove.current) moveTo(earlyMove.current);
-        earlyMove.current = null;
+        if (unfinishedMove.current) moveTo(unfinishedMove.current);
       }}
       onRegionChangeComplete={(region) => {
         // A map that is not laid out yet reports an empty region.
         if (region.longitudeDelta <= 0) return;
+        if (isReady.current) unfinishedMove.current = null;
         onCameraRest({ ...toPoint(region), zoom: zoomOfSpan(region.longitudeDelta, size.width) });
       }}
       onPress={({ nativeEvent }) => onTap(toPoint(nativeEvent.coordinate))}

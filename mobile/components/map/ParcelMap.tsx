@@ -124,7 +124,7 @@ function MeasuredMap({
   return (
     <MapRenderer
       ref={renderer}
-      initialCamera={start}
+      initialCamera={camera}
       size={size}
       shapes={drawing.shapes}
       backdrop={drawing.backdrop}

@@ -18,6 +18,7 @@ export interface RendererHandle {
 /** A renderer only draws and reports. What is drawn, and what a tap means, is decided in `scene/`. */
 export interface RendererProps {
   ref: Ref<RendererHandle>;
+  /** Kept current, because a phone may make its map again when a hidden tab is shown. */
   initialCamera: Camera;
   size: Size;
   /** Shapes that stay keep their order among themselves. */

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { sumAreaM2 } from './area';
-import { metresBetween } from './geography';
-import { splitEvenly } from './split';
+import { sumAreaM2 } from '../area';
+import { metresBetween } from '../geography';
+import { splitEvenly } from '.';
 
 const seeded = { seed: 20270714, numRuns: 60 };
 
@@ -116,4 +116,106 @@ test('parcels that all have one position are split by code', () => {
 
 test('no shares are made for nobody', () => {
   expect(splitEvenly(parcelsAt(3, grid(3, 36, 127)), 0)).toEqual([]);
+});
+
+describe('villages', () => {
+  /** Villages of these sizes, each on a spot of a 5 × 5 grid with 3 km between spots. */
+  const layOut = (villages, named = true) =>
+    villages.flatMap(([size, spot], village) =>
+      parcelsAt(size, (index) => ({
+        ...grid(10, 36 + Math.floor(spot / 5) * 0.027, 127 + (spot % 5) * 0.033)(index),
+        code: `${village}-${index}`,
+        address: named ? `가온군 새들면 ${'가나다라마바사아자차'[village]}들리 ${index + 1}` : null,
+        village,
+      })),
+    );
+  const villagesOf = (share) => [...new Set(share.map(({ village }) => village))].sort();
+  const cutIn = (shares) =>
+    villagesOf(shares.flat()).filter((one) => shares.filter((s) => villagesOf(s).includes(one)).length > 1);
+  const anyVillages = fc.uniqueArray(fc.tuple(fc.integer({ min: 15, max: 120 }), fc.nat(24)), {
+    selector: ([, spot]) => spot,
+    minLength: 3,
+    maxLength: 6,
+  });
+
+  /** By trying every holder for every village. A cut one can be poured anywhere. */
+  function fewestCuts(sizes, count, tolerance) {
+    const mean = sizes.reduce((a, b) => a + b) / count;
+    const search = ([size, ...rest], loads, poured) => {
+      if (size === undefined) {
+        const lacking = loads.reduce((sum, load) => sum + Math.max(0, mean * (1 - tolerance) - load), 0);
+        return lacking <= poured && Math.max(...loads) <= mean * (1 + tolerance) ? 0 : Infinity;
+      }
+      const whole = loads.map((load, at) => search(rest, loads.with(at, load + size), poured));
+      return Math.min(...whole, 1 + search(rest, loads, poured + size));
+    };
+    return search(sizes, Array(count).fill(0), 0);
+  }
+
+  test('stay whole at 10% from the mean, and one is cut beyond that', () => {
+    const two = (west, east) =>
+      splitEvenly(
+        layOut([
+          [west, 0],
+          [east, 1],
+        ]),
+        2,
+      );
+    expect(two(110, 90).map((share) => share.length)).toEqual([110, 90]);
+    expect(two(112, 88).map((share) => share.length)).toEqual([100, 100]);
+  });
+
+  test('stay whole where their fields interlock', () => {
+    const parcels = parcelsAt(200, (index) => ({
+      ...grid(20, 36, 127)(index),
+      address: `${index % 2 ? '신리' : '용신리'} ${index + 1}`,
+      village: index % 2,
+    }));
+    expect(cutIn(splitEvenly(parcels, 2))).toEqual([]);
+  });
+
+  test('go with their neighbours', () => {
+    const parcels = layOut([0, 4, 20, 1, 9, 21].map((spot) => [50, spot]));
+    expect(splitEvenly(parcels, 3).map(villagesOf).sort()).toEqual([
+      [0, 3],
+      [1, 4],
+      [2, 5],
+    ]);
+  });
+
+  test("a piece of a village faces its pilot's other village", () => {
+    const [near, far] = splitEvenly(
+      layOut([
+        [50, 0],
+        [150, 1],
+      ]),
+      2,
+    );
+    const longitudes = (share) => share.map(({ lng }) => lng);
+    expect(Math.max(...longitudes(near))).toBeLessThanOrEqual(Math.min(...longitudes(far)));
+  });
+
+  test.each([
+    ['named', true],
+    ['known only by where they lie', false],
+  ])('%s: shares are within 10%, with the fewest cuts and no strays', (_, named) => {
+    fc.assert(
+      fc.property(anyVillages, fc.integer({ min: 2, max: 4 }), (villages, count) => {
+        const parcels = layOut(villages, named);
+        const shares = splitEvenly(parcels, count);
+        const sizes = villages.map(([size]) => size);
+        expect(worstImbalance(shares)).toBeLessThan(0.1001);
+        // A cut falls between parcels, which takes a little of the tolerance.
+        const fewest = fewestCuts(sizes, count, 0.1) && fewestCuts(sizes, count, 0.08);
+        expect(cutIn(shares).length).toBeLessThanOrEqual(fewest);
+        for (const share of shares) {
+          for (const village of villagesOf(share)) {
+            const visited = share.filter((parcel) => parcel.village === village);
+            expect(visited.length).toBeGreaterThanOrEqual(Math.min(15, share.length * 0.07));
+          }
+        }
+      }),
+      { ...seeded, numRuns: 200 },
+    );
+  });
 });

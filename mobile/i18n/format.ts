@@ -1,4 +1,4 @@
-import { fromM2, koreanDay, koreanWallClock, type Instant } from '@pestwork/core';
+import { fromM2, koreanDay, koreanWallClock, type AreaUnit, type Instant } from '@pestwork/core';
 import dayjs from 'dayjs';
 
 export type Language = 'en' | 'ko';
@@ -34,8 +34,15 @@ const wording = {
 
 const HECTARE_M2 = 10_000;
 
-function hectares(areaM2: number, scaleM2 = areaM2) {
-  return formatNumber(fromM2(areaM2, 'ha'), scaleM2 < 10 * HECTARE_M2 ? 2 : 1);
+const hectareDecimals = (areaM2: number) => (areaM2 < 10 * HECTARE_M2 ? 2 : 1);
+
+const hectares = (areaM2: number) => formatNumber(fromM2(areaM2, 'ha'), hectareDecimals(areaM2));
+
+/** Rounded, but never up to the whole while something is left. */
+function partOf(partM2: number, wholeM2: number, unit: AreaUnit, decimals: number) {
+  const part = fromM2(partM2, unit);
+  const justShort = Number(fromM2(wholeM2, unit).toFixed(decimals)) - 10 ** -decimals;
+  return formatNumber(partM2 < wholeM2 ? Math.max(0, Math.min(part, justShort)) : part, decimals);
 }
 
 function createFormat(language: Language) {
@@ -65,7 +72,15 @@ function createFormat(language: Language) {
     parcelArea: (areaM2: number) => `${squareMetres(areaM2)} · ${pyeong(areaM2)}`,
     /** 193.4 of 309.9 ha */
     areaOf: (partM2: number, wholeM2: number) =>
-      (wholeM2 < HECTARE_M2 ? upTo(partM2, 2) : hectares(partM2, wholeM2)) + words.of + area(wholeM2),
+      (wholeM2 < HECTARE_M2 ? upTo(partM2, 2) : partOf(partM2, wholeM2, 'ha', hectareDecimals(wholeM2))) +
+      words.of +
+      area(wholeM2),
+    /** 585,032 of 937,443 pyeong */
+    pyeongOf: (partM2: number, wholeM2: number) =>
+      partOf(partM2, wholeM2, 'pyeong', 0) + words.of + pyeong(wholeM2),
+    /** 40 m, 1.2 km */
+    distance: (metres: number) =>
+      metres < 995 ? `${Math.round(metres / 10) * 10} m` : `${formatNumber(metres / 1000, 1)} km`,
     /** 14 Jul 2027, from `YYYY-MM-DD` */
     day,
     /** 14 Jul */

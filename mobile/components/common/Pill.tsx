@@ -26,29 +26,21 @@ export function Pill({
   role = 'radio',
   ...rest
 }: Props) {
+  const text = count === undefined ? label : `${label} ${formatNumber(count)}`;
   const tone = selected ? 'page' : 'brand';
   return (
     <Pressable
       role={role}
       aria-checked={role === 'button' ? undefined : selected}
-      aria-label={count === undefined ? label : `${label} ${formatNumber(count)}`}
-      className={`min-h-target min-w-target max-w-full flex-row items-center justify-center gap-2 overflow-hidden rounded-full active:opacity-70 ${selected ? 'bg-brand px-[15px]' : 'border border-outline bg-page px-3.5'}`}
+      aria-label={text}
+      className={`min-h-target min-w-target max-w-full flex-row items-center justify-center gap-1.5 overflow-hidden rounded-full active:opacity-70 ${selected ? 'bg-brand px-[15px]' : 'border border-outline bg-page px-3.5'}`}
       {...rest}
     >
       {selected && <BrandFill />}
       {leading}
-      <Text bold tone={tone} className="shrink">
-        {label}
+      <Text variant="detail" bold tone={tone} className="shrink">
+        {text}
       </Text>
-      {count !== undefined && (
-        <View
-          className={`min-w-6 items-center rounded-full px-1.5 py-0.5 ${selected ? 'bg-page' : 'bg-tint'}`}
-        >
-          <Text variant="label" bold tone={selected ? 'brand' : 'secondary'}>
-            {formatNumber(count)}
-          </Text>
-        </View>
-      )}
       {trailingIcon && <Icon name={trailingIcon} size={20} tone={tone} />}
     </Pressable>
   );

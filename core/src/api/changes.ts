@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { limits } from '../limits';
-import { refusals, type RefusalCode } from '../refusals';
+import { Refusal, refusals, type RefusalCode } from '../refusals';
 import { statuses } from '../rules/transitions';
 import type { Endpoint } from './endpoint';
 import {
@@ -14,7 +14,6 @@ import {
   requiredText,
   serverStampSchema,
 } from './fields';
-import { historyEntrySchema } from './history';
 import { parcelReply, parcelSchema } from './parcels';
 
 const tapFields = z.object({
@@ -84,6 +83,12 @@ export const changeOutcomeSchema = z.object({
 });
 export type ChangeOutcome = z.infer<typeof changeOutcomeSchema>;
 
+/** How the routes for a single action answer: with the parcel, or by throwing the refusal with it. */
+export function parcelReplyOf(outcome: ChangeOutcome | undefined) {
+  if (outcome?.parcel && !outcome.refusal) return { parcel: outcome.parcel };
+  throw new Refusal(outcome?.refusal ?? 'not_found', { beside: { parcel: outcome?.parcel ?? undefined } });
+}
+
 export const changeEndpoints = {
   changeStatus: {
     method: 'PATCH',
@@ -115,19 +120,5 @@ export const changeEndpoints = {
       outcomes: z.array(changeOutcomeSchema),
       receipts: z.record(z.string(), z.string()).optional().describe('By actionId. Keep them for a restore.'),
     }),
-  },
-  listRefusedCompletions: {
-    method: 'GET',
-    path: '/projects/:projectId/refused-completions',
-    access: 'owner',
-    summary: 'Refused completions that the owner has not settled and their pilot has not redone.',
-    reply: z.object({ entries: z.array(historyEntrySchema) }),
-  },
-  settleRefusedCompletion: {
-    method: 'POST',
-    path: '/projects/:projectId/refused-completions/:entryId',
-    access: 'owner',
-    summary: "Accept it, with the pilot's name, time and aircraft, or dismiss it.",
-    body: z.object({ decision: z.enum(['accept', 'dismiss']) }),
   },
 } as const satisfies Record<string, Endpoint>;

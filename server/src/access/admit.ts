@@ -5,7 +5,7 @@ import { MOST_IDLE_MS } from './sessions';
 import { StorageFailure, type Database } from '../database/database';
 import type { Sql } from '../database/sql';
 import { markSeen } from './role-queries';
-import { findCallerByParcel, findCallerByProject, findCallerByReport } from './caller-queries';
+import { findCaller } from './caller-queries';
 import type { Context, ProjectContext, UserContext } from './context';
 
 // Use is noted this seldom, so that nearly every poll is a read.
@@ -27,12 +27,6 @@ export function requireRole(role: Role | null | undefined, access: 'member' | 'o
   if (access === 'owner' && role !== 'owner') throw new Refusal('owner_only');
 }
 
-function findCaller(db: Sql, tokenHash: string, { projectId, parcelId, reportId }: PathParams) {
-  if (projectId !== undefined) return findCallerByProject(db, { tokenHash, id: projectId });
-  if (parcelId) return findCallerByParcel(db, { tokenHash, id: parcelId });
-  return findCallerByReport(db, { tokenHash, id: reportId ?? '' });
-}
-
 /** Reading goes on when the disk is full, although the visit cannot be noted. */
 const noteUse = (database: Database, work: (tx: Sql) => Promise<unknown>) =>
   database.write(work, { durable: false }).catch((error: unknown) => {
@@ -48,13 +42,13 @@ export async function admit(
   if (!token) throw new Refusal('not_signed_in');
 
   const tokenHash = digest(token);
-  const [caller] = await findCaller(database.read, tokenHash, params);
+  const caller = await findCaller(database, tokenHash, params);
   const nowMs = Date.parse(now);
   const idleMs = caller ? nowMs - Date.parse(caller.lastUsedAt) : Infinity;
   if (!caller || idleMs > MOST_IDLE_MS) throw new Refusal('not_signed_in');
   if (idleMs > SESSION_TOUCH_MS) await noteUse(database, (tx) => touchSession(tx, tokenHash, now));
 
-  const { databaseId, projectId, role, lastSeenAt, changeNumber } = caller;
+  const { databaseId, projectId, role, lastSeenAt, receiptKey } = caller;
   const user = toUser(caller);
   if (access === 'signed_in') return { database, now, user, tokenHash, databaseId };
 
@@ -63,5 +57,6 @@ export async function admit(
   if (isPoll && (!lastSeenAt || nowMs - Date.parse(lastSeenAt) > SEEN_TOUCH_MS)) {
     await noteUse(database, (tx) => markSeen(tx, { projectId, userId: user.id, now }));
   }
-  return { database, now, user, tokenHash, databaseId, projectId, role, latestChange: changeNumber ?? 0 };
+  const latestChange = caller.changeNumber ?? 0;
+  return { database, now, user, tokenHash, databaseId, projectId, role, latestChange, receiptKey };
 }

@@ -1,31 +1,40 @@
 import { sql, type Expression } from 'kysely';
-import { prepared } from '../database/prepared';
-import type { Sql } from '../database/sql';
+import { batched, inGivenOrder } from '../database/batched';
+import { givenRows } from '../database/bulk';
+import type { Database } from '../database/database';
 
-/** Everything that admitting a request needs, so that an idle poll is this one query. */
-const callerBy = (projectOf: (db: Sql, id: string) => Expression<string>) =>
-  prepared((db, { tokenHash, id }: { tokenHash: string; id: string }) =>
-    db
-      .selectFrom('sessions')
+const projectIn = (table: 'parcels' | 'goneParcels' | 'reports') =>
+  sql<string | null>`(select "projectId" from ${sql.table(table)} named where named.id = given.id)`;
+
+/** Everything that admitting a request needs, in one query for all the requests that arrive together. */
+const callerBy = (projectId: Expression<string | null>) =>
+  batched(({ read }, asked: { tokenHash: string; id: string }[]) =>
+    read
+      .selectFrom(givenRows(read, ['tokenHash', 'id'], asked))
+      .innerJoin('sessions', 'sessions.tokenHash', 'given.tokenHash')
       .innerJoin('users', 'users.id', 'sessions.userId')
       .leftJoin('memberships', (join) =>
-        join.onRef('memberships.userId', '=', 'users.id').on('memberships.projectId', '=', projectOf(db, id)),
+        join.onRef('memberships.userId', '=', 'users.id').on('memberships.projectId', '=', projectId),
       )
       .leftJoin('projects', 'projects.id', 'memberships.projectId')
       .select(['users.id', 'email', 'displayName', 'organisation', 'operatorRegNo', 'sharesLocation'])
-      .select(['users.createdAt', 'lastUsedAt', 'role', 'lastSeenAt', 'changeNumber'])
-      .select(sql<string | null>`${projectOf(db, id)}`.as('projectId'))
-      .select((eb) => eb.selectFrom('meta').select('databaseId').$asScalar().$notNull().as('databaseId'))
-      .where('tokenHash', '=', tokenHash),
+      .select(['users.createdAt', 'lastUsedAt', 'role', 'lastSeenAt', 'changeNumber', 'given.at'])
+      .select([
+        sql<string | null>`${projectId}`.as('projectId'),
+        sql<string>`(select "databaseId" from meta)`.as('databaseId'),
+        sql<string>`(select secret from "receiptKeys")`.as('receiptKey'),
+      ])
+      .execute()
+      .then(inGivenOrder),
   );
 
-const projectIn = (db: Sql, table: 'parcels' | 'goneParcels' | 'reports', id: string) =>
-  db.selectFrom(table).select('projectId').where('id', '=', id).$asScalar();
+const byProject = callerBy(sql.ref('given.id'));
+const byParcel = callerBy(sql`coalesce(${projectIn('parcels')}, ${projectIn('goneParcels')})`);
+const byReport = callerBy(projectIn('reports'));
 
-export const findCallerByProject = callerBy((_, id) => sql.val(id));
-
-export const findCallerByParcel = callerBy((db, id) =>
-  db.fn.coalesce(projectIn(db, 'parcels', id), projectIn(db, 'goneParcels', id)),
-);
-
-export const findCallerByReport = callerBy((db, id) => projectIn(db, 'reports', id));
+export function findCaller(database: Database, tokenHash: string, params: Partial<Record<string, string>>) {
+  const { projectId, parcelId, reportId } = params;
+  if (projectId !== undefined) return byProject(database, { tokenHash, id: projectId });
+  if (parcelId) return byParcel(database, { tokenHash, id: parcelId });
+  return byReport(database, { tokenHash, id: reportId ?? '' });
+}

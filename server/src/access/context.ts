@@ -18,6 +18,7 @@ export interface ProjectContext extends UserContext {
   role: Role;
   /** The project's latest change when the request arrived. */
   latestChange: number;
+  receiptKey: string;
 }
 
 export const stampOf = ({ now, databaseId }: UserContext): ServerStamp => ({ serverTime: now, databaseId });

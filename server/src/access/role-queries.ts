@@ -1,4 +1,5 @@
-import { prepared } from '../database/prepared';
+import { givenRows } from '../database/bulk';
+import { inGivenOrder } from '../database/batched';
 import type { Sql } from '../database/sql';
 
 export interface MemberKey {
@@ -6,18 +7,27 @@ export interface MemberKey {
   userId: string;
 }
 
-const selectRole = prepared((db, { projectId, userId }: MemberKey) =>
-  db.selectFrom('memberships').select('role').where('projectId', '=', projectId).where('userId', '=', userId),
-);
+/** In the order asked, with a gap for someone who is not a member. */
+export const selectRoles = (db: Sql, members: readonly MemberKey[]) =>
+  db
+    .selectFrom(givenRows(db, ['projectId', 'userId'], members))
+    .innerJoin('memberships', (join) =>
+      join
+        .onRef('memberships.projectId', '=', 'given.projectId')
+        .onRef('memberships.userId', '=', 'given.userId'),
+    )
+    .select(['given.at', 'role'])
+    .execute()
+    .then(inGivenOrder);
 
-export const findRole = async (db: Sql, member: MemberKey) => (await selectRole(db, member))[0]?.role;
+export const findRole = async (db: Sql, member: MemberKey) => (await selectRoles(db, [member]))[0]?.role;
 
-/** Gives no row for someone who is not a member. */
-export const markSeen = prepared((tx, { projectId, userId, now }: MemberKey & { now: string }) =>
+/** Gives nothing for someone who is not a member. */
+export const markSeen = (tx: Sql, { projectId, userId, now }: MemberKey & { now: string }) =>
   tx
     .updateTable('memberships')
     .set({ lastSeenAt: now })
     .where('projectId', '=', projectId)
     .where('userId', '=', userId)
-    .returning('role'),
-);
+    .returning('role')
+    .executeTakeFirst();

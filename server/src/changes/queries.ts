@@ -1,64 +1,109 @@
-import type { StatusChange } from '@pestwork/core';
-import { deferred, pick, prepared } from '../database/prepared';
+import {
+  predecessorIdOf,
+  workStateOf,
+  type FirstAnswer,
+  type QueuedAction,
+  type WorkState,
+} from '@pestwork/core';
+import type { ProjectContext } from '../access/context';
+import { selectRoles } from '../access/role-queries';
+import { among, givenRows, together } from '../database/bulk';
 import type { Sql } from '../database/sql';
 import type { Tables } from '../database/tables';
-import { workColumns } from '../ledger/queries';
+import { selectWaitingEntries } from '../ledger/decisions';
+import { selectLastEntryNumbers } from '../ledger/queries';
 import { toParcel } from '../parcels/rows';
-import type { ProjectWrite } from '../ledger/project-write';
 
-export type OutcomeRow = Tables['outcomes'];
-
-const selectOutcome = prepared((db, { actionId }: { actionId: string }) =>
-  db.selectFrom('outcomes').selectAll().where('actionId', '=', actionId),
-);
-
-export const findOutcome = async (db: Sql, actionId: string) => (await selectOutcome(db, { actionId }))[0];
-
-const selectTarget = prepared((db, { parcelId, actionId }: Pick<StatusChange, 'parcelId' | 'actionId'>) =>
-  db
-    .selectFrom('parcels')
-    .selectAll()
-    .select(db.selectFrom('outcomes').select('actionId').where('actionId', '=', actionId).as('answeredId'))
-    .where('id', '=', parcelId),
-);
-
-/** The parcel that a change is for, and its first outcome if it is a resend. A new change takes one query. */
-export async function findTarget({ tx, projectId }: ProjectWrite, change: StatusChange) {
-  const [row] = await selectTarget(tx, change);
-  return {
-    parcel: row?.projectId === projectId ? toParcel(row) : null,
-    first: row?.answeredId === null ? undefined : await findOutcome(tx, change.actionId),
-  };
+/** One request's actions, in order. */
+export interface Submission {
+  context: ProjectContext;
+  actions: readonly QueuedAction[];
 }
 
-/** Work fields that are left out are null. */
-export const outcomeInsert = deferred((tx, outcome: Partial<OutcomeRow>) =>
-  tx
-    .insertInto('outcomes')
-    .values(
-      pick(outcome as OutcomeRow, [
-        'actionId',
-        'projectId',
-        'parcelId',
-        'userId',
-        'contentHash',
-        'refusal',
-        ...workColumns,
-      ]),
-    ),
-);
+export type OutcomeRow = Tables['outcomes'];
+export type StoredAnswer = FirstAnswer & Pick<OutcomeRow, 'receipt'>;
 
-/** Puts the project's newest log entry before its owner. */
-export const markLatestEntryUnsettled = ({ tx, projectId }: ProjectWrite) =>
-  tx
-    .insertInto('unsettledCompletions')
-    .columns(['projectId', 'entryNumber'])
-    .expression(
-      tx
-        .selectFrom('logEntries')
-        .select(['projectId', 'number'])
-        .where('projectId', '=', projectId)
-        .orderBy('number', 'desc')
-        .limit(1),
-    )
+async function selectAnswers(db: Sql, actions: readonly QueuedAction[]) {
+  const ids = actions.flatMap((action) => [action.actionId, predecessorIdOf(action) ?? []].flat());
+  const rows = await db
+    .selectFrom('outcomes')
+    .selectAll()
+    .where(among(db, 'actionId', ids))
     .execute();
+  return new Map<string, StoredAnswer>(
+    rows.map((row) => [
+      row.actionId,
+      { ...row, work: row.version === null ? null : workStateOf(row as WorkState) },
+    ]),
+  );
+}
+
+async function selectParcels(db: Sql, ids: readonly string[]) {
+  const rows = await db
+    .selectFrom('parcels')
+    .selectAll()
+    .where(among(db, 'id', ids))
+    .execute();
+  return new Map(rows.map((row) => [row.id, { parcel: toParcel(row), trail: row.trail ?? '' }]));
+}
+
+/** For a parcel that is not in its project: the code under which it was removed, and who has the given code now. */
+const traceParcels = (db: Sql, sought: Record<'projectId' | 'parcelId' | 'code', string>[]) =>
+  db
+    .selectFrom(givenRows(db, ['projectId', 'parcelId', 'code'], sought))
+    .select((eb) => [
+      eb
+        .selectFrom('logEntries as entry')
+        .select('parcelCode')
+        .whereRef('entry.projectId', '=', 'given.projectId')
+        .whereRef('entry.parcelId', '=', 'given.parcelId')
+        .where('action', '=', 'remove_parcel')
+        .orderBy('number', 'desc')
+        .limit(1)
+        .as('removedCode'),
+      eb
+        .selectFrom('parcels')
+        .select('id')
+        .whereRef('parcels.projectId', '=', 'given.projectId')
+        .whereRef('parcels.code', '=', 'given.code')
+        .as('namesakeId'),
+    ])
+    .orderBy('given.at')
+    .execute();
+
+/** Everything that these submissions are decided on. It takes one round trip unless a parcel is missing. */
+export async function readRecord(
+  tx: Sql,
+  projects: readonly { id: string }[],
+  submissions: readonly Submission[],
+) {
+  const actions = submissions.flatMap((submission) => submission.actions);
+  const parcelIds = actions.map(({ parcelId }) => parcelId);
+  const members = submissions.map(({ context }) => ({
+    projectId: context.projectId,
+    userId: context.user.id,
+  }));
+  const [roles, parcels, answers, waiting, lastNumbers] = await together(tx, [
+    () => selectRoles(tx, members),
+    () => selectParcels(tx, parcelIds),
+    () => selectAnswers(tx, actions),
+    () => selectWaitingEntries(tx, parcelIds),
+    () => selectLastEntryNumbers(tx, projects),
+  ]);
+
+  const missing = submissions.flatMap(({ context: { projectId }, actions }) =>
+    actions
+      .filter(({ parcelId }) => parcels.get(parcelId)?.parcel.projectId !== projectId)
+      .map((action) => ({ action, projectId, parcelId: action.parcelId, code: action.parcelCode ?? '' })),
+  );
+  const found = missing.length > 0 ? await traceParcels(tx, missing) : [];
+  const traces = new Map(missing.map(({ action }, at) => [action, found[at]]));
+  const namesakeIds = found.flatMap(({ namesakeId }) => namesakeId ?? []);
+  if (namesakeIds.length > 0) {
+    for (const [id, held] of await selectParcels(tx, namesakeIds)) parcels.set(id, held);
+    for (const [id, entries] of await selectWaitingEntries(tx, namesakeIds)) waiting.set(id, entries);
+  }
+  return { roles, parcels, answers, waiting, lastNumbers, traces };
+}
+
+export type WorkRecord = Awaited<ReturnType<typeof readRecord>>;

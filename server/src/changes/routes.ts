@@ -1,19 +1,26 @@
-import { endpoints, Refusal } from '@pestwork/core';
+import { endpoints, parcelReplyOf, type QueuedAction } from '@pestwork/core';
 import type { FastifyInstance } from 'fastify';
-import { stampOf } from '../access/context';
+import { stampOf, type ProjectContext } from '../access/context';
 import { route } from '../http/route';
-import { applyChanges } from './apply';
+import { noticeRestore } from '../ledger/restores';
+import { applyActions } from './apply';
+
+const applyOne = async (context: ProjectContext, action: QueuedAction) =>
+  parcelReplyOf((await applyActions(context, [action])).outcomes[0]);
 
 export function changeRoutes(app: FastifyInstance) {
-  route(app, endpoints.changeStatus, async (context, { params, body }) => {
-    const [outcome] = await applyChanges(context, [{ ...body, parcelId: params.parcelId }]);
-    if (outcome?.parcel && !outcome.refusal) return { parcel: outcome.parcel };
-    throw new Refusal(outcome?.refusal ?? 'not_found', { beside: { parcel: outcome?.parcel ?? undefined } });
-  });
+  route(app, endpoints.changeStatus, (context, { params: { parcelId }, body }) =>
+    applyOne(context, { ...body, kind: 'status_change', parcelId }),
+  );
 
-  route(app, endpoints.sendChanges, async (context, { body }) => {
-    const { databaseId = context.databaseId, changes } = body;
-    const outcomes = databaseId === context.databaseId ? await applyChanges(context, changes) : [];
-    return { ...stampOf(context), outcomes };
+  route(app, endpoints.addNote, (context, { params: { parcelId }, body }) =>
+    applyOne(context, { ...body, kind: 'note', parcelId }),
+  );
+
+  route(app, endpoints.sendChanges, async (admitted, { body }) => {
+    const { databaseId = admitted.databaseId, lastReceipt, changes } = body;
+    const { context } = await noticeRestore(admitted, lastReceipt);
+    const applies = databaseId === context.databaseId && changes.length > 0;
+    return { ...stampOf(context), ...(applies ? await applyActions(context, changes) : { outcomes: [] }) };
   });
 }

@@ -1,5 +1,5 @@
-import { sql, type Insertable, type Updateable } from 'kysely';
-import { pick } from './prepared';
+import { pick } from '@pestwork/core';
+import { sql, type Insertable, type SqlBool } from 'kysely';
 import type { Sql } from './sql';
 import type { Tables } from './tables';
 
@@ -9,6 +9,44 @@ const ROWS_PER_STATEMENT = { sqlite: 100, postgres: 5000 };
 /** Slices that are short enough to be one statement's parameters. */
 export function* inChunks<Item>(items: readonly Item[], size = IDS_PER_STATEMENT) {
   for (let start = 0; start < items.length; start += size) yield items.slice(start, start + size);
+}
+
+/** `column in (…)` for any number of texts, which travel as one parameter. */
+export const among = (db: Sql, column: string, texts: readonly string[]) =>
+  db.kind === 'postgres'
+    ? sql<SqlBool>`${sql.ref(column)} = any(${texts})`
+    : sql<SqlBool>`${sql.ref(column)} in (select value from json_each(${JSON.stringify(texts)}))`;
+
+/** A table `given` to join with: these texts of each row, and the row's index as `at`. */
+export function givenRows<Column extends string>(
+  db: Sql,
+  columns: readonly Column[],
+  rows: readonly Record<NoInfer<Column>, string>[],
+) {
+  type Given = Record<Column, string> & { at: number };
+  if (db.kind === 'sqlite') {
+    const values = sql.join(columns.map((column, at) => sql`value ->> ${sql.lit(at)} as ${sql.id(column)}`));
+    const json = JSON.stringify(rows.map((row) => columns.map((column) => row[column])));
+    return sql<Given>`(select key as at, ${values} from json_each(${json}))`.as('given');
+  }
+  const names = sql.join(columns.map((column) => sql.id(column)));
+  const arrays = sql.join(columns.map((column) => sql`${rows.map((row) => row[column])}::text[]`));
+  return sql<Given>`(
+    select place - 1 as at, ${names} from unnest(${arrays}) with ordinality as listed (${names}, place)
+  )`.as('given');
+}
+
+/**
+ * Runs statements that need nothing of each other, in one round trip on PostgreSQL. On SQLite they take
+ * turns, since a failure there can end the transaction and leave the rest to run outside it.
+ */
+export async function together<const Steps extends readonly (() => Promise<unknown>)[]>(
+  db: Sql,
+  steps: Steps,
+) {
+  const results: unknown[] = [];
+  for (const step of steps) results.push(db.kind === 'sqlite' ? await step() : step());
+  return Promise.all(results) as Promise<{ [At in keyof Steps]: Awaited<ReturnType<Steps[At]>> }>;
 }
 
 /** PostgreSQL reads one JSON parameter far quicker than thousands of plain ones. */
@@ -33,41 +71,54 @@ export async function insertRows<Table extends keyof Tables, Shared extends Part
   const own = columns.map((column) => sql.id(column));
   const names = sql.join([...Object.keys(shared ?? {}).map((column) => sql.id(column)), ...own]);
   const into = sql`insert into ${sql.table(table)} (${names})`;
+  const chunks = inChunks(rows, ROWS_PER_STATEMENT[tx.kind]);
+
+  if (tx.kind === 'postgres') {
+    const values = sql.join([...sharedValues, ...own]);
+    for (const chunk of chunks)
+      await sql`${into} select ${values} from ${asRecords(table, chunk)}`.execute(tx);
+    return;
+  }
   const start = sql`${into} select ${sql.join([...sharedValues, sql`*`])}`.compile(tx).sql;
   const blanks = `(${columns.map(() => '?').join()})`;
-
-  for (const chunk of inChunks(rows, ROWS_PER_STATEMENT[tx.kind])) {
-    if (tx.kind === 'postgres') {
-      const values = sql.join([...sharedValues, ...own]);
-      await sql`${into} select ${values} from ${asRecords(table, chunk)}`.execute(tx);
-    } else {
-      const parameters = [...sharedValues];
-      for (const row of chunk) for (const column of columns) parameters.push(row[column]);
-      await tx.run({ sql: `${start} from (values ${chunk.map(() => blanks).join()})` }, parameters);
-    }
+  for (const chunk of chunks) {
+    const parameters = [...sharedValues];
+    for (const row of chunk) for (const column of columns) parameters.push(row[column]);
+    await tx.run(`${start} from (values ${chunk.map(() => blanks).join()})`, parameters);
   }
 }
 
-/** Gives each parcel, found by its id, its own values of these columns. */
-export async function updateParcelRows<Column extends keyof Updateable<Tables['parcels']>>(
+/** Gives each row, found by its id, its own values of these columns. */
+export async function updateRows<
+  Table extends 'parcels' | 'projects',
+  Column extends keyof Tables[Table] & string,
+>(
   tx: Sql,
+  table: Table,
   columns: readonly Column[],
-  rows: readonly Pick<Tables['parcels'], Column | 'id'>[],
+  rows: readonly (Pick<Tables[Table], Column> & { id: string })[],
 ) {
-  const assign = (valueOf: (column: Column) => unknown) =>
-    sql.join(columns.map((column) => sql`${sql.id(column)} = ${valueOf(column)}`));
+  if (rows.length === 0) return;
+  const update = (valueOf: (column: Column) => unknown) =>
+    sql`update ${sql.table(table)} as target
+      set ${sql.join(columns.map((column) => sql`${sql.id(column)} = ${valueOf(column)}`))}`;
 
   if (tx.kind === 'sqlite') {
-    const statement = sql`update parcels set ${assign(() => null)} where id = ${null}`.compile(tx);
+    const statement = sql`${update(() => null)} where id = ${null}`.compile(tx).sql;
     for (const row of rows) await tx.run(statement, [...columns.map((column) => row[column]), row.id]);
     return;
   }
   for (const chunk of inChunks(rows, ROWS_PER_STATEMENT.postgres)) {
-    const given = asRecords(
-      'parcels',
-      chunk.map((row) => pick(row, [...columns, 'id'])),
-    );
-    const fromGiven = assign((column) => sql.id('given', column));
-    await sql`update parcels set ${fromGiven} from ${given} given where parcels.id = given.id`.execute(tx);
+    const ids = chunk.map(({ id }) => id);
+    const given = chunk.map((row) => pick(row, [...columns, 'id']));
+    // The planner cannot count the rows of a JSON parameter. The ids tell it to use the index.
+    await sql`${update((column) => sql.id('given', column))} from ${asRecords(table, given)} given
+      where target.id = given.id and ${among(tx, 'target.id', ids)}`.execute(tx);
   }
 }
+
+export const updateParcelRows = <Column extends keyof Tables['parcels']>(
+  tx: Sql,
+  columns: readonly Column[],
+  rows: readonly Pick<Tables['parcels'], Column | 'id'>[],
+) => updateRows(tx, 'parcels', columns, rows);

@@ -6,6 +6,8 @@ export interface WriteOptions {
   durable?: boolean;
   /** For thousands of rows. The writes that are already waiting are answered first. */
   long?: boolean;
+  /** For a deletion that must leave no copy of its data in the live files. */
+  erases?: boolean;
 }
 
 export interface Database {
@@ -19,6 +21,8 @@ export interface Database {
   write<Result>(work: (tx: Sql) => Promise<Result>, options?: WriteOptions): Promise<Result>;
   /** Throws `StorageFailure` if the database is out of reach, and gives its id otherwise. */
   check(): Promise<string>;
+  /** How many writes have met a `StorageFailure`. */
+  countFailedWrites(): number;
   close(): Promise<void>;
 }
 

@@ -1,17 +1,14 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import type { WriteOptions } from './database';
+import { Checkpoints } from './checkpoints';
+import { StorageFailure, type WriteOptions } from './database';
 import { Sql } from './sql';
 import type { SqliteConnection } from './sqlite-connection';
 
 /** After this long a group commits and lets the server answer, and the writes left over form the next one. */
 const MOST_GROUP_MS = 20;
-/** A status change touches about ten pages, many of them again and again, so they are copied back seldom. */
-const CHECKPOINT_EVERY_MS = 1000;
 
-interface Job {
+interface Job extends Required<WriteOptions> {
   work: (tx: Sql) => Promise<unknown>;
-  durable: boolean;
-  long: boolean;
   resolve: (result: unknown) => void;
   reject: (error: unknown) => void;
 }
@@ -22,28 +19,32 @@ interface Job {
  * may rest on an earlier write of its group.
  */
 export class GroupCommit {
+  failedWrites = 0;
   private readonly tx: Sql;
+  private readonly checkpoints: Checkpoints;
   private waiting: Job[] = [];
   private draining: Promise<void> | undefined;
   private flushes = true;
-  private checkpointDue = 0;
 
   constructor(
     private readonly connection: SqliteConnection,
     private readonly checkFile: () => void,
   ) {
-    this.tx = new Sql('sqlite', ({ sql }, parameters) => connection.run(sql, parameters));
+    this.tx = new Sql('sqlite', (sql, parameters) => connection.run(sql, parameters));
+    this.checkpoints = new Checkpoints(connection);
   }
 
-  write<Result>(work: (tx: Sql) => Promise<Result>, { durable = true, long = false }: WriteOptions = {}) {
+  write<Result>(work: (tx: Sql) => Promise<Result>, options: WriteOptions = {}) {
+    const { durable = true, long = false, erases = false } = options;
     return new Promise<Result>((resolve, reject) => {
-      this.waiting.push({ work, durable, long, resolve: resolve as Job['resolve'], reject });
+      this.waiting.push({ work, durable, long, erases, resolve: resolve as Job['resolve'], reject });
       this.draining ??= this.drain();
     });
   }
 
   async finish() {
     await this.draining;
+    this.checkpoints.stop();
   }
 
   private async drain() {
@@ -57,7 +58,7 @@ export class GroupCommit {
         await this.commitGroup([job]);
       }
       // After a long write, those who waited for it come first.
-      if (long.length === 0 && performance.now() > this.checkpointDue) await this.checkpoint();
+      if (long.length === 0) await this.checkpoints.copyBackIfDue();
     }
     this.draining = undefined;
   }
@@ -73,22 +74,17 @@ export class GroupCommit {
       }
       this.waiting = group.splice(answers.length).concat(this.waiting);
       this.connection.run('commit');
+      if (group.some((job) => job.erases)) this.checkpoints.emptyLog();
       for (const answer of answers) answer();
     } catch (error) {
-      for (const job of group) job.reject(error);
+      for (const job of group) this.fail(job, error);
       this.rollBack();
     }
   }
 
-  /** Copies the log into the database once the answers have left. SQLite would do it inside a commit. */
-  private async checkpoint() {
-    await nextTurn();
-    try {
-      this.connection.run('pragma wal_checkpoint(passive)');
-    } catch {
-      // The pages stay in the log, and a full disk is reported by the write that meets it.
-    }
-    this.checkpointDue = performance.now() + CHECKPOINT_EVERY_MS;
+  private fail(job: Job, error: unknown) {
+    if (error instanceof StorageFailure) this.failedWrites++;
+    job.reject(error);
   }
 
   private rollBack() {
@@ -119,7 +115,7 @@ export class GroupCommit {
       if (!this.connection.handle.inTransaction) throw error;
       this.connection.run('rollback to job');
       this.connection.run('release job');
-      return () => job.reject(error);
+      return () => this.fail(job, error);
     }
   }
 }

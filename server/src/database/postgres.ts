@@ -25,10 +25,10 @@ const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.INT8, Number);
 types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 
+/** Statements are unnamed and nothing is kept in a session, so a pooler may swap connections in between. */
 const handleOn = (target: pg.Pool | pg.PoolClient) =>
-  new Sql('postgres', async ({ sql, name }, parameters) => {
-    const query = { text: sql, name, values: parameters as unknown[] };
-    const { rows, rowCount } = await target.query(query).catch(rethrow);
+  new Sql('postgres', async (sql, parameters) => {
+    const { rows, rowCount } = await target.query(sql, parameters as unknown[]).catch(rethrow);
     return { rows, numAffectedRows: BigInt(rowCount ?? 0) };
   });
 
@@ -41,6 +41,7 @@ export function openPostgres(connectionString: string): Database {
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     query_timeout: QUERY_TIMEOUT_MS,
     keepAlive: true,
+    pipeline: true,
   });
   // A broken connection fails its queries and leaves the pool. Unheard, its event would end the process.
   const ignore = () => {};
@@ -69,6 +70,7 @@ export function openPostgres(connectionString: string): Database {
   }
 
   const read = handleOn(pool);
+  let failedWrites = 0;
   return {
     kind: 'postgres',
     read,
@@ -77,11 +79,13 @@ export function openPostgres(connectionString: string): Database {
         try {
           return await transact(work, durable);
         } catch (error) {
+          if (error instanceof StorageFailure) failedWrites++;
           if (attempt === MOST_ATTEMPTS || !hasState(error, LOST_RACE)) throw error;
         }
       }
     },
     check: () => readDatabaseId(read),
+    countFailedWrites: () => failedWrites,
     close: () => pool.end(),
   };
 }

@@ -19,14 +19,8 @@ const dialects = {
 
 export type DatabaseKind = keyof typeof dialects;
 
-export interface Statement {
-  sql: string;
-  /** Set on a statement that is worth keeping prepared on a PostgreSQL connection. */
-  name?: string;
-}
-
 type RunStatement = (
-  statement: Statement,
+  sql: string,
   parameters: readonly unknown[],
 ) => QueryResult<unknown> | Promise<QueryResult<unknown>>;
 
@@ -38,7 +32,7 @@ class StatementDriver extends DummyDriver {
     super();
     this.connection = {
       executeQuery: async <Row>(query: { sql: string; parameters: readonly unknown[] }) =>
-        (await run(query, query.parameters)) as QueryResult<Row>,
+        (await run(query.sql, query.parameters)) as QueryResult<Row>,
       streamQuery: () => {
         throw new Error('Read long results in pages.');
       },
@@ -54,7 +48,7 @@ class StatementDriver extends DummyDriver {
   }
 }
 
-/** A Kysely handle that can also run a statement compiled earlier: see `prepared`. */
+/** A Kysely handle that knows its database, and can run a compiled statement again with other values. */
 export class Sql extends Kysely<Tables> {
   constructor(
     readonly kind: DatabaseKind,

@@ -1,10 +1,13 @@
 import { endpoints } from '@pestwork/core';
 import type { FastifyInstance } from 'fastify';
 import { route } from '../http/route';
+import { createWriteProbe } from './probe';
 
 export function healthRoutes(app: FastifyInstance) {
-  route(app, endpoints.checkHealth, async ({ database, now }) => ({
-    serverTime: now,
-    databaseId: await database.check(),
-  }));
+  const requireWritable = createWriteProbe();
+
+  route(app, endpoints.checkHealth, async (context) => {
+    await requireWritable(context);
+    return { serverTime: context.now, databaseId: await context.database.check() };
+  });
 }

@@ -1,10 +1,16 @@
+import { randomUUID } from 'node:crypto';
 import { Refusal, type Role } from '@pestwork/core';
-import type { WriteOptions } from '../database/database';
-import type { Sql } from '../database/sql';
 import { requireRole } from '../access/admit';
 import type { ProjectContext } from '../access/context';
 import { findRole } from '../access/role-queries';
-import { takeChangeNumber } from './queries';
+import { insertRows, together, updateRows } from '../database/bulk';
+import type { WriteOptions } from '../database/database';
+import type { Sql } from '../database/sql';
+import type { Tables } from '../database/tables';
+import { findChangeNumber, holdOffOrganisers, lockProjectRows } from './queries';
+
+/** More numbers than queued actions can take while parcels are being added. */
+const NUMBERS_LEFT_FREE = 1_000_000;
 
 /** An open transaction that holds a project's lock. */
 export interface ProjectWrite {
@@ -16,24 +22,84 @@ export interface ProjectWrite {
   now: string;
 }
 
+type Writer = Pick<ProjectContext, 'database' | 'projectId' | 'user' | 'now'>;
+type MemberWrite = ProjectWrite & { role: Role };
+
+export type MarkedWrite = Tables['projectWrites'];
+
+export const markWrite = (projectId: string, changeNumber: number): MarkedWrite => ({
+  projectId,
+  changeNumber,
+  mark: randomUUID().slice(0, 8),
+});
+
+/** Makes each write its project's latest. Needs their rows locked. */
+export const recordWrites = (tx: Sql, writes: readonly MarkedWrite[]) => {
+  const projects = writes.map(({ projectId, changeNumber }) => ({ id: projectId, changeNumber }));
+  return together(tx, [
+    () => updateRows(tx, 'projects', ['changeNumber'], projects),
+    () => insertRows(tx, 'projectWrites', writes),
+  ]);
+};
+
 /**
  * Takes the project's next change number. Its row stays locked until the commit, so writes to one project
  * happen one at a time and commit in the order of their numbers. Gives nothing for a deleted project.
  */
 export async function lockProject(tx: Sql, projectId: string) {
-  return (await takeChangeNumber(tx, { projectId }))[0]?.changeNumber;
+  const [, [project]] = await together(tx, [
+    () => holdOffOrganisers(tx, projectId),
+    () => lockProjectRows(tx, [projectId]),
+  ]);
+  if (!project) return undefined;
+  await recordWrites(tx, [markWrite(projectId, project.changeNumber + 1)]);
+  return project.changeNumber + 1;
 }
 
 /** Membership is checked again under the lock, since it may have ended after the request was admitted. */
+async function openWrite(
+  tx: Sql,
+  { projectId, user, now }: Writer,
+  changeNumber?: number,
+): Promise<MemberWrite> {
+  if (changeNumber === undefined) throw new Refusal('not_member');
+  const role = await findRole(tx, { projectId, userId: user.id });
+  requireRole(role, 'member');
+  return { tx, projectId, changeNumber, userId: user.id, role, now };
+}
+
 export const writeProject = <Result>(
-  { database, projectId, user, now }: Pick<ProjectContext, 'database' | 'projectId' | 'user' | 'now'>,
-  work: (write: ProjectWrite & { role: Role }) => Promise<Result>,
+  writer: Writer,
+  work: (write: MemberWrite) => Promise<Result>,
   options?: WriteOptions,
 ) =>
-  database.write(async (tx) => {
-    const changeNumber = await lockProject(tx, projectId);
-    if (changeNumber === undefined) throw new Refusal('not_member');
-    const role = await findRole(tx, { projectId, userId: user.id });
-    requireRole(role, 'member');
-    return work({ tx, projectId, changeNumber, userId: user.id, role, now });
-  }, options);
+  writer.database.write(
+    async (tx) => work(await openWrite(tx, writer, await lockProject(tx, writer.projectId))),
+    options,
+  );
+
+/**
+ * One transaction that adds thousands of parcels, and that queued actions wait for only during `finish`.
+ * `add` may read, and insert parcels; updating them and logging are for `finish`. Its change number is
+ * taken from far ahead, so the actions that commit meanwhile still come before it.
+ */
+export const addToProject = <Added, Result>(
+  writer: Writer,
+  add: (write: MemberWrite) => Promise<Added>,
+  finish: (write: MemberWrite, added: Added) => Promise<Result>,
+) =>
+  writer.database.write(
+    async (tx) => {
+      const { projectId } = writer;
+      await holdOffOrganisers(tx, projectId);
+      const latest = await findChangeNumber(tx, projectId);
+      const write = await openWrite(tx, writer, latest && latest.changeNumber + NUMBERS_LEFT_FREE);
+      const added = await add(write);
+
+      const [project] = await lockProjectRows(tx, [projectId]);
+      if (!project || project.changeNumber >= write.changeNumber) throw new Error('The write was overtaken.');
+      await recordWrites(tx, [markWrite(projectId, write.changeNumber)]);
+      return finish(write, added);
+    },
+    { long: true },
+  );

@@ -1,23 +1,7 @@
-import type { WorkState } from '@pestwork/core';
-import { sql } from 'kysely';
-import { deferred, pick, prepared } from '../database/prepared';
+import { among, givenRows } from '../database/bulk';
+import type { Sql } from '../database/sql';
 import type { Tables } from '../database/tables';
-
-export const takeChangeNumber = prepared((tx, { projectId }: { projectId: string }) =>
-  tx
-    .updateTable('projects')
-    .set((eb) => ({ changeNumber: eb('changeNumber', '+', 1) }))
-    .where('id', '=', projectId)
-    .returning('changeNumber'),
-);
-
-/** For a write that turned out to alter no parcel. The project stays locked. */
-export const giveBackChangeNumber = prepared((tx, { projectId }: { projectId: string }) =>
-  tx
-    .updateTable('projects')
-    .set((eb) => ({ changeNumber: eb('changeNumber', '-', 1) }))
-    .where('id', '=', projectId),
-);
+import { sql } from 'kysely';
 
 export type LogRow = Tables['logEntries'];
 
@@ -38,31 +22,39 @@ export const shownColumns = [
 ] as const;
 export const idColumns = ['id', 'projectId', 'userId', 'parcelId', 'subjectId'] as const;
 
-/** Needs the project's lock, which makes the next number safe to take. Columns left out are null. */
-export const entryInsert = deferred((tx, entry: Partial<Omit<LogRow, 'number'>>) => {
-  const row = pick(entry as LogRow, [...idColumns, ...shownColumns]);
-  const last = tx
-    .selectFrom('logEntries')
-    .select(({ fn }) => fn.max('number').as('last'))
-    .where('projectId', '=', row.projectId);
-  return tx.insertInto('logEntries').values({ ...row, number: sql`coalesce(${last}, 0) + 1` });
-});
+/** Makes the project's other writers wait, all but queued actions. On SQLite there are no others. */
+export async function holdOffOrganisers(tx: Sql, projectId: string) {
+  if (tx.kind === 'postgres')
+    await sql`select pg_advisory_xact_lock(hashtextextended(${projectId}, 0))`.execute(tx);
+}
 
-export const workColumns = [
-  'status',
-  'statusReason',
-  'note',
-  'completedAt',
-  'completedBy',
-  'aircraftId',
-  'updatedBy',
-  'updatedAt',
-  'version',
-] as const satisfies (keyof WorkState)[];
+export const findChangeNumber = (db: Sql, projectId: string) =>
+  db.selectFrom('projects').select('changeNumber').where('id', '=', projectId).executeTakeFirst();
 
-export const workUpdate = deferred((tx, parcel: WorkState & Pick<Tables['parcels'], 'id' | 'changeNumber'>) =>
+/** Locks the rows of those projects that exist. With `skipBusy`, one that is locked already is left out too. */
+export const lockProjectRows = (tx: Sql, ids: readonly string[], { skipBusy = false } = {}) =>
   tx
-    .updateTable('parcels')
-    .set(pick(parcel, [...workColumns, 'changeNumber']))
-    .where('id', '=', parcel.id),
-);
+    .selectFrom('projects')
+    .select(['id', 'changeNumber'])
+    .where(among(tx, 'id', ids))
+    .$if(tx.kind === 'postgres', (query) => query.orderBy('id').forNoKeyUpdate())
+    .$if(tx.kind === 'postgres' && skipBusy, (query) => query.skipLocked())
+    .execute();
+
+/** By project id. */
+export async function selectLastEntryNumbers(db: Sql, projects: readonly { id: string }[]) {
+  const rows = await db
+    .selectFrom(givenRows(db, ['id'], projects))
+    .select((eb) => [
+      'given.id',
+      eb
+        .selectFrom('logEntries')
+        .select('number')
+        .whereRef('projectId', '=', 'given.id')
+        .orderBy('number', 'desc')
+        .limit(1)
+        .as('last'),
+    ])
+    .execute();
+  return new Map(rows.map(({ id, last }) => [id, last ?? 0]));
+}

@@ -1,38 +1,38 @@
+import { pick } from '@pestwork/core';
 import type { MemberKey } from '../access/role-queries';
-import { prepared, pick } from '../database/prepared';
 import type { Sql } from '../database/sql';
 import type { Tables } from '../database/tables';
 
 const positionColumns = ['lat', 'lng', 'accuracyM', 'heading', 'updatedAt'] as const;
 
-export const savePosition = prepared((tx, position: Tables['positions']) =>
+export const savePosition = (tx: Sql, position: Tables['positions']) =>
   tx
     .insertInto('positions')
-    .values(pick(position, ['projectId', 'userId', ...positionColumns]))
+    .values(position)
     .onConflict((conflict) =>
       conflict.columns(['projectId', 'userId']).doUpdateSet(pick(position, positionColumns)),
-    ),
-);
+    )
+    .execute();
 
 /** On PostgreSQL this holds off a change of the setting until the transaction ends. */
-export const findSharingUser = prepared((tx, { userId }: { userId: string }) =>
+export const findSharingUser = (tx: Sql, userId: string) =>
   tx
     .selectFrom('users')
     .select('id')
     .where('id', '=', userId)
     .where('sharesLocation', '=', 1)
-    .$if(tx.kind === 'postgres', (query) => query.forShare()),
-);
+    .$if(tx.kind === 'postgres', (query) => query.forShare())
+    .executeTakeFirst();
 
-export const selectPositions = prepared((db, { projectId, since }: { projectId: string; since: string }) =>
+export const selectPositions = (db: Sql, { projectId, since }: { projectId: string; since: string }) =>
   db
     .selectFrom('positions')
     .innerJoin('users', 'users.id', 'positions.userId')
     .select(['userId', 'displayName', ...positionColumns])
     .where('projectId', '=', projectId)
     .where('updatedAt', '>=', since)
-    .orderBy('userId'),
-);
+    .orderBy('userId')
+    .execute();
 
 export const deletePositionsOf = (tx: Sql, userId: string) =>
   tx

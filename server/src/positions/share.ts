@@ -14,8 +14,8 @@ export async function sendPosition(context: ProjectContext, position: Position) 
   await database.write(
     async (tx) => {
       // Both are checked here, so that a position under way cannot outlive its deletion.
-      if ((await findSharingUser(tx, member)).length === 0) throw new Refusal('location_sharing_off');
-      if ((await markSeen(tx, { ...member, now })).length === 0) throw new Refusal('not_member');
+      if (!(await findSharingUser(tx, user.id))) throw new Refusal('location_sharing_off');
+      if (!(await markSeen(tx, { ...member, now }))) throw new Refusal('not_member');
       await savePosition(tx, { ...position, ...member, heading: position.heading ?? null, updatedAt: now });
     },
     { durable: false },

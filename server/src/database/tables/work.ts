@@ -1,4 +1,12 @@
-import type { LogAction, RefusalCode, Status, WorkState } from '@pestwork/core';
+import type {
+  DecisionKind,
+  DecisionState,
+  LogAction,
+  RefusalCode,
+  Restore,
+  Status,
+  WorkState,
+} from '@pestwork/core';
 import type { Flag } from './flag';
 
 export interface WorkTables {
@@ -16,6 +24,8 @@ export interface WorkTables {
     reason: string | null;
     note: string | null;
     aircraftId: string | null;
+    /** When the spraying that a correction records was done. */
+    completedAt: string | null;
     subjectId: string | null;
     count: number | null;
     lat: number | null;
@@ -24,9 +34,17 @@ export interface WorkTables {
     serverTime: string;
     timeAdjusted: Flag;
   };
-  /** Log entries of refused completions that the owner has neither accepted nor dismissed. */
-  unsettledCompletions: { projectId: string; entryNumber: number };
-  /** The first answer to each status change. The work fields are null when the parcel was gone. */
+  /** The log entries that were put before the owner, and what became of them. */
+  decisions: {
+    projectId: string;
+    entryNumber: number;
+    kind: DecisionKind;
+    parcelId: string;
+    /** Null for those from before 0.2.0. */
+    actionId: string | null;
+    state: DecisionState;
+  };
+  /** The first answer to each queued action. The work fields are null when the parcel was gone. */
   outcomes: { [Field in keyof WorkState]: WorkState[Field] | null } & {
     actionId: string;
     projectId: string;
@@ -34,7 +52,23 @@ export interface WorkTables {
     userId: string | null;
     contentHash: string;
     refusal: RefusalCode | null;
+    receipt: string | null;
   };
+  /** A random mark for each change number. A database that was put back uses the numbers again, but not these. */
+  projectWrites: { projectId: string; changeNumber: number; mark: string };
+  /** One row: the key that signs receipts. */
+  receiptKeys: { secret: string };
+  restores: Restore;
+  /** Empty between transactions. */
+  healthProbes: { filler: string };
 }
 
-export const workTableNames = ['logEntries', 'unsettledCompletions', 'outcomes'] as const;
+export const workTableNames = [
+  'logEntries',
+  'decisions',
+  'outcomes',
+  'projectWrites',
+  'receiptKeys',
+  'restores',
+  'healthProbes',
+] as const;

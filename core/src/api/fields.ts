@@ -7,8 +7,12 @@ import { problem } from './problems';
 // eslint-disable-next-line no-control-regex
 const UNSTORABLE = /[\u0000-\u0008\u000B\u000C\u000E-\u001F\uD800-\uDFFF\uFFFE\uFFFF]/u;
 
+/** A broken bound is left for `parseInput` to word. */
 const missingOr = (otherwise?: string) => ({
-  error: ({ input }: { input: unknown }) => (input == null || input === '' ? problem('required') : otherwise),
+  error({ input, code }: { input: unknown; code: string }) {
+    if (input == null || input === '') return problem('required');
+    return code === 'too_big' || code === 'too_small' ? undefined : otherwise;
+  },
 });
 
 const fitsCodePoints = (text: string, most: number) =>

@@ -1,7 +1,7 @@
 import { Refusal, type Access, type Role } from '@pestwork/core';
 import { toUser, touchSession } from './account-queries';
 import { digest } from './secrets';
-import { MOST_IDLE_MS } from './sessions';
+import { MOST_IDLE_MS, refuseUnknownToken } from './sessions';
 import { StorageFailure, type Database } from '../database/database';
 import type { Sql } from '../database/sql';
 import { markSeen } from './role-queries';
@@ -43,9 +43,10 @@ export async function admit(
 
   const tokenHash = digest(token);
   const caller = await findCaller(database, tokenHash, params);
+  if (!caller) throw await refuseUnknownToken(database.read, tokenHash);
   const nowMs = Date.parse(now);
-  const idleMs = caller ? nowMs - Date.parse(caller.lastUsedAt) : Infinity;
-  if (!caller || idleMs > MOST_IDLE_MS) throw new Refusal('not_signed_in');
+  const idleMs = nowMs - Date.parse(caller.lastUsedAt);
+  if (idleMs > MOST_IDLE_MS) throw new Refusal('not_signed_in');
   if (idleMs > SESSION_TOUCH_MS) await noteUse(database, (tx) => touchSession(tx, tokenHash, now));
 
   const { databaseId, projectId, role, lastSeenAt, receiptKey } = caller;

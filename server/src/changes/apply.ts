@@ -2,26 +2,24 @@ import { Refusal, type ChangeOutcome, type QueuedAction } from '@pestwork/core';
 import type { ProjectContext } from '../access/context';
 import { batched } from '../database/batched';
 import type { Sql } from '../database/sql';
-import { lockProjectRows } from '../ledger/queries';
+import { holdOffOrganisers } from '../ledger/queries';
 import { Draft } from './draft';
-import { readRecord, type Submission } from './queries';
+import { lockAndRead, type Submission } from './queries';
 
 interface Answers {
   outcomes: ChangeOutcome[];
   receipts: Record<string, string>;
 }
 
-/** Gives null for a submission that was not let in: its project is busy or gone, or its sender has left. */
-async function applyTogether(tx: Sql, submissions: Submission[], skipBusy: boolean) {
-  const ids = submissions.map(({ context }) => context.projectId);
-  const projects = await lockProjectRows(tx, ids, { skipBusy });
-  const latestChanges = new Map(projects.map(({ id, changeNumber }) => [id, changeNumber]));
-  const record = await readRecord(tx, projects, submissions);
-  const draft = new Draft(record, latestChanges);
+/** Gives null for a submission that was not let in. It waits for no lock but those of `awaitedProject`. */
+async function applyTogether(tx: Sql, submissions: Submission[], awaitedProject?: string) {
+  if (awaitedProject) await holdOffOrganisers(tx, awaitedProject);
+  const record = await lockAndRead(tx, submissions, !awaitedProject);
+  const draft = new Draft(record);
 
   const answers = submissions.map(({ context, actions }, at): Answers | null => {
-    const role = record.roles[at]?.role;
-    if (!role || !latestChanges.has(context.projectId)) return null;
+    const role = record.roles[at];
+    if (!role) return null;
     const outcomes = actions.map((action) => draft.decide(context, role, action));
     const receipts: Answers['receipts'] = {};
     for (const { actionId, refusal } of outcomes) {
@@ -35,8 +33,7 @@ async function applyTogether(tx: Sql, submissions: Submission[], skipBusy: boole
 }
 
 const submit = batched(
-  (database, submissions: Submission[], lane) =>
-    database.write((tx) => applyTogether(tx, submissions, lane === undefined)),
+  (database, submissions: Submission[], lane) => database.write((tx) => applyTogether(tx, submissions, lane)),
   ({ actions }) => actions.length,
 );
 

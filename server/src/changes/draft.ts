@@ -39,10 +39,7 @@ export class Draft {
   private readonly decisions: Tables['decisions'][] = [];
   private readonly superseded: Waiting[] = [];
 
-  constructor(
-    private readonly record: WorkRecord,
-    private readonly latestChanges: ReadonlyMap<string, number>,
-  ) {}
+  constructor(private readonly record: WorkRecord) {}
 
   decide(context: ProjectContext, role: Role, action: QueuedAction) {
     const { projectId, user, now } = context;
@@ -113,7 +110,7 @@ export class Draft {
   ) {
     const { projectId } = context;
     const { parcelId } = entry;
-    const { lastNumbers, waiting } = this.record;
+    const { latestChanges, lastNumbers, waiting } = this.record;
     const row = nextEntryRow(lastNumbers, context, { ...entry, timeAdjusted: entry.timeAdjusted ? 1 : 0 });
     this.entries.push(row);
     this.superseded.push(...superseded);
@@ -121,8 +118,7 @@ export class Draft {
     const left = waiting.get(parcelId)?.filter((each) => !superseded.includes(each)) ?? [];
     waiting.set(parcelId, filed?.state === 'waiting' ? [...left, { ...row, parcelId }] : left);
 
-    const write =
-      this.writes.get(projectId) ?? markWrite(projectId, (this.latestChanges.get(projectId) ?? 0) + 1);
+    const write = this.writes.get(projectId) ?? markWrite(projectId, (latestChanges.get(projectId) ?? 0) + 1);
     this.writes.set(projectId, write);
     return write;
   }

@@ -11,7 +11,7 @@ import { among, givenRows, together } from '../database/bulk';
 import type { Sql } from '../database/sql';
 import type { Tables } from '../database/tables';
 import { selectWaitingEntries } from '../ledger/decisions';
-import { selectLastEntryNumbers } from '../ledger/queries';
+import { lockProjectRows, selectLastEntryNumbers } from '../ledger/queries';
 import { toParcel } from '../parcels/rows';
 
 /** One request's actions, in order. */
@@ -71,25 +71,42 @@ const traceParcels = (db: Sql, sought: Record<'projectId' | 'parcelId' | 'code',
     .orderBy('given.at')
     .execute();
 
-/** Everything that these submissions are decided on. It takes one round trip unless a parcel is missing. */
-export async function readRecord(
-  tx: Sql,
-  projects: readonly { id: string }[],
-  submissions: readonly Submission[],
-) {
+/** Locks these parcels without waiting, and gives those that an import under way has locked. */
+async function findBusyParcels(tx: Sql, ids: readonly string[]) {
+  if (tx.kind === 'sqlite') return [];
+  const parcels = tx
+    .selectFrom('parcels')
+    .select('id')
+    .where(among(tx, 'id', ids));
+  return parcels.where('id', 'not in', parcels.forNoKeyUpdate().skipLocked()).execute();
+}
+
+/**
+ * Takes the locks and reads everything that these submissions are decided on, in one round trip unless a
+ * parcel is missing. A submission has no role if its sender is not a member, or what it needs was busy.
+ */
+export async function lockAndRead(tx: Sql, submissions: readonly Submission[], skipBusy: boolean) {
   const actions = submissions.flatMap((submission) => submission.actions);
   const parcelIds = actions.map(({ parcelId }) => parcelId);
-  const members = submissions.map(({ context }) => ({
-    projectId: context.projectId,
-    userId: context.user.id,
-  }));
-  const [roles, parcels, answers, waiting, lastNumbers] = await together(tx, [
+  const members = submissions.map(({ context: { projectId, user } }) => ({ projectId, userId: user.id }));
+  const projectIds = members.map(({ projectId }) => projectId);
+  const [projects, busy, memberships, parcels, answers, waiting, lastNumbers] = await together(tx, [
+    () => lockProjectRows(tx, projectIds, { skipBusy }),
+    async () => (skipBusy ? findBusyParcels(tx, parcelIds) : []),
     () => selectRoles(tx, members),
     () => selectParcels(tx, parcelIds),
     () => selectAnswers(tx, actions),
     () => selectWaitingEntries(tx, parcelIds),
-    () => selectLastEntryNumbers(tx, projects),
+    () => selectLastEntryNumbers(tx, projectIds),
   ]);
+
+  const latestChanges = new Map(projects.map(({ id, changeNumber }) => [id, changeNumber]));
+  const busyIds = new Set(busy.map(({ id }) => id));
+  const roles = submissions.map(({ context, actions }, at) =>
+    latestChanges.has(context.projectId) && !actions.some(({ parcelId }) => busyIds.has(parcelId))
+      ? memberships[at]?.role
+      : undefined,
+  );
 
   const missing = submissions.flatMap(({ context: { projectId }, actions }) =>
     actions
@@ -103,7 +120,7 @@ export async function readRecord(
     for (const [id, held] of await selectParcels(tx, namesakeIds)) parcels.set(id, held);
     for (const [id, entries] of await selectWaitingEntries(tx, namesakeIds)) waiting.set(id, entries);
   }
-  return { roles, parcels, answers, waiting, lastNumbers, traces };
+  return { roles, latestChanges, parcels, answers, waiting, lastNumbers, traces };
 }
 
-export type WorkRecord = Awaited<ReturnType<typeof readRecord>>;
+export type WorkRecord = Awaited<ReturnType<typeof lockAndRead>>;

@@ -1,13 +1,13 @@
-import { readFileSync } from 'node:fs';
+import { readFileSync, statSync } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
+import Sqlite from 'better-sqlite3';
 import { sql } from 'kysely';
 import { describe, expect, it, vi } from 'vitest';
 import { serverForSuite } from '../testing/crew';
 import { databaseKinds } from '../testing/databases';
-import { deferred } from './prepared';
+import { among, givenRows, together } from './bulk';
 import { sqliteFile } from './sqlite';
 import { tableNames } from './tables';
-import { writeTogether } from './write-together';
 
 describe.each(databaseKinds)('transactions on %s', (kind) => {
   const server = serverForSuite(kind);
@@ -52,14 +52,10 @@ describe.each(databaseKinds)('transactions on %s', (kind) => {
   });
 
   it('saves writes that go together with their own values, or none of them', async () => {
-    const gone = deferred((tx, { id }) =>
-      tx.insertInto('goneParcels').values({ id, projectId: 'p', changeNumber: 1 }),
-    );
-    const tried = deferred((tx, { keyHash, count }) =>
-      tx.insertInto('failedTries').values({ keyHash, count, expiresAt: '2099-01-01' }),
-    );
+    const tried = (tx, keyHash, count) =>
+      tx.insertInto('failedTries').values({ keyHash, count, expiresAt: '2099-01-01' }).execute();
     const save = (id, keyHash, count) =>
-      server.database.write((tx) => writeTogether(tx, gone({ id }), tried({ keyHash, count })));
+      server.database.write((tx) => together(tx, [() => tried(tx, keyHash, count), () => insert(tx, id)]));
 
     await save('d1', 'costs $1', 7);
     await expect(save('d2', 'no count', null)).rejects.toThrow(/null/i);
@@ -68,6 +64,39 @@ describe.each(databaseKinds)('transactions on %s', (kind) => {
     expect(
       await server.database.read.selectFrom('failedTries').select(['keyHash', 'count']).execute(),
     ).toEqual([{ keyHash: 'costs $1', count: 7 }]);
+  });
+
+  it('passes any texts, and any number of them, as one parameter', async () => {
+    const { read, write } = server.database;
+    const odd = ['e"1', 'e\\2', 'e,{3}', "e'4", '12', 'NULL', '들녘리 5'];
+    for (const id of odd) await write((tx) => insert(tx, id));
+    const ids = [...odd, ...Array.from({ length: 70_000 }, (_, at) => `none-${at}`)];
+
+    const found = await read
+      .selectFrom('goneParcels')
+      .select('id')
+      .where(among(read, 'id', ids))
+      .execute();
+    expect(found.map(({ id }) => id).sort()).toEqual(odd.toSorted());
+    expect(
+      await read
+        .selectFrom(givenRows(read, ['id'], found))
+        .selectAll()
+        .execute(),
+    ).toEqual(found.map(({ id }, at) => ({ id, at })));
+  });
+
+  it.runIf(kind === 'sqlite')('empties the log after an erasure, as soon as no backup reads it', async () => {
+    const file = sqliteFile(server.storage.dataDir);
+    await server.database.write((tx) => insert(tx, 'to-be-erased'));
+    const backup = new Sqlite(file).exec('begin; select * from meta');
+    const erase = (tx) => tx.deleteFrom('goneParcels').where('id', '=', 'to-be-erased').execute();
+    await server.database.write(erase, { erases: true });
+    expect(statSync(`${file}-wal`).size).toBeGreaterThan(0);
+
+    backup.close();
+    await vi.waitFor(() => expect(statSync(`${file}-wal`).size).toBe(0), 20_000);
+    expect(readFileSync(file).includes('to-be-erased')).toBe(false);
   });
 
   it('flushes every write to disk but those that ask otherwise', async () => {

@@ -7,11 +7,19 @@ import { openTestServer } from '../testing/test-server';
 import { sqliteFile } from './sqlite';
 
 const disks = {
-  sqlite: { fill: 'pragma max_page_count = 1', free: 'pragma max_page_count = 1000000' },
+  sqlite: {
+    fill: 'pragma max_page_count = 1',
+    free: 'pragma max_page_count = 1000000',
+    lock: 'pragma query_only = on',
+  },
   postgres: {
     fill: `create function refuse() returns trigger language plpgsql as $$ begin raise disk_full; end $$;
-      create trigger disk_full before insert on outcomes for each row execute function refuse()`,
-    free: 'drop trigger disk_full on outcomes',
+      create trigger disk_full before insert on outcomes for each row execute function refuse();
+      create trigger disk_full before insert on "healthProbes" for each row
+        when (length(new.filler) > 1000) execute function refuse()`,
+    free: 'drop function refuse cascade',
+    lock: `create function refuse() returns trigger language plpgsql as $$ begin raise read_only_sql_transaction; end $$;
+      create trigger read_only before insert on "healthProbes" execute function refuse()`,
   },
 };
 
@@ -41,6 +49,26 @@ describe.each(databaseKinds)('storage faults on %s', (kind) => {
     await run(disks[kind].free);
     expect(new Set(await sendAll())).toEqual(new Set([null]));
     expect(await log({ action: 'status_change' })).toHaveLength(20);
+  });
+
+  it('fails its health check while a nearly full disk refuses changes, and recovers by itself', async () => {
+    const { server, run, pilot, parcels, change, batch } = await openLoggedServer();
+    const health = () => refusalOf(server.anonymous.call('checkHealth'));
+    const changes = parcels.map((parcel) => change(parcel, 'completed', { note: '밭'.repeat(1000) }));
+    expect(await health()).toBeNull();
+
+    await run(disks[kind].fill);
+    expect(await refusalOf(batch(pilot, changes))).toBe('storage_unavailable');
+    expect([await health(), await health()]).toEqual(['storage_unavailable', 'storage_unavailable']);
+
+    await run(disks[kind].free);
+    expect(await health()).toBeNull();
+  });
+
+  it('fails its health check on a read-only database before anyone has tried to write', async () => {
+    const { server, run } = await openLoggedServer();
+    await run(disks[kind].lock);
+    expect((await server.app.inject('/health')).statusCode).toBe(503);
   });
 
   it('logs an unexpected failure without what the request held, and nothing otherwise', async () => {

@@ -45,7 +45,7 @@ export function nextEntryRow(
 /** Logs any number of actions in order, as the writer's unless they say otherwise. Gives their rows. */
 export async function logActions(write: ProjectWrite, entries: readonly NewEntry[]) {
   const { tx, projectId, userId } = write;
-  const lastNumbers = await selectLastEntryNumbers(tx, [{ id: projectId }]);
+  const lastNumbers = await selectLastEntryNumbers(tx, [projectId]);
   const rows = entries.map((entry) => nextEntryRow(lastNumbers, write, { userId, ...entry }));
   await insertRows(tx, 'logEntries', rows);
   return rows;

@@ -79,9 +79,9 @@ export const writeProject = <Result>(
   );
 
 /**
- * One transaction that adds thousands of parcels, and that queued actions wait for only during `finish`.
- * `add` may read, and insert parcels; updating them and logging are for `finish`. Its change number is
- * taken from far ahead, so the actions that commit meanwhile still come before it.
+ * One transaction that writes thousands of parcels in `add`, and logs in `finish`. Queued actions wait only
+ * for `finish`, unless `add` has updated their own parcel. It must not rely on work fields, which they move.
+ * Its change number is taken from far ahead, so the actions that commit meanwhile still come before it.
  */
 export const addToProject = <Added, Result>(
   writer: Writer,

@@ -1,7 +1,7 @@
+import { sql } from 'kysely';
 import { among, givenRows } from '../database/bulk';
 import type { Sql } from '../database/sql';
 import type { Tables } from '../database/tables';
-import { sql } from 'kysely';
 
 export type LogRow = Tables['logEntries'];
 
@@ -42,7 +42,8 @@ export const lockProjectRows = (tx: Sql, ids: readonly string[], { skipBusy = fa
     .execute();
 
 /** By project id. */
-export async function selectLastEntryNumbers(db: Sql, projects: readonly { id: string }[]) {
+export async function selectLastEntryNumbers(db: Sql, projectIds: readonly string[]) {
+  const projects = projectIds.map((id) => ({ id }));
   const rows = await db
     .selectFrom(givenRows(db, ['id'], projects))
     .select((eb) => [

@@ -62,7 +62,7 @@ export async function recordRestore(tx: Sql, now: string, wholeUntil = now) {
 
   const ids = (await tx.selectFrom('projects').select('id').execute()).map(({ id }) => id);
   const projects = await lockProjectRows(tx, ids);
-  const lastNumbers = await selectLastEntryNumbers(tx, projects);
+  const lastNumbers = await selectLastEntryNumbers(tx, ids);
   const entries = projects.map(({ id: projectId }) =>
     nextEntryRow(lastNumbers, { projectId, now }, { action: 'restore', clientTime: backupAt }),
   );

@@ -13,6 +13,7 @@ export const shownColumns = [
   'reason',
   'note',
   'aircraftId',
+  'completedAt',
   'count',
   'lat',
   'lng',

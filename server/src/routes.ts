@@ -1,6 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import { accountRoutes } from './accounts/routes';
 import { changeRoutes } from './changes/routes';
+import { correctionRoutes } from './corrections/routes';
 import { decisionRoutes } from './decisions/routes';
 import { erasureRoutes } from './erasure/routes';
 import { healthRoutes } from './health/routes';
@@ -28,6 +29,7 @@ export const routeModules: ((app: FastifyInstance) => void | Promise<void>)[] = 
   importRoutes,
   historyExportRoutes,
   reportRoutes,
+  correctionRoutes,
   decisionRoutes,
   roundRoutes,
   overviewRoutes,

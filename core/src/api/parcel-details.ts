@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { limits } from '../limits';
+import { metresBetween } from '../rules/geography';
 import { areaField, optionalText, parcelLatField, parcelLngField, requiredText } from './fields';
 
 /**
@@ -55,3 +56,8 @@ export function editedDetails(before: ParcelDetails, edit: Partial<z.output<type
   const after = detailsOf({ ...before, ...Object.fromEntries(sent) });
   return after.lat === before.lat && after.lng === before.lng ? after : { ...after, polygonWkt: null };
 }
+
+const SAME_SPOT_METRES = 10;
+
+export const isSamePaddy = (a: ParcelDetails, b: ParcelDetails) =>
+  (a.address !== null && a.address === b.address) || metresBetween(a, b) < SAME_SPOT_METRES;

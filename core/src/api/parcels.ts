@@ -2,7 +2,8 @@ import { z } from 'zod';
 import { limits } from '../limits';
 import { statuses } from '../rules/transitions';
 import type { Endpoint } from './endpoint';
-import { idField, serverStampSchema } from './fields';
+import { idField, lastReceiptField, optionalText, serverStampSchema } from './fields';
+import type { LogAction } from './history';
 import { parcelDetailsSchema, parcelFieldsSchema } from './parcel-details';
 
 export * from './parcel-details';
@@ -30,6 +31,9 @@ export type Parcel = z.infer<typeof parcelSchema>;
 
 export const unreported = { reportedBy: null, reportedAt: null } satisfies Partial<Parcel>;
 
+/** A parcel with one of these in its log has recorded work, and cannot be removed. */
+export const workActions: readonly LogAction[] = ['status_change', 'refused_completion', 'correction'];
+
 export const parcelPageSchema = serverStampSchema.extend({
   parcels: z.array(parcelSchema),
   removedIds: z.array(z.string()),
@@ -39,9 +43,21 @@ export const parcelPageSchema = serverStampSchema.extend({
 });
 export type ParcelPage = z.infer<typeof parcelPageSchema>;
 
+export const newParcelSchema = parcelFieldsSchema.extend({
+  code: optionalText(limits.parcelCode),
+  requestId: idField.optional().describe('Sending the same one again returns the first parcel'),
+});
+
 export const assignmentSchema = z.object({
   parcelIds: z.array(idField).max(limits.parcelsPerProject),
   assigneeId: idField.nullable(),
+  onlyIf: z
+    .object({
+      statuses: z.array(z.enum(statuses)).max(statuses.length).optional(),
+      assigneeIds: z.array(idField.nullable()).max(200).optional(),
+    })
+    .optional()
+    .describe('A parcel that has another status or assignee on arrival, or is gone, is skipped'),
 });
 export type Assignment = z.infer<typeof assignmentSchema>;
 
@@ -54,15 +70,15 @@ export const parcelEndpoints = {
     path: '/projects/:projectId/parcels',
     access: 'member',
     summary: 'The parcels that changed since the cursor; with none, all of them, in pages.',
-    query: z.object({ cursor: z.string().max(200).optional() }),
+    query: z.object({ cursor: z.string().max(200).optional(), lastReceipt: lastReceiptField }),
     reply: parcelPageSchema,
   },
   addParcel: {
     method: 'POST',
     path: '/projects/:projectId/parcels',
     access: 'owner',
-    summary: 'Add one parcel.',
-    body: parcelFieldsSchema,
+    summary: 'Add one parcel. Without a code, it is given one.',
+    body: newParcelSchema,
     reply: parcelReply,
   },
   editParcel: {
@@ -92,7 +108,13 @@ export const parcelEndpoints = {
     path: '/projects/:projectId/shares',
     access: 'owner',
     summary: 'Make several assignments in one transaction.',
-    body: z.object({ shares: z.array(assignmentSchema).max(200) }),
-    reply: assignedReply,
+    body: z.object({
+      shares: z.array(assignmentSchema).max(limits.sharesAtOnce),
+      withUndo: z.boolean().optional(),
+    }),
+    reply: assignedReply.extend({
+      skipped: z.number().optional().describe('With `withUndo`: the parcels that `onlyIf` kept from moving'),
+      undo: z.array(assignmentSchema).optional().describe('With `withUndo`: the shares that take this back'),
+    }),
   },
 } as const satisfies Record<string, Endpoint>;

@@ -2,9 +2,28 @@ import { z } from 'zod';
 import { limits } from '../limits';
 import type { Progress } from '../rules/progress';
 import { isUnfinished, roles, statuses } from '../rules/transitions';
+import { correctionEndpoints } from './corrections';
+import { decisionEndpoints } from './decisions';
 import type { Endpoint } from './endpoint';
-import { dayField, daysInOrder, idField, optionalText, requiredText, serverStampSchema } from './fields';
+import {
+  dayField,
+  daysInOrder,
+  idField,
+  optionalText,
+  requiredText,
+  restoreSchema,
+  serverStampSchema,
+} from './fields';
 import { memberSchema, receivedInvitationSchema } from './team';
+
+export * from '../rules/assignment';
+export * from '../rules/correction';
+export * from '../rules/differs';
+export * from '../rules/new-code';
+export * from '../rules/next-round';
+export * from '../rules/verdict';
+export * from './corrections';
+export * from './decisions';
 
 export const projectTypes = ['joint', 'individual'] as const;
 export type ProjectType = (typeof projectTypes)[number];
@@ -50,6 +69,7 @@ export const projectDetailSchema = z.object({
   project: projectSchema,
   members: z.array(memberSchema).describe('The owner first, then by joining time'),
   formerMembers: z.array(memberSchema.pick({ userId: true, displayName: true })),
+  restore: restoreSchema.nullish().describe('The latest restore of the database since the project was made'),
 });
 export type ProjectDetail = z.infer<typeof projectDetailSchema>;
 
@@ -78,9 +98,15 @@ export const nextRoundSchema = projectFields
   .extend({
     requestId,
     parcels: z.enum(['all', 'unfinished']),
+    parcelIds: z.array(idField).max(limits.parcelsPerProject).optional().describe('Only these of them'),
     withTeam: z.boolean().describe('Also copy the members and their assignments'),
+    keepExclusions: z.boolean().default(true).describe('Excluded parcels stay excluded, with their reasons'),
   })
   .check(daysInOrder('startDate', 'endDate'));
+export type NextRound = z.infer<typeof nextRoundSchema>;
+
+export const deletedProjectSchema = z.object({ id: z.string(), name: z.string(), deletedAt: z.string() });
+export type DeletedProject = z.infer<typeof deletedProjectSchema>;
 
 export const projectReply = z.object({ project: projectSchema });
 
@@ -93,7 +119,16 @@ export const projectEndpoints = {
     reply: serverStampSchema.extend({
       projects: z.array(projectSchema),
       invitations: z.array(receivedInvitationSchema),
+      deletedProjects: z
+        .array(deletedProjectSchema)
+        .describe('Deleted by their owners, until you dismiss them'),
     }),
+  },
+  dismissDeletedProject: {
+    method: 'DELETE',
+    path: '/me/deleted-projects/:deletedId',
+    access: 'signed_in',
+    summary: 'Stop being told that this project was deleted.',
   },
   createProject: {
     method: 'POST',
@@ -108,7 +143,12 @@ export const projectEndpoints = {
     path: '/join',
     access: 'signed_in',
     summary: 'Join with a code. Joining a project that you are in changes nothing.',
-    body: z.object({ code: requiredText(32) }),
+    body: z.object({
+      code: requiredText(32),
+      invitationId: idField
+        .optional()
+        .describe('The invitation being accepted; a code of another project is then refused'),
+    }),
     reply: projectReply,
   },
   readProject: {
@@ -136,8 +176,14 @@ export const projectEndpoints = {
     method: 'POST',
     path: '/projects/:projectId/next-round',
     access: 'owner',
-    summary: 'Copy the project with new dates and its parcels pending again.',
+    summary: 'Copy the project with new dates, and its parcels with their details but not their work.',
     body: nextRoundSchema,
-    reply: projectReply,
+    reply: projectReply.extend({
+      otherChoices: z
+        .boolean()
+        .describe('This requestId had already made the project, with other parcels, team or exclusions'),
+    }),
   },
+  ...correctionEndpoints,
+  ...decisionEndpoints,
 } as const satisfies Record<string, Endpoint>;

@@ -1,44 +1,109 @@
+import type { DecisionKind, DecisionState } from '@pestwork/core';
+import { among, inChunks, insertRows } from '../database/bulk';
 import type { Sql } from '../database/sql';
-import { namedEntries } from '../history/queries';
+import type { Tables } from '../database/tables';
+import { namedEntries, toHistoryEntry } from '../history/queries';
 import type { ProjectWrite } from '../ledger/project-write';
 
-export const markSettled = ({ tx, projectId }: ProjectWrite, entryNumber: number) =>
-  tx
-    .deleteFrom('unsettledCompletions')
-    .where('projectId', '=', projectId)
-    .where('entryNumber', '=', entryNumber)
+const filedEntries = (db: Sql, projectId: string) =>
+  namedEntries(db, projectId).innerJoin('decisions', (join) =>
+    join.onRef('decisions.projectId', '=', 'entry.projectId').onRef('entryNumber', '=', 'entry.number'),
+  );
+
+/** Newest first. */
+export async function selectLatest(
+  db: Sql,
+  projectId: string,
+  { state, kind, limit }: { state: DecisionState; kind?: DecisionKind; limit: number },
+) {
+  const numbers = db
+    .selectFrom('decisions')
+    .select('entryNumber')
+    .where((eb) => eb.and({ projectId, state, kind }))
+    .orderBy('entryNumber', 'desc')
+    .limit(limit);
+  return (await namedEntries(db, projectId).where('entry.number', 'in', numbers).execute()).map(
+    toHistoryEntry,
+  );
+}
+
+/** By the id of the entry or of its action. An entry from 0.1.0 has no action, and goes by its own id. */
+export async function findCases({ tx, projectId }: ProjectWrite, ids: readonly string[]) {
+  const rows = await filedEntries(tx, projectId)
+    .clearOrderBy()
+    .select(['actionId', 'state'])
+    .where((eb) => eb.or([among(tx, 'entry.id', ids), among(tx, 'actionId', ids)]))
+    .orderBy('entryNumber')
+    .execute();
+  return rows.map(({ actionId, state, ...row }) => ({
+    number: row.number,
+    actionId: actionId ?? row.id,
+    state,
+    entry: toHistoryEntry(row),
+  }));
+}
+
+/** An entry that was put before the owner. */
+export type Case = Awaited<ReturnType<typeof findCases>>[number];
+
+export async function updateStates({ tx, projectId }: ProjectWrite, cases: Case[], state: DecisionState) {
+  for (const numbers of inChunks(cases.map(({ number }) => number))) {
+    await tx
+      .updateTable('decisions')
+      .set({ state })
+      .where('projectId', '=', projectId)
+      .where('entryNumber', 'in', numbers)
+      .execute();
+  }
+}
+
+export const selectOwnStates = (db: Sql, userId: string, actionIds: string[]) =>
+  db
+    .selectFrom('outcomes')
+    .innerJoin('decisions', 'decisions.actionId', 'outcomes.actionId')
+    .select(['outcomes.actionId', 'state'])
+    .where(among(db, 'outcomes.actionId', actionIds))
+    .where('userId', '=', userId)
     .execute();
 
-/** Newest first, leaving out those whose pilot has completed the parcel since. */
-export const selectOpenRefusals = (db: Sql, projectId: string) =>
-  namedEntries(db, projectId)
+type HeldVerdict = Omit<Tables['heldVerdicts'], 'projectId'>;
+
+export const deleteHeld = ({ tx, projectId }: ProjectWrite, held: { actionId: string }[]) =>
+  tx
+    .deleteFrom('heldVerdicts')
+    .where('projectId', '=', projectId)
     .where(
-      'entry.number',
-      'in',
-      db.selectFrom('unsettledCompletions').select('entryNumber').where('projectId', '=', projectId),
-    )
-    .where((eb) =>
-      eb.not(
-        eb.exists(
-          eb
-            .selectFrom('logEntries as later')
-            .select('later.number')
-            .whereRef('later.projectId', '=', 'entry.projectId')
-            .whereRef('later.parcelId', '=', 'entry.parcelId')
-            .whereRef('later.number', '>', 'entry.number')
-            .whereRef('later.userId', '=', 'entry.userId')
-            .where('later.action', '=', 'status_change')
-            .where('later.toStatus', '=', 'completed'),
-        ),
+      among(
+        tx,
+        'actionId',
+        held.map(({ actionId }) => actionId),
       ),
     )
     .execute();
 
-export const findRefusedCompletion = ({ tx, projectId }: ProjectWrite, entryId: string) =>
-  tx
+/** Of several verdicts on one action, the last is all that matters. */
+export async function holdVerdicts(write: ProjectWrite, held: HeldVerdict[]) {
+  await deleteHeld(write, held);
+  await insertRows(write.tx, 'heldVerdicts', held, { projectId: write.projectId });
+}
+
+/** The held verdicts whose actions are back, oldest first. */
+export const selectDueVerdicts = (db: Sql, projectId: string) =>
+  db
+    .selectFrom('heldVerdicts as held')
+    .innerJoin('decisions', (join) =>
+      join
+        .onRef('decisions.actionId', '=', 'held.actionId')
+        .onRef('decisions.projectId', '=', 'held.projectId'),
+    )
+    .selectAll('held')
+    .where('held.projectId', '=', projectId)
+    .orderBy('decidedAt')
+    .execute();
+
+export const findRefusedCompletion = (db: Sql, projectId: string, id: string) =>
+  db
     .selectFrom('logEntries')
     .select('number')
-    .where('projectId', '=', projectId)
-    .where('action', '=', 'refused_completion')
-    .where('id', '=', entryId)
+    .where((eb) => eb.and({ projectId, id, action: 'refused_completion' }))
     .executeTakeFirst();

@@ -3,6 +3,7 @@ import type { FastifyInstance } from 'fastify';
 import { route } from '../http/route';
 import { stampOf } from '../access/context';
 import { listProjects } from '../projects/read';
+import { selectNotices } from '../projects/removal-queries';
 import { listReceivedInvitations } from '../team/invitations';
 
 export function overviewRoutes(app: FastifyInstance) {
@@ -10,5 +11,6 @@ export function overviewRoutes(app: FastifyInstance) {
     ...stampOf(context),
     projects: await listProjects(context),
     invitations: await listReceivedInvitations(context),
+    deletedProjects: await selectNotices(context.database.read, context.user.id),
   }));
 }

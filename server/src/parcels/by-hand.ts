@@ -1,37 +1,67 @@
-import { limits, Refusal, toHundredths, type BodyOf, type Endpoints } from '@pestwork/core';
+import {
+  codesMadeAt,
+  differsFrom,
+  editedDetails,
+  isSamePaddy,
+  limits,
+  Refusal,
+  type BodyOf,
+  type Endpoints,
+} from '@pestwork/core';
+import type { ProjectContext } from '../access/context';
 import { insertRows } from '../database/bulk';
 import { aboutParcel, logAction } from '../ledger/log';
-import type { ProjectContext } from '../access/context';
 import { writeProject, type ProjectWrite } from '../ledger/project-write';
+import { claimStorage, parcelBytes } from '../limits/quota';
+import { countParcels, findParcelBy, findWorkByCode, hasRecordedWork, updateParcels } from './queries';
+import { deleteParcel, findRemovedDetails, forgetRemoval } from './removed-queries';
 import {
-  countParcels,
-  deleteParcel,
-  findParcel,
-  findParcelByCode,
-  hasRecordedWork,
-  updateParcels,
-} from './queries';
-import { newParcelRows, toParcel, type ParcelRow } from './rows';
+  detailColumns,
+  newParcelRows,
+  toParcel,
+  type NewParcel,
+  type ParcelRow,
+  type TrailedParcel,
+} from './rows';
 
-export async function requireParcel(write: ProjectWrite, parcelId: string) {
-  const row = await findParcel(write, parcelId);
+async function requireParcel(write: ProjectWrite, parcelId: string) {
+  const row = await findParcelBy(write, 'id', parcelId);
   if (!row) throw new Refusal('not_found');
   return row;
 }
 
 async function requireFreeCode(write: ProjectWrite, code: string) {
-  if (await findParcelByCode(write, code)) throw new Refusal('code_taken');
+  if (await findParcelBy(write, 'code', code)) throw new Refusal('code_taken');
+  return code;
 }
 
-export const addParcel = (context: ProjectContext, fields: BodyOf<Endpoints['addParcel']>) =>
-  writeProject(context, async (write) => {
-    await requireFreeCode(write, fields.code);
-    const count = await countParcels(write.tx, write.projectId);
-    if (count >= limits.parcelsPerProject) throw new Refusal('project_full');
+async function makeFreeCode(write: ProjectWrite) {
+  for (const codes = codesMadeAt(write.now); ;) {
+    const code = codes.next().value;
+    if (!(await findParcelBy(write, 'code', code))) return code;
+  }
+}
 
-    const [row] = newParcelRows(write, [fields]) as [ParcelRow];
-    await insertRows(write.tx, 'parcels', [row]);
-    await logAction(write, 'add_parcel', aboutParcel(row));
+async function insertParcel(write: ProjectWrite, parcel: NewParcel, identity: Partial<ParcelRow>) {
+  const count = await countParcels(write.tx, write.projectId);
+  if (count >= limits.parcelsPerProject) throw new Refusal('project_full');
+  const [fresh] = newParcelRows(write, [parcel]) as [ParcelRow];
+  const row = { ...fresh, ...identity };
+  await insertRows(write.tx, 'parcels', [row]);
+  await logAction(write, 'add_parcel', aboutParcel(row));
+  return row;
+}
+
+export const addParcel = (
+  context: ProjectContext,
+  { requestId, ...fields }: BodyOf<Endpoints['addParcel']>,
+) =>
+  writeProject(context, async (write) => {
+    const earlier = requestId && (await findParcelBy(write, 'requestId', requestId));
+    if (earlier) return toParcel(earlier);
+    const code = await (fields.code ? requireFreeCode(write, fields.code) : makeFreeCode(write));
+    const row = await insertParcel(write, { ...fields, code }, { requestId: requestId ?? null });
+    await claimStorage(write, parcelBytes([row]));
     return toParcel(row);
   });
 
@@ -42,27 +72,39 @@ export const editParcel = (
 ) =>
   writeProject(context, async (write) => {
     const before = await requireParcel(write, parcelId);
-    const { code = before.code, address = before.address, lat = before.lat, lng = before.lng } = fields;
-    if (code !== before.code) await requireFreeCode(write, code);
+    const details = detailColumns(editedDetails(toParcel(before), fields));
+    if (!differsFrom(before, details)) return toParcel(before);
+    if (details.code !== before.code) await requireFreeCode(write, details.code);
 
-    const details = {
-      code,
-      address,
-      lat,
-      lng,
-      areaHundredths: fields.areaM2 === undefined ? before.areaHundredths : toHundredths(fields.areaM2),
-      polygonWkt: lat === before.lat && lng === before.lng ? before.polygonWkt : null,
-    };
+    await claimStorage(write, parcelBytes([details]) - parcelBytes([before]));
     await updateParcels(write, [parcelId], details);
     const parcel = toParcel({ ...before, ...details });
     await logAction(write, 'edit_parcel', aboutParcel(parcel));
     return parcel;
   });
 
+/** Its details are kept for `bringBackParcel`, so it frees none of the owner's quota. */
 export const removeParcel = (context: ProjectContext, parcelId: string) =>
   writeProject(context, async (write) => {
     const row = await requireParcel(write, parcelId);
-    if (await hasRecordedWork(write.tx, write.projectId, parcelId)) throw new Refusal('parcel_has_work');
-    await deleteParcel(write, parcelId);
+    if (await hasRecordedWork(write, parcelId)) throw new Refusal('parcel_has_work');
+    await deleteParcel(write, toParcel(row));
     await logAction(write, 'remove_parcel', aboutParcel(row));
   });
+
+/**
+ * The parcel on which to record work that was reported for one that is gone: the same paddy if it was added
+ * again, or else the removed parcel itself. A parcel that a restore lost can only be found by its code.
+ */
+export async function bringBackParcel(
+  write: ProjectWrite,
+  id: string,
+  code: string,
+): Promise<TrailedParcel | undefined> {
+  const removed = await findRemovedDetails(write, id);
+  const namesake = await findWorkByCode(write, code);
+  if (!removed || (namesake && isSamePaddy(removed, namesake))) return namesake;
+  await forgetRemoval(write, id);
+  const freeCode = namesake ? await makeFreeCode(write) : code;
+  return toParcel(await insertParcel(write, { ...removed, code: freeCode }, { id }));
+}

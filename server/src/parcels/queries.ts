@@ -1,43 +1,50 @@
-import { isUnfinished, statuses } from '@pestwork/core';
-import type { Updateable } from 'kysely';
+import { unfinishedStatuses, workActions } from '@pestwork/core';
+import { sql, type Updateable } from 'kysely';
+import { among } from '../database/bulk';
 import type { Sql } from '../database/sql';
 import type { ProjectWrite } from '../ledger/project-write';
-import type { ParcelRow } from './rows';
+import { areaInM2, shownColumns, type ParcelRow, type TrailedParcel } from './rows';
 
-const selectParcel = (db: Sql, { id }: { id: string }) =>
-  db.selectFrom('parcels').selectAll().where('id', '=', id).execute();
-
-export async function findParcel({ tx, projectId }: ProjectWrite, id: string) {
-  const [row] = await selectParcel(tx, { id });
-  return row?.projectId === projectId ? row : undefined;
-}
-
-interface PageStart {
-  projectId: string;
-  changeNumber: number;
-  afterId: string;
-  limit: number;
-}
-
-export const selectChangedParcels = (db: Sql, start: PageStart) =>
-  db
+export const findParcelBy = (
+  { tx, projectId }: ProjectWrite,
+  key: 'id' | 'code' | 'requestId',
+  value: string,
+) =>
+  tx
     .selectFrom('parcels')
     .selectAll()
-    .where('projectId', '=', start.projectId)
-    .where((eb) => eb(eb.refTuple('changeNumber', 'id'), '>', eb.tuple(start.changeNumber, start.afterId)))
-    .orderBy('changeNumber')
-    .orderBy('id')
-    .limit(start.limit)
-    .execute();
+    .where('projectId', '=', projectId)
+    .where(key, '=', value)
+    .executeTakeFirst();
 
-export const selectRemovedIds = (db: Sql, range: { projectId: string; after: number; upTo: number }) =>
-  db
-    .selectFrom('goneParcels')
-    .select('id')
-    .where('projectId', '=', range.projectId)
-    .where('changeNumber', '>', range.after)
-    .where('changeNumber', '<=', range.upTo)
-    .execute();
+/** The project is checked here and not in the query, whose planner might walk all its parcels to find a few. */
+const byIdIn = <Row extends Pick<ParcelRow, 'id' | 'projectId'>>(projectId: string, rows: Row[]) =>
+  new Map(rows.filter((row) => row.projectId === projectId).map((row) => [row.id, row]));
+
+const withIds = (db: Sql, ids: readonly string[]) => db.selectFrom('parcels').where(among(db, 'id', ids));
+
+export const findHolders = async ({ tx, projectId }: ProjectWrite, ids: readonly string[]) =>
+  byIdIn(
+    projectId,
+    await withIds(tx, ids)
+      .select(['id', 'projectId', 'code', 'status', 'assigneeId', 'assigneeEmail'])
+      .execute(),
+  );
+
+/** For altering their work record: the outlines, which can be most of a row, are left out. */
+export const findWork = async ({ tx, projectId }: ProjectWrite, ids: readonly string[]) =>
+  byIdIn<TrailedParcel>(
+    projectId,
+    await withIds(tx, ids)
+      .select([...shownColumns.filter((column) => column !== 'polygonWkt'), 'trail'])
+      .select([areaInM2, sql.lit(null).as('polygonWkt')])
+      .execute(),
+  );
+
+export async function findWorkByCode(write: ProjectWrite, code: string): Promise<TrailedParcel | undefined> {
+  const row = await findParcelBy(write, 'code', code);
+  return row && { ...toParcel(row), trail: row.trail };
+}
 
 export async function countParcels(db: Sql, projectId: string) {
   const { count } = await db
@@ -48,21 +55,6 @@ export async function countParcels(db: Sql, projectId: string) {
   return count;
 }
 
-export const findParcelByCode = ({ tx, projectId }: ProjectWrite, code: string) =>
-  tx
-    .selectFrom('parcels')
-    .select('id')
-    .where('projectId', '=', projectId)
-    .where('code', '=', code)
-    .executeTakeFirst();
-
-export const selectAssignees = (db: Sql, ids: string[]) =>
-  db
-    .selectFrom('parcels')
-    .select(['id', 'projectId', 'code', 'assigneeId', 'assigneeEmail'])
-    .where('id', 'in', ids)
-    .execute();
-
 /** The caller has checked that the parcels are in the project. */
 export const updateParcels = (
   { tx, changeNumber }: ProjectWrite,
@@ -72,7 +64,7 @@ export const updateParcels = (
   tx
     .updateTable('parcels')
     .set({ ...fields, changeNumber })
-    .where('id', 'in', ids)
+    .where(among(tx, 'id', ids))
     .execute();
 
 export const assignRememberedParcels = (
@@ -95,21 +87,16 @@ export const unassignUnfinishedParcels = (
     .set({ assigneeId: null, changeNumber })
     .where('projectId', '=', projectId)
     .where('assigneeId', '=', assigneeId)
-    .where('status', 'in', statuses.filter(isUnfinished))
+    .where('status', 'in', unfinishedStatuses)
     .execute();
 
-export async function deleteParcel({ tx, projectId, changeNumber }: ProjectWrite, id: string) {
-  await tx.deleteFrom('parcels').where('id', '=', id).execute();
-  await tx.insertInto('goneParcels').values({ id, projectId, changeNumber }).execute();
-}
-
-export async function hasRecordedWork(db: Sql, projectId: string, parcelId: string) {
-  const entry = await db
+export async function hasRecordedWork({ tx, projectId }: ProjectWrite, parcelId: string) {
+  const entry = await tx
     .selectFrom('logEntries')
     .select('number')
     .where('projectId', '=', projectId)
     .where('parcelId', '=', parcelId)
-    .where('action', 'in', ['status_change', 'refused_completion'])
+    .where('action', 'in', workActions)
     .limit(1)
     .executeTakeFirst();
   return entry !== undefined;

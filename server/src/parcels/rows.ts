@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import {
   detailsOf,
   fromHundredths,
+  parcelSchema,
   toHundredths,
   unreported,
   untouchedWork,
@@ -9,14 +10,21 @@ import {
   type Parcel,
   type ParcelDetails,
 } from '@pestwork/core';
+import { sql } from 'kysely';
 import type { Tables } from '../database/tables';
 import type { ParcelBookkeeping } from '../database/tables/projects';
 import type { ProjectWrite } from '../ledger/project-write';
 
 export type ParcelRow = Tables['parcels'];
 
+export type TrailedParcel = Parcel & Pick<ParcelRow, 'trail'>;
+
+/** With `areaInM2`, these select a parcel in the shape of the API, which saves building thousands twice. */
+export const shownColumns = parcelSchema.omit({ areaM2: true }).keyof().options;
+export const areaInM2 = sql<number>`cast("areaHundredths" as double precision) / 100`.as('areaM2');
+
 export function toParcel(row: Omit<ParcelRow, keyof ParcelBookkeeping> & Partial<ParcelBookkeeping>): Parcel {
-  const { areaHundredths, assigneeEmail, requestId, changeNumber, ...shown } = row;
+  const { areaHundredths, assigneeEmail, requestId, trail, changeNumber, ...shown } = row;
   return Object.assign(shown, { areaM2: fromHundredths(areaHundredths) });
 }
 
@@ -27,13 +35,17 @@ export const detailColumns = ({ areaM2, ...details }: ParcelDetails) => ({
 
 export type NewParcel = GivenDetails & Partial<Pick<ParcelRow, 'assigneeId' | 'assigneeEmail'>>;
 
-export const COUNTER_DIGITS = 4;
+const COUNTER_DIGITS = 4;
 
 /**
  * The ids of parcels made together share a random stem and count up in hex, which keeps them in the order
  * given, close together in the index, and small once compressed.
  */
-export const newIdStem = () => randomUUID().slice(0, -COUNTER_DIGITS);
+export function idMaker() {
+  const stem = randomUUID().slice(0, -COUNTER_DIGITS);
+  let made = 0;
+  return () => stem + (made++).toString(16).padStart(COUNTER_DIGITS, '0');
+}
 
 /** What all the parcels that one write adds have in common. */
 export const pendingFields = ({ projectId, userId, now, changeNumber }: ProjectWrite) => ({
@@ -41,18 +53,15 @@ export const pendingFields = ({ projectId, userId, now, changeNumber }: ProjectW
   updatedBy: userId,
   updatedAt: now,
   changeNumber,
-  requestId: null,
-  noteBy: null,
-  noteAt: null,
   ...unreported,
   ...untouchedWork,
 });
 
 /** What differs from one new parcel to the next. */
 export function ownFields(parcels: readonly NewParcel[]) {
-  const stem = newIdStem();
-  return parcels.map((parcel, index) => ({
-    id: stem + index.toString(16).padStart(COUNTER_DIGITS, '0'),
+  const nextId = idMaker();
+  return parcels.map((parcel) => ({
+    id: nextId(),
     ...detailColumns(detailsOf(parcel)),
     assigneeId: parcel.assigneeId ?? null,
     assigneeEmail: parcel.assigneeEmail ?? null,

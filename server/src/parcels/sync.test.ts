@@ -5,7 +5,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { pull, refusalOf, serverForSuite, setUpCrew } from '../testing/crew';
 import { databaseKinds } from '../testing/databases';
-import { PARCELS_PER_PAGE } from './sync';
+import { PARCELS_PER_PAGE } from './pages';
 
 /** What a phone holds, and its next poll. */
 function mirrorOf(user, projectId) {

@@ -1,48 +1,51 @@
 import { randomUUID } from 'node:crypto';
 import type { BodyOf, Endpoints } from '@pestwork/core';
 import { lockAccount } from '../access/account-lock';
-import type { Sql } from '../database/sql';
-import { logAction } from '../ledger/log';
 import type { UserContext } from '../access/context';
 import { insertMembership } from '../access/member-queries';
-import { findRequestedProject, insertProject } from './queries';
-import { projectAsSeenBy } from './read';
+import type { Sql } from '../database/sql';
+import { logAction } from '../ledger/log';
 import type { ProjectWrite } from '../ledger/project-write';
+import { requireRoomForProject } from '../limits/quota';
+import { findRequestedProject, insertProject, type ProjectRow } from './queries';
+import { projectAsSeenBy } from './read';
 
 type NewProject = BodyOf<Endpoints['createProject']>;
-type Owner = Pick<UserContext, 'user' | 'now'>;
 
-/** Makes the project and runs `fill` on it, unless this request has made one already. */
-export async function foundProject(
+/** Makes a project that has no members yet, so that nobody sees it before `admitOwner`. */
+export async function draftProject(
   tx: Sql,
-  { user, now }: Owner,
-  fields: NewProject,
-  fill?: (write: ProjectWrite) => Promise<void>,
-) {
-  const userId = user.id;
-  // The lock on the account makes a retry wait for the first request, and then find its project.
-  await lockAccount(tx, userId);
-  const earlier = fields.requestId && (await findRequestedProject(tx, userId, fields.requestId));
-  if (earlier) return projectAsSeenBy(tx, { projectId: earlier.id, userId });
-
-  const write = { tx, projectId: randomUUID(), changeNumber: 1, userId, now };
-  const { projectId, changeNumber } = write;
+  { user, now }: UserContext,
+  fields: NewProject & Partial<Pick<ProjectRow, 'choicesHash' | 'discardAfter'>>,
+): Promise<ProjectWrite> {
+  await requireRoomForProject(tx, user.id);
+  const [projectId, changeNumber] = [randomUUID(), 1];
   await insertProject(tx, {
     ...fields,
     id: projectId,
-    ownerId: userId,
-    requestId: fields.requestId ?? null,
-    crop: fields.crop ?? null,
-    defaultPesticide: fields.defaultPesticide ?? null,
+    ownerId: user.id,
     changeNumber,
     createdAt: now,
     updatedAt: now,
   });
+  return { tx, projectId, changeNumber, userId: user.id, now };
+}
+
+export async function admitOwner(write: ProjectWrite) {
+  const { tx, projectId, userId, now } = write;
   await insertMembership(tx, { projectId, userId, role: 'owner', joinedAt: now });
   await logAction(write, 'create_project');
-  await fill?.(write);
-  return projectAsSeenBy(tx, { projectId, userId });
 }
 
 export const createProject = (context: UserContext, fields: NewProject) =>
-  context.database.write((tx) => foundProject(tx, context, fields));
+  context.database.write(async (tx) => {
+    const userId = context.user.id;
+    // The lock on the account makes a retry wait for the first request, and then find its project.
+    await lockAccount(tx, userId);
+    const earlier = await findRequestedProject(tx, userId, fields.requestId);
+    if (earlier) return projectAsSeenBy(tx, { projectId: earlier.id, userId });
+
+    const write = await draftProject(tx, context, fields);
+    await admitOwner(write);
+    return projectAsSeenBy(tx, write);
+  });

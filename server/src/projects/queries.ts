@@ -1,4 +1,4 @@
-import type { Updateable } from 'kysely';
+import type { Insertable, Updateable } from 'kysely';
 import type { Sql } from '../database/sql';
 import type { Tables } from '../database/tables';
 import type { MemberKey } from '../access/role-queries';
@@ -11,6 +11,17 @@ const projectsOf = (db: Sql, userId: string) =>
     .innerJoin('projects', 'projects.id', 'memberships.projectId')
     .select(['id', 'ownerId', 'name', 'type', 'crop', 'startDate', 'endDate', 'defaultPesticide'])
     .select(['createdAt', 'updatedAt', 'role'])
+    .select((eb) =>
+      eb
+        .selectFrom('decisions')
+        .select(({ fn }) => fn.countAll<number>().as('count'))
+        .whereRef('decisions.projectId', '=', 'projects.id')
+        .where('state', '=', 'waiting')
+        .where('role', '=', 'owner')
+        .$asScalar()
+        .$notNull()
+        .as('toDecide'),
+    )
     .where('userId', '=', userId);
 
 export const selectProjects = (db: Sql, { userId }: { userId: string }) =>
@@ -34,15 +45,18 @@ export const selectTally = (db: Sql, { projectId }: { projectId: string }) =>
 export const findProject = (db: Sql, projectId: string) =>
   db.selectFrom('projects').selectAll().where('id', '=', projectId).executeTakeFirstOrThrow();
 
-export const findRequestedProject = (db: Sql, ownerId: string, requestId: string) =>
-  db
+export async function findRequestedProject(db: Sql, ownerId: string, requestId?: string) {
+  if (!requestId) return undefined;
+  return db
     .selectFrom('projects')
-    .select('id')
+    .select(['id', 'choicesHash'])
     .where('ownerId', '=', ownerId)
     .where('requestId', '=', requestId)
     .executeTakeFirst();
+}
 
-export const insertProject = (tx: Sql, row: ProjectRow) => tx.insertInto('projects').values(row).execute();
+export const insertProject = (tx: Sql, row: Insertable<ProjectRow>) =>
+  tx.insertInto('projects').values(row).execute();
 
 export const updateProject = (tx: Sql, projectId: string, fields: Updateable<ProjectRow>) =>
   tx.updateTable('projects').set(fields).where('id', '=', projectId).execute();

@@ -12,15 +12,13 @@ import type { Sql } from '../database/sql';
 import type { ProjectContext, UserContext } from '../access/context';
 import { selectFormerMembers, selectMembers } from '../access/member-queries';
 import type { MemberKey } from '../access/role-queries';
+import { findLastRestore } from '../ledger/restores';
 import { selectProject, selectProjects, selectTally } from './queries';
 
-async function withProgress(
-  db: Sql,
-  project: Omit<Project, keyof ProjectFigures | 'toDecide'>,
-): Promise<Project> {
+async function withProgress(db: Sql, project: Omit<Project, keyof ProjectFigures>): Promise<Project> {
   const tally = emptyTally();
   for (const { status, ...line } of await selectTally(db, { projectId: project.id })) tally[status] = line;
-  return { ...project, ...projectFiguresOf(progressOfTally(tally)), toDecide: 0 };
+  return { ...project, ...projectFiguresOf(progressOfTally(tally)) };
 }
 
 export async function projectAsSeenBy(db: Sql, member: MemberKey) {
@@ -47,6 +45,7 @@ export async function readProject({
   ]);
   return {
     project,
+    restore: await findLastRestore(database.read, project.createdAt),
     formerMembers,
     members: members.map(({ userId, displayName, organisation, role, joinedAt, lastSeenAt }) => {
       const online = lastSeenAt !== null && isPresent(lastSeenAt, Date.parse(now));

@@ -1,9 +1,12 @@
 import { endpoints } from '@pestwork/core';
 import type { FastifyInstance } from 'fastify';
 import { route } from '../http/route';
+import { takeTurn } from '../http/take-turn';
 import { createProject } from './create';
-import { deleteProject, editProject } from './edit';
+import { editProject } from './edit';
 import { readProject } from './read';
+import { deleteProject, dismissDeletedProject, sweepProjects } from './removal';
+import { keepSweeping } from './sweeper';
 
 export function projectRoutes(app: FastifyInstance) {
   route(app, endpoints.createProject, async (context, { body }) => ({
@@ -13,5 +16,11 @@ export function projectRoutes(app: FastifyInstance) {
   route(app, endpoints.editProject, async (context, { body }) => ({
     project: await editProject(context, body),
   }));
-  route(app, endpoints.deleteProject, deleteProject);
+  route(app, endpoints.deleteProject, (context, { request }) =>
+    takeTurn(context, request, () => deleteProject(context)),
+  );
+  route(app, endpoints.dismissDeletedProject, (context, { params }) =>
+    dismissDeletedProject(context, params.deletedId),
+  );
+  keepSweeping(app, sweepProjects);
 }

@@ -1,44 +1,79 @@
-import { isUnfinished, statuses } from '@pestwork/core';
-import { sql } from 'kysely';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { carriedOver, Refusal, takenInto, type NextRound } from '@pestwork/core';
+import type { ProjectContext } from '../access/context';
+import { inChunks, insertRows } from '../database/bulk';
+import type { Database } from '../database/database';
+import type { Position } from '../ledger/cursors';
 import type { ProjectWrite } from '../ledger/project-write';
-import { COUNTER_DIGITS, newIdStem, pendingFields, type ParcelRow } from '../parcels/rows';
+import { BEGINNING, measurePage, selectRemovedIds, selectRowsOn } from '../parcels/pages';
+import { detailColumns, idMaker, pendingFields, toParcel } from '../parcels/rows';
+import { deleteCopies, selectStatuses, sumParcelBytes } from './queries';
 
-const groundColumns = ['code', 'address', 'areaHundredths', 'lat', 'lng', 'polygonWkt'] as const;
+const PARCELS_PER_SLICE = 500;
 
-interface Source {
-  sourceId: string;
-  onlyUnfinished: boolean;
-  /** Who keeps their parcels. With nobody, imported assignees who have yet to join are dropped too. */
-  assigneeIds: string[];
+/** Settles the ids of the copies, in the order of their originals, and what they will take of the quota. */
+export async function planCopy({ database, projectId, latestChange }: ProjectContext, round: NextRound) {
+  const takes = takenInto(round);
+  const ids = (await selectStatuses(database.read, projectId)).filter(takes).map(({ id }) => id);
+  if (ids.length === 0) throw new Refusal('no_parcels_to_copy');
+
+  const nextId = idMaker();
+  const copyIds = new Map<string, string>();
+  function copyIdOf(id: string) {
+    const copyId = copyIds.get(id) ?? nextId();
+    copyIds.set(id, copyId);
+    return copyId;
+  }
+
+  let bytes = 0;
+  for (const chunk of inChunks(ids.sort())) {
+    await nextTurn();
+    chunk.forEach(copyIdOf);
+    bytes += await sumParcelBytes(database.read, chunk);
+  }
+  return { projectId, latestChange, round, takes, copyIdOf, bytes };
 }
 
-/** Copies another project's parcels as pending ones, without their leaving the database. */
-export function copyParcels(write: ProjectWrite, { sourceId, onlyUnfinished, assigneeIds }: Source) {
-  const { tx } = write;
-  const place = sql`row_number() over (order by id) - 1`;
-  const counter =
-    tx.kind === 'sqlite'
-      ? sql`format(${`%0${COUNTER_DIGITS}x`}, ${place})`
-      : sql`lpad(to_hex(${place}), ${COUNTER_DIGITS}, '0')`;
-  const made = {
-    id: sql`${newIdStem()} || ${counter}`,
-    ...pendingFields(write),
-    ...(assigneeIds.length > 0 && {
-      assigneeId: sql`case when "assigneeId" in (${sql.join(assigneeIds)}) then "assigneeId" end`,
-      assigneeEmail: sql.ref('assigneeEmail'),
-    }),
-  };
+type CopyPlan = Awaited<ReturnType<typeof planCopy>>;
 
-  return tx
-    .insertInto('parcels')
-    .columns([...groundColumns, ...(Object.keys(made) as (keyof ParcelRow)[])])
-    .expression(
-      tx
-        .selectFrom('parcels')
-        .select(groundColumns)
-        .select(Object.entries(made).map(([column, value]) => sql`${value}`.as(`new_${column}`)))
-        .where('projectId', '=', sourceId)
-        .$if(onlyUnfinished, (query) => query.where('status', 'in', statuses.filter(isUnfinished))),
-    )
-    .execute();
+async function copyPage(plan: CopyPlan, draft: ProjectWrite, from: Position, latestChange: number) {
+  const { projectId, round, takes, copyIdOf } = plan;
+  const { tx } = draft;
+  const page = await measurePage(tx, { projectId, latestChange }, from, PARCELS_PER_SLICE);
+  const rows = await selectRowsOn(tx, page);
+
+  // By code too: an altered parcel may have taken the code of one whose own change is yet to come.
+  const altered = rows.filter(({ changeNumber }) => changeNumber > plan.latestChange);
+  const outdatedIds = [...altered.map(({ id }) => id), ...(await selectRemovedIds(tx, page))];
+  await deleteCopies(draft, 'id', outdatedIds.map(copyIdOf));
+  await deleteCopies(
+    draft,
+    'code',
+    altered.map(({ code }) => code),
+  );
+
+  const copies = rows.filter(takes).map((row) => {
+    const { details, ...state } = carriedOver(toParcel(row), round);
+    const assigneeEmail = round.withTeam ? row.assigneeEmail : null;
+    return { id: copyIdOf(row.id), assigneeEmail, ...detailColumns(details), ...state };
+  });
+  const { status, statusReason, ...shared } = pendingFields(draft);
+  await insertRows(tx, 'parcels', copies, shared);
+  return page.reached;
+}
+
+/**
+ * Follows the earlier project page by page, as a phone does, so its crew can work on. Gives the step that
+ * takes their last changes under its lock, after which the copy is of one moment.
+ */
+export async function copyInSlices(database: Database, plan: CopyPlan, draft: Omit<ProjectWrite, 'tx'>) {
+  async function follow(from: Position, copyFrom: (from: Position) => Promise<Position>): Promise<Position> {
+    const reached = await copyFrom(from);
+    return reached.lastId ? follow(reached, copyFrom) : reached;
+  }
+  const reached = await follow(BEGINNING, (from) =>
+    database.write((tx) => copyPage(plan, { ...draft, tx }, from, plan.latestChange), { durable: false }),
+  );
+  return ({ tx, changeNumber }: ProjectWrite) =>
+    follow(reached, (from) => copyPage(plan, { ...draft, tx }, from, changeNumber));
 }

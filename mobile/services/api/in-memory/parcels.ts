@@ -1,15 +1,22 @@
 import {
+  codesMadeAt,
   detailsOf,
+  differsFrom,
+  editedDetails,
   fromHundredths,
+  isSamePaddy,
   limits,
+  parcelIdsOf,
+  planAssignment,
   Refusal,
   toHundredths,
   unreported,
   untouchedWork,
-  type Assignment,
+  workActions,
   type GivenDetails,
   type Parcel,
   type parcelEndpoints,
+  type Shares,
 } from '@pestwork/core';
 import {
   aboutParcel,
@@ -29,49 +36,73 @@ export type NewParcel = GivenDetails & Partial<Pick<Parcel, 'assigneeId'>>;
 
 const asStored = (parcel: Parcel) => ({ ...parcel, areaM2: fromHundredths(toHundredths(parcel.areaM2)) });
 
-export function insertParcel(scope: Pick<InProject, 'records' | 'project' | 'user'>, details: NewParcel) {
-  const { records, project, user } = scope;
-  return saveParcel(
-    project,
-    asStored({
-      ...detailsOf(details),
-      assigneeId: details.assigneeId ?? null,
-      noteBy: null,
-      noteAt: null,
-      ...unreported,
-      ...untouchedWork,
-      id: records.newId('parcel'),
-      projectId: project.fields.id,
-      updatedBy: user.id,
-      updatedAt: records.now(),
-    }),
+export function insertParcel(
+  { records, project, user }: Pick<InProject, 'records' | 'project' | 'user'>,
+  details: NewParcel,
+  state: Partial<Parcel> = {},
+) {
+  const parcel = asStored({
+    id: records.newId('parcel'),
+    projectId: project.fields.id,
+    ...detailsOf(details),
+    assigneeId: details.assigneeId ?? null,
+    ...untouchedWork,
+    ...unreported,
+    updatedBy: user.id,
+    updatedAt: records.now(),
+    ...state,
+  });
+  return saveParcel(project, parcel);
+}
+
+export const parcelWithCode = (project: ProjectRecord, code: string) =>
+  [...project.parcels.values()].find((parcel) => parcel.code === code);
+
+function requireFreeCode(project: ProjectRecord, code: string) {
+  if (parcelWithCode(project, code)) throw new Refusal('code_taken');
+  return code;
+}
+
+function makeFreeCode({ records, project }: InProject) {
+  for (const codes = codesMadeAt(records.now()); ;) {
+    const code = codes.next().value;
+    if (!parcelWithCode(project, code)) return code;
+  }
+}
+
+function addByHand(scope: InProject, details: NewParcel, state?: Partial<Parcel>) {
+  if (scope.project.parcels.size >= limits.parcelsPerProject) throw new Refusal('project_full');
+  const parcel = insertParcel(scope, details, state);
+  writeLog(scope, 'add_parcel', aboutParcel(parcel));
+  return parcel;
+}
+
+export function bringBackParcel(scope: InProject, id: string, code: string) {
+  const [removed, namesake] = [scope.project.removed.get(id), parcelWithCode(scope.project, code)];
+  if (!removed || (namesake && isSamePaddy(removed, namesake))) return namesake;
+  const parcel = addByHand(
+    scope,
+    { ...detailsOf(removed), code: namesake ? makeFreeCode(scope) : code },
+    { id },
   );
+  scope.project.removed.delete(id);
+  return parcel;
 }
 
-function requireFreeCode(project: ProjectRecord, code: string, ownId?: string) {
-  const taken = [...project.parcels.values()].some((parcel) => parcel.code === code && parcel.id !== ownId);
-  if (taken) throw new Refusal('code_taken');
-}
-
-function assign(scope: InProject, shares: Assignment[]) {
-  const { project } = scope;
-  for (const { assigneeId, parcelIds } of shares) {
-    if (assigneeId !== null && !project.members.has(assigneeId)) throw new Refusal('assignee_not_member');
-    for (const id of parcelIds) found(project.parcels.get(id));
+function assign(scope: InProject, request: Shares) {
+  const { records, project } = scope;
+  const named = (userId: string) => ({ userId, displayName: records.nameOf(userId) ?? '' });
+  const listed = parcelIdsOf(request.shares).flatMap((id) => project.parcels.get(id) ?? []);
+  const { grants, reply } = planAssignment(request, new Map(listed.map((parcel) => [parcel.id, parcel])), {
+    members: [...project.members.keys()].map(named),
+    formerMembers: [...project.formerMemberIds].map(named),
+  });
+  for (const { assigneeId, given, entry } of grants) {
+    for (const parcel of given)
+      if (parcel.assigneeId !== assigneeId) saveParcel(project, { ...parcel, assigneeId });
+    if (entry) writeLog(scope, 'assign', entry);
   }
-  let assigned = 0;
-  for (const { assigneeId, parcelIds } of shares) {
-    const moved = [...new Set(parcelIds)]
-      .map((id) => found(project.parcels.get(id)))
-      .filter((parcel) => parcel.assigneeId !== assigneeId)
-      .map((parcel) => saveParcel(project, { ...parcel, assigneeId }));
-    const [first] = moved;
-    if (!first) continue;
-    assigned += moved.length;
-    const named = moved.length === 1 && aboutParcel(first);
-    writeLog(scope, 'assign', { subjectId: assigneeId, count: moved.length, ...named });
-  }
-  return { assigned };
+  return reply;
 }
 
 export const parcelHandlers: Pick<Handlers, keyof typeof parcelEndpoints> = {
@@ -92,19 +123,21 @@ export const parcelHandlers: Pick<Handlers, keyof typeof parcelEndpoints> = {
     };
   },
 
-  addParcel(scope, { body }) {
-    requireFreeCode(scope.project, body.code);
-    if (scope.project.parcels.size >= limits.parcelsPerProject) throw new Refusal('project_full');
-    const parcel = insertParcel(scope, body);
-    writeLog(scope, 'add_parcel', aboutParcel(parcel));
+  addParcel(scope, { body: { requestId, ...fields } }) {
+    const { project } = scope;
+    const earlier = requestId && project.parcels.get(project.addedBy.get(requestId) ?? '');
+    if (earlier) return { parcel: earlier };
+    const code = fields.code ? requireFreeCode(project, fields.code) : makeFreeCode(scope);
+    const parcel = addByHand(scope, { ...fields, code });
+    if (requestId) project.addedBy.set(requestId, parcel.id);
     return { parcel };
   },
 
   editParcel(scope, { parcelId, body }) {
     const before = found(scope.project.parcels.get(parcelId));
-    const parcel = asStored({ ...before, ...sentFields(body) });
-    requireFreeCode(scope.project, parcel.code, parcelId);
-    if (parcel.lat !== before.lat || parcel.lng !== before.lng) parcel.polygonWkt = null;
+    const parcel = asStored({ ...before, ...editedDetails(before, body) });
+    if (!differsFrom(before, parcel)) return { parcel };
+    if (parcel.code !== before.code) requireFreeCode(scope.project, parcel.code);
     writeLog(scope, 'edit_parcel', aboutParcel(parcel));
     return { parcel: saveParcel(scope.project, parcel) };
   },
@@ -112,13 +145,16 @@ export const parcelHandlers: Pick<Handlers, keyof typeof parcelEndpoints> = {
   removeParcel(scope, { parcelId }) {
     const { project } = scope;
     const parcel = found(project.parcels.get(parcelId));
-    const worked = project.log.some((entry) => entry.parcelId === parcelId && entry.toStatus !== null);
+    const worked = project.log.some(
+      (entry) => entry.parcelId === parcelId && workActions.includes(entry.action),
+    );
     if (worked) throw new Refusal('parcel_has_work');
     project.parcels.delete(parcelId);
+    project.removed.set(parcelId, parcel);
     markWritten(project, parcelId);
     writeLog(scope, 'remove_parcel', aboutParcel(parcel));
   },
 
-  assignParcels: (scope, { body }) => assign(scope, [body]),
-  assignShares: (scope, { body }) => assign(scope, body.shares),
+  assignParcels: (scope, { body }) => assign(scope, { shares: [body] }),
+  assignShares: (scope, { body }) => assign(scope, body),
 };

@@ -1,24 +1,37 @@
 import {
+  carriedOver,
+  choicesOf,
+  differsFrom,
   isPresent,
-  isUnfinished,
   parseInput,
   progressOf,
   projectDatesSchema,
   projectFiguresOf,
   Refusal,
+  takenInto,
   tidyJoinCode,
   type BodyOf,
   type Endpoints,
   type Project,
   type projectEndpoints,
 } from '@pestwork/core';
+import { correctionHandlers } from './corrections';
+import { decisionHandlers } from './decisions';
 import { insertParcel } from './parcels';
-import { roleIn, sentFields, writeLog, type Handlers, type ProjectRecord, type SignedIn } from './records';
+import {
+  roleIn,
+  sentFields,
+  writeLog,
+  type Handlers,
+  type ProjectRecord,
+  type Records,
+  type SignedIn,
+} from './records';
 import { allWorkingInvitations } from './team';
 
 function seenBy({ user }: SignedIn, project: ProjectRecord): Project {
   const role = roleIn(project, user.id);
-  const toDecide = role === 'owner' ? project.unsettled.size : 0;
+  const toDecide = role === 'owner' ? project.decisions.filter(({ state }) => state === 'waiting').length : 0;
   return { ...project.fields, role, toDecide, ...projectFiguresOf(progressOf(project.parcels.values())) };
 }
 
@@ -47,10 +60,13 @@ function openProject(scope: SignedIn, body: BodyOf<Endpoints['createProject']>) 
     members: new Map(),
     formerMemberIds: new Set(),
     parcels: new Map(),
+    removed: new Map(),
+    addedBy: new Map(),
     changeNumber: 0,
     writtenAt: new Map(),
     log: [],
-    unsettled: new Set(),
+    decisions: [],
+    corrections: new Map(),
     invitations: new Map(),
     locations: new Map(),
   };
@@ -60,7 +76,18 @@ function openProject(scope: SignedIn, body: BodyOf<Endpoints['createProject']>) 
   return project;
 }
 
+export function removeProject(records: Records, { fields: { id, name, ownerId }, members }: ProjectRecord) {
+  for (const userId of members.keys()) {
+    if (userId !== ownerId)
+      records.deletionNotices.unshift({ userId, project: { id, name, deletedAt: records.now() } });
+  }
+  records.projects.delete(id);
+}
+
 export const projectHandlers: Pick<Handlers, keyof typeof projectEndpoints> = {
+  ...correctionHandlers,
+  ...decisionHandlers,
+
   listProjects(scope) {
     const { records, user } = scope;
     const mine = [...records.projects.values()].filter(({ members }) => members.has(user.id));
@@ -71,7 +98,20 @@ export const projectHandlers: Pick<Handlers, keyof typeof projectEndpoints> = {
         projectName: project.fields.name,
         inviterName: records.nameOf(invitation.createdBy) ?? '',
       }));
-    return { ...records.stamp(), projects: mine.reverse().map((each) => seenBy(scope, each)), invitations };
+    return {
+      ...records.stamp(),
+      projects: mine.reverse().map((each) => seenBy(scope, each)),
+      invitations,
+      deletedProjects: records.deletionNotices
+        .filter(({ userId }) => userId === user.id)
+        .map(({ project }) => project),
+    };
+  },
+
+  dismissDeletedProject({ records, user }, { deletedId }) {
+    records.deletionNotices = records.deletionNotices.filter(
+      ({ userId, project }) => userId !== user.id || project.id !== deletedId,
+    );
   },
 
   createProject: (scope, { body }) => ({
@@ -108,12 +148,14 @@ export const projectHandlers: Pick<Handlers, keyof typeof projectEndpoints> = {
         joinedAt,
         online: lastSeen !== null && isPresent(lastSeen, records.nowMs()),
       })),
+      restore: null,
       formerMembers: [...project.formerMemberIds].map(named),
     };
   },
 
   editProject(scope, { body }) {
     const { records, project } = scope;
+    if (!differsFrom(project.fields, body)) return { project: seenBy(scope, project) };
     const edited = { ...project.fields, ...sentFields(body), updatedAt: records.now() };
     parseInput(projectDatesSchema, edited);
     project.fields = edited;
@@ -121,23 +163,22 @@ export const projectHandlers: Pick<Handlers, keyof typeof projectEndpoints> = {
     return { project: seenBy(scope, project) };
   },
 
-  deleteProject({ records, project }) {
-    records.projects.delete(project.fields.id);
-  },
+  deleteProject: ({ records, project }) => removeProject(records, project),
 
   startNextRound(scope, { body }) {
+    const choices = choicesOf(body);
     const earlier = madeEarlier(scope, body.requestId);
-    if (earlier) return { project: seenBy(scope, earlier) };
-    const project = openProject(scope, { ...scope.project.fields, ...body });
+    if (earlier)
+      return { project: seenBy(scope, earlier), otherChoices: (earlier.choices ?? choices) !== choices };
+    const taken = [...scope.project.parcels.values()].filter(takenInto(body));
+    if (taken.length === 0) throw new Refusal('no_parcels_to_copy');
+
+    const project = Object.assign(openProject(scope, { ...scope.project.fields, ...body }), { choices });
     if (body.withTeam) scope.project.members.forEach((_, userId) => admit(scope, project, userId));
-    for (const parcel of scope.project.parcels.values()) {
-      if (body.parcels === 'unfinished' && !isUnfinished(parcel.status)) continue;
-      const staysAssigned = body.withTeam && project.members.has(parcel.assigneeId ?? '');
-      insertParcel(
-        { ...scope, project },
-        { ...parcel, assigneeId: staysAssigned ? parcel.assigneeId : null },
-      );
+    for (const { details, ...state } of taken.map((parcel) => carriedOver(parcel, body))) {
+      if (!project.members.has(state.assigneeId ?? '')) state.assigneeId = null;
+      insertParcel({ ...scope, project }, details, state);
     }
-    return { project: seenBy(scope, project) };
+    return { project: seenBy(scope, project), otherChoices: false };
   },
 };

@@ -2,9 +2,11 @@ import {
   Refusal,
   type Actor,
   type BodyOf,
-  type ChangeOutcome,
+  type DecisionState,
+  type DeletedProject,
   type EndpointName,
   type Endpoints,
+  type FirstAnswer,
   type HistoryEntry,
   type Invitation,
   type LogAction,
@@ -23,16 +25,23 @@ export type ProjectFields = Omit<Project, 'role' | 'toDecide' | keyof ProjectFig
 export interface ProjectRecord {
   fields: ProjectFields;
   requestId: string | undefined;
+  /** What a next round was asked to copy. */
+  choices?: string;
   /** By user id, in joining order. */
   members: Map<string, { joinedAt: string; lastSeen: string | null }>;
   formerMemberIds: Set<string>;
   parcels: Map<string, Parcel>;
+  removed: Map<string, Parcel>;
+  /** Request id to the parcel that it added. */
+  addedBy: Map<string, string>;
   changeNumber: number;
   /** The change number of each parcel's last write, removed parcels included. */
   writtenAt: Map<string, number>;
   log: HistoryEntry[];
-  /** Ids of the refused completions that wait for the owner. */
-  unsettled: Set<string>;
+  /** Refused completions and requests for a reset, oldest first. */
+  decisions: { entry: HistoryEntry; actionId: string; state: DecisionState }[];
+  /** By request id. */
+  corrections: Map<string, { content: string; corrected: number; correctedAt: string }>;
   invitations: Map<string, Invitation>;
   locations: Map<string, Omit<MemberLocation, 'displayName'>>;
 }
@@ -43,7 +52,9 @@ export class Records {
   readonly tokens = new Map<string, string>();
   readonly projects = new Map<string, ProjectRecord>();
   /** By action id. */
-  readonly outcomes = new Map<string, ChangeOutcome & { userId: string; content: string }>();
+  readonly outcomes = new Map<string, FirstAnswer>();
+  /** Newest first. */
+  deletionNotices: { userId: string; project: DeletedProject }[] = [];
   readonly databaseId = 'in-memory';
   private lastId = 0;
 
@@ -106,6 +117,9 @@ export function saveParcel(project: ProjectRecord, parcel: Parcel) {
   markWritten(project, parcel.id);
   return parcel;
 }
+
+export const waitingOn = ({ decisions }: ProjectRecord, parcelId: string) =>
+  decisions.filter(({ entry, state }) => state === 'waiting' && entry.parcelId === parcelId);
 
 export const aboutParcel = ({ id, code }: Parcel) => ({ parcelId: id, parcelCode: code });
 

@@ -48,7 +48,7 @@ export const shareColors = [
 
 export const brandGradient = [colors.ember, colors.brand] as const;
 
-export const fonts = { regular: 'Pretendard-Regular', bold: 'Pretendard-Bold' } as const;
+export const fonts = { regular: 'App-Regular', bold: 'App-Bold' } as const;
 
 export const sizes = { target: 48, field: 52, readable: 640 } as const;
 

@@ -1,12 +1,13 @@
 import type { Parcel } from '../api/parcels';
-import { fromHundredths, toHundredths } from './area';
+import { fromHundredths, sumAreaM2, toHundredths } from './area';
 import { groupBy } from './group-by';
 import { groupParcels, type Groupable, type Grouping, type ParcelGroup } from './groupings';
 import { koreanDay } from './korean-time';
-import { statuses, type Status } from './transitions';
+import { isUnfinished, statuses, type Status } from './transitions';
 
 export * from './groupings';
 export * from './namesakes';
+export * from './pace';
 
 /** A count of parcels and their area, in hundredths of a m², for each status. */
 export type Tally = Record<Status, { count: number; hundredths: number }>;
@@ -58,6 +59,11 @@ export function progressOf(parcels: Iterable<Counted>): Progress {
     line.hundredths += toHundredths(parcel.areaM2);
   }
   return progressOfTally(tally);
+}
+
+export function leftToDo(progress: Progress | undefined) {
+  const lines = progress ? statuses.filter(isUnfinished).map((status) => progress.byStatus[status]) : [];
+  return { count: lines.reduce((sum, line) => sum + line.count, 0), areaM2: sumAreaM2(lines) };
 }
 
 export type GroupProgress<T> = ParcelGroup<T> & { progress: Progress };

@@ -1,5 +1,8 @@
+import { parcelTextLimits, parcelTexts, perParcelText } from '@pestwork/core';
 import { expect, test } from 'vitest';
-import { expectRefusal, type World } from './world';
+import { expectRefusal, JULY_JOB, type World } from './world';
+
+const GROUND = { areaM2: 3000, lat: 36, lng: 127 };
 
 export function parcelContract(world: World) {
   test('a cursor gives only what was written or removed since', async () => {
@@ -29,6 +32,39 @@ export function parcelContract(world: World) {
     await owner.api.changeStatus({ parcelId, body: world.change('completed') });
     await owner.api.changeStatus({ parcelId, body: world.change('pending', { version: 2 }) });
     await expectRefusal(owner.api.removeParcel({ projectId, parcelId }), 'parcel_has_work');
+  });
+
+  test.each(parcelTexts)(
+    '%s is limited, outlives an edit and a next round, and can be cleared',
+    async (name) => {
+      const { owner, pilot, projectId, parcel: bare } = await world.startJob();
+      const texts = perParcelText((each) => each.padEnd(parcelTextLimits[each], '논'));
+      const add = (body) => owner.api.addParcel({ projectId, body: { ...GROUND, ...body } });
+      await expect(add({ [name]: `${texts[name]}!` })).rejects.toMatchObject({
+        fields: { [name]: `too_long:${parcelTextLimits[name]}` },
+      });
+      const { id: parcelId } = (await add(texts)).parcel;
+      await owner.api.editParcel({ projectId, parcelId, body: { areaM2: 5 } });
+      const body = { ...JULY_JOB, parcels: 'all', parcelIds: [parcelId], withTeam: true } as const;
+      const { project } = await owner.api.startNextRound({ projectId, body });
+
+      expect(bare[name]).toBeNull();
+      expect((await pilot.api.listParcels({ projectId: project.id })).parcels).toMatchObject([texts]);
+      expect(
+        (await owner.api.editParcel({ projectId, parcelId, body: { [name]: ' ' } })).parcel,
+      ).toMatchObject({ ...texts, [name]: null });
+    },
+  );
+
+  test('a parcel without a code gets one of its own, and a retried add makes one parcel', async () => {
+    const { owner, projectId } = await world.startJob();
+    const add = async (body) =>
+      (await owner.api.addParcel({ projectId, body: { ...GROUND, ...body } })).parcel;
+    const first = await add({ requestId: 'order-1' });
+    expect(first.code).toMatch(/^P\d{6}-\d{6}$/);
+    expect((await add({ code: ' ' })).code).toBe(`${first.code}-2`);
+    expect(await add({ requestId: 'order-1', code: 'Typed on the retry' })).toEqual(first);
+    expect((await owner.api.listParcels({ projectId })).parcels).toHaveLength(3);
   });
 
   test('assignment is all or nothing, is logged, and leaves versions alone', async () => {

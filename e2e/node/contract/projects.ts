@@ -1,9 +1,16 @@
 import { expect, test } from 'vitest';
+import { correctionContract } from './corrections';
+import { decisionContract } from './decisions';
+import { handOverContract } from './hand-overs';
 import { expectRefusal, JULY_JOB, type World } from './world';
 
 const AUGUST = { name: 'Second round', startDate: '2027-08-04', endDate: '2027-08-06' };
 
 export function projectContract(world: World) {
+  handOverContract(world);
+  correctionContract(world);
+  decisionContract(world);
+
   test('a retried create makes one project, and the list is newest first', async () => {
     const { api } = await world.signUp('Lead');
     const body = { ...JULY_JOB, requestId: 'first-try' };
@@ -64,6 +71,59 @@ export function projectContract(world: World) {
     expect(alone.project).toMatchObject({ ...AUGUST, parcelCount: 2, percentCompleted: 0 });
     await expectRefusal(pilot.api.readProject({ projectId: alone.project.id }), 'not_member');
     expect((await owner.api.listParcels({ projectId })).parcels).toEqual(firstRound);
+  });
+
+  test('the next round keeps exclusions unless told not to, and is never empty', async () => {
+    const { owner, projectId, parcel } = await world.startJob();
+    await owner.api.changeStatus({ parcelId: parcel.id, body: world.change('excluded', { reason: '벌통' }) });
+    async function nextParcels(choices) {
+      const body = { ...AUGUST, parcels: 'all', withTeam: true, ...choices };
+      const { project } = await owner.api.startNextRound({ projectId, body });
+      return (await owner.api.listParcels({ projectId: project.id })).parcels;
+    }
+    await expectRefusal(nextParcels({ parcels: 'unfinished' }), 'no_parcels_to_copy');
+    await expectRefusal(
+      nextParcels({ parcelIds: [(await world.startJob()).parcel.id] }),
+      'no_parcels_to_copy',
+    );
+    expect((await owner.api.listProjects({})).projects).toMatchObject([
+      { percentCompleted: 0, unfinishedCount: 0 },
+    ]);
+
+    expect(await nextParcels({})).toMatchObject([{ status: 'excluded', statusReason: '벌통', version: 1 }]);
+    expect(await nextParcels({ keepExclusions: false })).toMatchObject([
+      { status: 'pending', statusReason: null },
+    ]);
+  });
+
+  test('a next round retried with another choice makes no second project, and says so', async () => {
+    const { owner, projectId } = await world.startJob();
+    const start = (fields) =>
+      owner.api.startNextRound({
+        projectId,
+        body: { ...AUGUST, requestId: 'form', parcels: 'all', withTeam: true, ...fields },
+      });
+    const { project } = await start({});
+    expect(await start({ name: 'Renamed', keepExclusions: true })).toEqual({ project, otherChoices: false });
+    expect(await start({ withTeam: false })).toEqual({ project, otherChoices: true });
+    expect((await owner.api.listProjects({})).projects).toMatchObject([
+      { unfinishedCount: 1 },
+      { unfinishedCount: 1 },
+    ]);
+  });
+
+  test('each member is told of a deleted project until they dismiss it', async () => {
+    const { owner, pilot, projectId, code } = await world.startJob();
+    const mate = await world.signUp('Mate');
+    await mate.api.joinProject({ body: { code } });
+    await owner.api.deleteProject({ projectId });
+    const toldOf = async ({ api }) => (await api.listProjects({})).deletedProjects;
+    const notice = { id: projectId, name: JULY_JOB.name, deletedAt: world.now() };
+    expect([await toldOf(owner), await toldOf(pilot)]).toEqual([[], [notice]]);
+
+    await pilot.api.dismissDeletedProject({ deletedId: projectId });
+    await pilot.api.dismissDeletedProject({ deletedId: projectId });
+    expect([await toldOf(pilot), await toldOf(mate)]).toEqual([[], [notice]]);
   });
 
   test('the history is paged newest first, and filtered by member, action and Korean day', async () => {

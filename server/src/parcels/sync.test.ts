@@ -65,6 +65,22 @@ describe.each(databaseKinds)('parcel sync on %s', (kind) => {
     expect(mirror.parcels).toEqual(byId((await pull(owner, projectId)).parcels));
   });
 
+  it.each([
+    ['outlines', { polygonWkt: writeOutline([[Array(400).fill({ lat: 35.812345, lng: 126.912345 })]]) }],
+    ['texts that JSON doubles', { caution: '"'.repeat(1000), address: '리'.repeat(200) }],
+  ])('cuts pages of long %s at 2 MB, and loses none', async (_, long) => {
+    const { pilot, projectId, parcels } = await setUpCrew(server, [
+      ...Array(300).fill({}),
+      ...Array(900).fill(long),
+    ]);
+    const { pages, parcels: loaded } = await pull(pilot, projectId);
+    const sizes = pages.map((page) => Buffer.byteLength(JSON.stringify(page)));
+
+    expect(Math.max(...sizes)).toBeLessThanOrEqual(2_000_000);
+    expect(sizes[0]).toBeGreaterThan(1_400_000);
+    expect(loaded).toEqual(parcels);
+  });
+
   it('misses no change while three people write at once', async () => {
     const { owner, pilot, mate, projectId, parcels, move } = await setUpCrew(server, 60);
     const mirror = mirrorOf(pilot, projectId);

@@ -1,4 +1,5 @@
 import type { ProjectContext, UserContext } from '../access/context';
+import { recordErased } from '../access/erased';
 import { StorageFailure, type Database, type WriteOptions } from '../database/database';
 import type { Sql } from '../database/sql';
 import { writeProject } from '../ledger/project-write';
@@ -16,6 +17,7 @@ import {
 /** Deletes a project as far as anyone can tell, in a moment and under its lock. `clearProject` follows. */
 export async function closeProject(tx: Sql, projectId: string, now: string) {
   await insertNotices(tx, projectId, now);
+  await recordErased(tx, [projectId]);
   await deletePeople(tx, projectId);
   await updateProject(tx, projectId, { requestId: null, discardAfter: now });
 }

@@ -1,5 +1,5 @@
 import type { FastifyInstance } from 'fastify';
-import { causeOf, type Database } from '../database/database';
+import type { Database } from '../database/database';
 
 const SWEEP_EVERY_MS = 60_000;
 
@@ -14,7 +14,7 @@ export function keepSweeping(
 
   function start() {
     sweeping ??= sweep(database, new Date(now()).toISOString())
-      .catch((error: unknown) => app.log.warn(`Deleted data could not be cleared yet: ${causeOf(error)}`))
+      .catch((err: unknown) => app.log.warn({ err }, 'Deleted data could not be cleared yet'))
       .finally(() => (sweeping = undefined));
   }
 

@@ -2,13 +2,16 @@ import { randomUUID } from 'node:crypto';
 import {
   needsReason,
   Refusal,
+  type Correction,
   type HistoryEntry,
   type HistoryFilter,
   type Parcel,
   type Status,
   type StatusChange,
+  type Verdict,
 } from '@pestwork/core';
-import { afterAll, beforeAll } from 'vitest';
+import { afterAll, beforeAll, onTestFinished, vi } from 'vitest';
+import { copyRows } from '../cli/backups/copy-rows';
 import type { Database } from '../database/database';
 import type { DatabaseKind } from '../database/sql';
 import { tableNames } from '../database/tables';
@@ -48,6 +51,35 @@ export async function pull(user: Pick<TestUser, 'call'>, projectId: string, curs
 export async function dumpTables({ read }: Database) {
   const tables = tableNames.map(async (name) => [name, await read.selectFrom(name).selectAll().execute()]);
   return Object.fromEntries(await Promise.all(tables));
+}
+
+/** Gives a function that puts today's rows back, as a copied file or a snapshot would. */
+export async function backUp(server: TestServer) {
+  const spare = await openTestServer('sqlite');
+  onTestFinished(spare.close);
+  await copyRows(server.database, spare.database);
+  return async () => {
+    await copyRows(spare.database, server.database);
+    server.clock.advance(1000);
+  };
+}
+
+/** Runs `work`, and `step` before each of its writes. A step that throws is a server dying at that point. */
+export async function betweenWrites({ database }: TestServer, step: (done: number) => unknown, work) {
+  const write = database.write.bind(database);
+  let [done, isInStep] = [0, false];
+  const spy = vi.spyOn(database, 'write').mockImplementation(async (...args) => {
+    if (!isInStep) {
+      isInStep = true;
+      try {
+        await step(done++);
+      } finally {
+        isInStep = false;
+      }
+    }
+    return write(...args);
+  });
+  return work().finally(() => spy.mockRestore());
 }
 
 /** A joint project with its owner, two members and some pending parcels. */
@@ -94,6 +126,18 @@ export async function setUpCrew(server: TestServer, wanted: Parameters<TestServe
         projectId,
         body: { assigneeId: assignee?.id ?? null, parcelIds: assigned.map(({ id }) => id) },
       }),
+    correction: (corrected: Parcel[], fields: Partial<Correction>) => ({
+      requestId: randomUUID(),
+      reason: 'The phone died',
+      parcels: corrected.map(({ id, version, code }) => ({ id, version, code })),
+      ...fields,
+    }),
+    correct: (body: Correction) => owner.call('correctRecord', { projectId, body }),
+    /** On all that waits. */
+    async decide(decision: Verdict) {
+      const { waiting } = await owner.call('listDecisions', { projectId });
+      return owner.call('decide', { projectId, body: { decision, entryIds: waiting.map(({ id }) => id) } });
+    },
     current: async ({ id }: Parcel) =>
       (await pull(owner, projectId)).parcels.find((parcel) => parcel.id === id)!,
     figures: async () => (await owner.call('readProject', { projectId })).project,

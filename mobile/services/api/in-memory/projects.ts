@@ -9,7 +9,6 @@ import {
   projectFiguresOf,
   Refusal,
   takenInto,
-  tidyJoinCode,
   type BodyOf,
   type Endpoints,
   type Project,
@@ -27,7 +26,7 @@ import {
   type Records,
   type SignedIn,
 } from './records';
-import { allWorkingInvitations } from './team';
+import { receivedInvitations, redeemCode } from './team';
 
 function seenBy({ user }: SignedIn, project: ProjectRecord): Project {
   const role = roleIn(project, user.id);
@@ -37,7 +36,6 @@ function seenBy({ user }: SignedIn, project: ProjectRecord): Project {
 
 function admit({ records }: SignedIn, project: ProjectRecord, userId: string) {
   project.members.set(userId, { joinedAt: records.now(), lastSeen: null });
-  project.formerMemberIds.delete(userId);
 }
 
 const madeEarlier = ({ records, user }: SignedIn, requestId: string | undefined) =>
@@ -91,17 +89,10 @@ export const projectHandlers: Pick<Handlers, keyof typeof projectEndpoints> = {
   listProjects(scope) {
     const { records, user } = scope;
     const mine = [...records.projects.values()].filter(({ members }) => members.has(user.id));
-    const invitations = allWorkingInvitations(records)
-      .filter(({ invitation, project }) => invitation.email === user.email && !project.members.has(user.id))
-      .map(({ invitation, project }) => ({
-        id: invitation.id,
-        projectName: project.fields.name,
-        inviterName: records.nameOf(invitation.createdBy) ?? '',
-      }));
     return {
       ...records.stamp(),
       projects: mine.reverse().map((each) => seenBy(scope, each)),
-      invitations,
+      invitations: receivedInvitations(scope),
       deletedProjects: records.deletionNotices
         .filter(({ userId }) => userId === user.id)
         .map(({ project }) => project),
@@ -118,23 +109,7 @@ export const projectHandlers: Pick<Handlers, keyof typeof projectEndpoints> = {
     project: seenBy(scope, madeEarlier(scope, body.requestId) ?? openProject(scope, body)),
   }),
 
-  joinProject(scope, { body }) {
-    const { records, user } = scope;
-    const match = allWorkingInvitations(records).find(
-      ({ invitation: { code, email } }) =>
-        code === tidyJoinCode(body.code) && (email ?? user.email) === user.email,
-    );
-    if (!match) throw new Refusal('invalid_code');
-    const { project } = match;
-    if (!project.members.has(user.id)) {
-      admit(scope, project, user.id);
-      writeLog({ ...scope, project }, 'join');
-    }
-    for (const invitation of project.invitations.values()) {
-      if (invitation.email === user.email && invitation.status === 'pending') invitation.status = 'accepted';
-    }
-    return { project: seenBy(scope, project) };
-  },
+  joinProject: (scope, { body }) => ({ project: seenBy(scope, redeemCode(scope, body)) }),
 
   readProject(scope) {
     const { records, project } = scope;

@@ -3,7 +3,7 @@ import { sql, type Updateable } from 'kysely';
 import { among } from '../database/bulk';
 import type { Sql } from '../database/sql';
 import type { ProjectWrite } from '../ledger/project-write';
-import { areaInM2, shownColumns, type ParcelRow, type TrailedParcel } from './rows';
+import { areaInM2, shownColumns, toParcel, type ParcelRow, type TrailedParcel } from './rows';
 
 export const findParcelBy = (
   { tx, projectId }: ProjectWrite,

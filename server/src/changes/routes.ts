@@ -1,6 +1,7 @@
 import { endpoints, parcelReplyOf, type QueuedAction } from '@pestwork/core';
 import type { FastifyInstance } from 'fastify';
 import { stampOf, type ProjectContext } from '../access/context';
+import { passHeldVerdicts } from '../decisions/rulings';
 import { route } from '../http/route';
 import { noticeRestore } from '../ledger/restores';
 import { applyActions } from './apply';
@@ -20,7 +21,10 @@ export function changeRoutes(app: FastifyInstance) {
   route(app, endpoints.sendChanges, async (admitted, { body }) => {
     const { databaseId = admitted.databaseId, lastReceipt, changes } = body;
     const { context } = await noticeRestore(admitted, lastReceipt);
-    const applies = databaseId === context.databaseId && changes.length > 0;
-    return { ...stampOf(context), ...(applies ? await applyActions(context, changes) : { outcomes: [] }) };
+    if (databaseId !== context.databaseId || changes.length === 0)
+      return { ...stampOf(context), outcomes: [] };
+    const answers = await applyActions(context, changes);
+    await passHeldVerdicts(context);
+    return { ...stampOf(context), ...answers };
   });
 }

@@ -12,7 +12,6 @@ const behindPgBouncer = it.runIf(databaseKinds.includes('postgres') && pgBouncer
 async function openPooled(storage) {
   const pooler = await startPgBouncer(storage.databaseUrl);
   onTestFinished(pooler.stop);
-  await pooler.ready();
   const database = await openDatabase({ ...storage, databaseUrl: pooler.url });
   onTestFinished(() => database.close());
   return database;

@@ -52,7 +52,7 @@ describe.runIf(databaseKinds.includes('postgres'))('two servers on one PostgreSQ
       refusalOf(onEither({}, at).call('signIn', { body })),
     );
     expect((await Promise.all(guesses)).filter((code) => code !== 'too_many_tries')).toHaveLength(
-      tryLimits.perAccount,
+      tryLimits.perGuesser,
     );
   });
 

@@ -1,12 +1,10 @@
-import { spawn } from 'node:child_process';
+import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
-import { chmod, mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { delimiter, join } from 'node:path';
 import pg from 'pg';
-import { vi } from 'vitest';
-import { administerPostgres } from './databases';
 
 export const pgBouncerProgram = [...(process.env.PATH?.split(delimiter) ?? []), '/usr/sbin']
   .map((folder) => join(folder, 'pgbouncer'))
@@ -31,19 +29,22 @@ server_round_robin = 1
 `,
   );
 
-  // It refuses to run as root.
+  // It refuses to run as root, and Debian runs it as postgres.
   const isRoot = process.getuid?.() === 0;
-  if (isRoot) await chmod(folder, 0o1777);
-  const child = spawn(pgBouncerProgram!, [...(isRoot ? ['-u', 'nobody'] : []), settings], {
-    stdio: 'ignore',
+  if (isRoot) execFileSync('chown', ['-R', 'postgres', folder]);
+  const child = spawn(pgBouncerProgram!, [...(isRoot ? ['-u', 'postgres'] : []), settings]);
+  const ended = once(child, 'close').finally(() => rm(folder, { recursive: true }));
+  await new Promise((resolve, reject) => {
+    let output = '';
+    child.stderr.on('data', (text) => (output += text).includes('process up') && resolve(null));
+    ended.then(() => reject(new Error(`PgBouncer ended:\n${output}`)), reject);
   });
-  const ended = once(child, 'close');
-  async function stop() {
-    child.kill('SIGKILL');
-    await ended;
-    await rm(folder, { recursive: true });
-  }
 
-  const url = `postgres://${user}@localhost:6432/pooled?host=${folder}`;
-  return { url, stop, ready: () => vi.waitFor(() => administerPostgres('select 1', url), 20_000) };
+  return {
+    url: `postgres://${user}@localhost:6432/pooled?host=${folder}`,
+    async stop() {
+      child.kill('SIGKILL');
+      await ended;
+    },
+  };
 }

@@ -1,4 +1,3 @@
-export * from '../pick';
 export * from './decide';
 export * from './kinds';
 export * from './status-change';

@@ -12,9 +12,15 @@ export const logActions = [
   'remove_parcel',
   'assign',
   'status_change',
+  'note',
+  'correction',
   'refused_completion',
   'accept_completion',
   'dismiss_completion',
+  'reset_request',
+  'accept_reset',
+  'dismiss_reset',
+  'reopen_decision',
   'invite',
   'revoke_invitation',
   'join',
@@ -22,6 +28,7 @@ export const logActions = [
   'remove_member',
   'export',
   'report',
+  'restore',
 ] as const;
 export type LogAction = (typeof logActions)[number];
 

@@ -12,9 +12,15 @@ const actionLabels: Record<LogAction, string> = {
   remove_parcel: '필지 삭제 Parcel removed',
   assign: '배정 Assignment',
   status_change: '상태 변경 Status change',
+  note: '메모 Note',
+  correction: '기록 정정 Correction',
   refused_completion: '완료 미반영 Refused completion',
   accept_completion: '완료 인정 Completion accepted',
   dismiss_completion: '완료 반려 Completion dismissed',
+  reset_request: '되돌리기 요청 Reset requested',
+  accept_reset: '되돌리기 승인 Reset granted',
+  dismiss_reset: '되돌리기 반려 Reset dismissed',
+  reopen_decision: '반려 취소 Dismissal taken back',
   invite: '초대 Invitation',
   revoke_invitation: '초대 취소 Invitation revoked',
   join: '참여 Joined',
@@ -22,6 +28,7 @@ const actionLabels: Record<LogAction, string> = {
   remove_member: '팀원 내보내기 Member removed',
   export: '이력 내보내기 Export',
   report: '보고서 작성 Report',
+  restore: '서버 복원 Server restored',
 };
 
 const statusLabels: Record<Status, string> = {

@@ -1,7 +1,9 @@
-import { addNote, recordStatus, requestReset, selectUndoableTap, undoTap } from '@/store/queue';
+import { addNote, recordStatus, requestReset, undoTap } from '@/store/queue';
+import { selectUndoableTap } from '@/store/taps';
 import { useAction, useAppSelector } from './use-store';
 
-export type { NoteTap, ResetTap, SkippedParcel, Tap, TapResult, UndoableTap } from '@/store/queue';
+export type { NoteTap, ResetTap, SkippedParcel, Tap, TapResult } from '@/store/queue';
+export type { UndoableTap } from '@/store/taps';
 
 // Each of these resolves once the action is saved on the phone and shown. It rejects, with nothing saved,
 // for bad text or full storage.

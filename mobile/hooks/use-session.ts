@@ -1,4 +1,12 @@
-import { deleteAccount, saveProfile, setLocationSharing, signIn, signOut } from '@/store/session';
+import {
+  deleteAccount,
+  launch,
+  saveProfile,
+  selectSharesLocation,
+  setLocationSharing,
+  signIn,
+  signOut,
+} from '@/store/session';
 import { useAction, useAppSelector } from './use-store';
 
 /** Each rejects with what went wrong, so call it through `useAttempt`. */
@@ -14,6 +22,12 @@ export const useExpiredEmail = () => useAppSelector((state) => state.session.exp
 
 /** Turning it off holds at once, also with no signal. Turning it on needs the server, and may reject. */
 export const useLocationSharing = () => ({
-  sharesLocation: useAppSelector((state) => state.session.user?.sharesLocation ?? false),
+  sharesLocation: useAppSelector(selectSharesLocation),
   setSharesLocation: useAction(setLocationSharing),
+});
+
+/** `start` reads what the phone has stored, and rejects if it cannot. */
+export const useLaunch = () => ({
+  isStarting: useAppSelector((state) => state.session.phase === 'starting'),
+  start: useAction(launch),
 });

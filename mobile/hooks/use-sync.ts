@@ -1,10 +1,12 @@
 import { shallowEqual } from 'react-redux';
 import { readServerClock, selectIsOffline } from '@/store/link';
 import { selectParcelView } from '@/store/parcels';
-import { selectParcelSync, selectTapOutcome } from '@/store/queue';
+import { selectProjectExit } from '@/store/projects';
+import { selectParcelSync, selectTapOutcome } from '@/store/taps';
 import { useAction, useAppSelector } from './use-store';
 
-export type { ParcelSync, Review, TapOutcome } from '@/store/queue';
+export type { Review } from '@/store/queue';
+export type { ParcelSync, TapOutcome } from '@/store/taps';
 
 export const useIsOffline = () => useAppSelector(selectIsOffline);
 
@@ -25,3 +27,7 @@ export const useHasUnsent = (projectId: string, parcelId?: string) =>
 /** What became of a tap's parcels. It is final once `unsent` is 0. */
 export const useTapOutcome = (tapId: string | undefined) =>
   useAppSelector((state) => selectTapOutcome(state, tapId), shallowEqual);
+
+/** How the user came to be without a project. Null while they have it, or when the list tells of its deletion. */
+export const useProjectExit = (projectId: string) =>
+  useAppSelector((state) => selectProjectExit(state, projectId));

@@ -6,11 +6,15 @@ import { Unreachable } from './api/api-client';
 export interface Failure {
   code: RefusalCode | 'offline' | 'phone_storage' | 'unexpected';
   message: string;
-  fields?: Record<string, string>;
+  fields?: Refusal['fields'];
+  beside?: Refusal['beside'];
 }
 
 export function toFailure(error: unknown): Failure {
-  if (error instanceof Refusal) return { code: error.code, message: error.message, fields: error.fields };
+  if (error instanceof Refusal) {
+    const { code, message, fields, beside } = error;
+    return { code, message, fields, beside };
+  }
   if (error instanceof Unreachable) return { code: 'offline', message: error.message };
   if (error instanceof StorageFailure) return { code: 'phone_storage', message: error.message };
   return { code: 'unexpected', message: error instanceof Error ? error.message : String(error) };

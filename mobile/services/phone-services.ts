@@ -2,12 +2,14 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
 import { secrets } from '@/storage/secrets';
-import type { Credentials } from './api/api-client';
 import { createHttpClient } from './api/http-client';
 import { createHttpTransport } from './api/http-transport';
 import { serverAddress } from './api/server-address';
 import type { AppServices } from './app-services';
 import { newId } from './new-id';
+import { findOtherTabs } from './other-tabs';
+
+const PAINT_MS = 100;
 
 export function createPhoneServices(): AppServices {
   // Left alone, netinfo probes an address of Google's.
@@ -16,27 +18,30 @@ export function createPhoneServices(): AppServices {
     reachabilityMethod: 'GET',
     reachabilityTest: (response) => Promise.resolve(response.status === 200),
   });
-  const openTransport = (credentials: Credentials) => createHttpTransport(serverAddress, credentials);
 
   return {
-    openTransport,
-    connect: (credentials) => createHttpClient(openTransport(credentials)),
+    connect: (credentials) => createHttpClient(createHttpTransport(serverAddress, credentials)),
+    openTransport: (credentials) => createHttpTransport(serverAddress, credentials),
     keyValue: AsyncStorage,
     secrets,
+    otherTabs: findOtherTabs(),
     newId,
     now: () => Date.now(),
+    steadyNow: () => performance.now(),
     random: Math.random,
     schedule(task, delayMs) {
       const timer = setTimeout(task, delayMs);
       return () => clearTimeout(timer);
     },
-    afterPaint: (task) => requestAnimationFrame(() => setTimeout(task)),
+    // Not an animation frame, which a hidden tab never gets.
+    afterPaint: () => new Promise((resolve) => setTimeout(resolve, PAINT_MS)),
     watchWakes(listener) {
       const stopNetInfo = NetInfo.addEventListener(({ isConnected }) =>
         listener(isConnected === false ? 'network_lost' : 'network_found'),
       );
       const appState = AppState.addEventListener('change', (state) => {
         if (state === 'active') listener('foreground');
+        if (state === 'background') listener('background');
       });
       return () => {
         stopNetInfo();

@@ -1,114 +1,131 @@
-import type { RefusalCode, StatusChange, WorkState } from '@pestwork/core';
-import {
-  accountRoot,
-  keysUnder,
-  readAll,
-  removeAll,
-  StorageFailure,
-  tryWrite,
-  type Entry,
-  type KeyValueStore,
-} from './key-value';
+import { erase, keysUnder, readEntries, StorageFailure, succeeds, type Entry } from './key-value';
+import { accountRoot, sentThroughKey } from './keys';
+import { worth, type Room } from './room';
+import { idOf, savedChangeSchema, type SavedChange, type StoredChange } from './saved-change';
+import type { SecretStore } from './session-vault';
+import { decode, encode } from './stored-value';
 
-export type ChangeState =
-  /** To be sent. */
-  | 'waiting'
-  /** Failed five times against a reachable server; waits for Retry. */
-  | 'flagged'
-  /** Its project is closed to this user. */
-  | 'stranded'
-  /** Refused by the server; waits for review. */
-  | 'refused'
-  /** Acknowledged, and kept for a week in case the server is restored from a backup. */
-  | 'applied';
+const changeKind = { name: 'change', schema: savedChangeSchema };
 
-export interface SavedChange {
-  /** Exactly what is sent, the first time and every other. */
-  payload: StatusChange;
-  /** Tap order. */
-  sequence: number;
-  /** Shared by the changes that one tap made on one parcel. */
-  tapId: string;
-  projectId: string;
-  // Names are copied in so that the change stays readable after its project has gone.
-  projectName: string;
-  parcelCode: string;
-  parcelAddress: string | null;
-  state: ChangeState;
-  attempts: number;
-  neverSent: boolean;
-  /** The refused changes that this one retries. */
-  replaces?: string[];
-  outcome?: { refusal: RefusalCode | null; work: WorkState | null; databaseId: string; at: string };
+const keysOf = (entries: readonly Entry[]) => entries.map(([key]) => key);
+
+/** A change whose text is damaged. It stays under its key until the user discards it. */
+export interface UnreadableChange extends Pick<SavedChange, 'parcelAddress' | 'parcelCode' | 'projectName'> {
+  id: string;
+}
+
+function salvage(id: string, text: string): UnreadableChange {
+  const find = (field: string) => new RegExp(`"${field}":"([^"\\\\]*)"`).exec(text)?.[1] ?? '';
+  return {
+    id,
+    parcelAddress: find('parcelAddress'),
+    parcelCode: find('parcelCode'),
+    projectName: find('projectName'),
+  };
 }
 
 /**
- * Each change has its own key. "Never sent" is a second key, so that sending only has to remove
- * something, which a full phone can still do.
+ * Each change has its own key, so tabs never overwrite each other's and damage costs one change. "Never sent"
+ * is a second key, which no later write of the change can bring back.
  */
 export class ChangeStore {
+  /** Each change's text as this tab last read or wrote it, by key. */
+  private seen = new Map<string, string>();
   private readonly changeRoot: string;
-  private readonly neverSentRoot: string;
+  private readonly markerRoot: string;
+  private readonly sentThroughKey: string;
 
   constructor(
-    private readonly store: KeyValueStore,
-    userId: string,
-    /** Frees some space, or answers false when nothing is left to free. */
-    private readonly makeRoom: () => Promise<boolean>,
+    private readonly room: Room,
+    private readonly secrets: SecretStore,
   ) {
-    this.changeRoot = `${accountRoot(userId)}change/`;
-    this.neverSentRoot = `${accountRoot(userId)}never-sent/`;
+    this.changeRoot = `${accountRoot(room.userId)}change/`;
+    this.markerRoot = `${accountRoot(room.userId)}never-sent/`;
+    this.sentThroughKey = sentThroughKey(room.userId);
   }
 
-  async readAll(): Promise<SavedChange[]> {
-    const neverSent = new Set(await keysUnder(this.store, this.neverSentRoot));
-    const changes = await readAll<SavedChange>(this.store, await keysUnder(this.store, this.changeRoot));
-    return changes
-      .map((change) => ({ ...change, neverSent: neverSent.has(this.neverSentKey(change)) }))
-      .sort((a, b) => a.sequence - b.sequence);
+  /** What an earlier launch or another tab has written or removed. */
+  async readNews() {
+    const { store } = this.room;
+    const entries = await readEntries(store, await keysUnder(store, this.changeRoot, this.markerRoot));
+    const sentThrough = await this.readSentThrough();
+    const keys = new Set(entries.map(([key]) => key));
+    const before = this.seen;
+    this.seen = new Map(entries.filter(([key]) => key.startsWith(this.changeRoot)));
+
+    const written: StoredChange[] = [];
+    const unreadable: UnreadableChange[] = [];
+    for (const [key, text] of this.seen) {
+      if (before.get(key) === text) continue;
+      const change = decode(changeKind, text);
+      if (change) written.push(change);
+      else unreadable.push(salvage(this.idAt(key), text));
+    }
+    return {
+      written,
+      unreadable,
+      removedIds: [...before.keys()].filter((key) => !keys.has(key)).map(this.idAt),
+      isNeverSent: (change: StoredChange) =>
+        !change.outcome && change.sequence > sentThrough && keys.has(this.markerKey(change)),
+    };
   }
 
   /** Saves all of the changes or, throwing, none. */
   async add(changes: readonly SavedChange[]) {
-    const markers = changes.map((change): Entry => [this.neverSentKey(change), '1']);
-    if (await this.write([...changes.map((change) => this.entry(change)), ...markers])) return;
-    await this.remove(changes);
-    throw new StorageFailure('Storage is full, with no cache left to drop.');
+    const { store } = this.room;
+    const entries = changes.map(this.entry);
+    const withMarkers = [...changes.map((change): Entry => [this.markerKey(change), '1']), ...entries];
+    if (await this.room.write(withMarkers, worth.unsentWork)) return this.noteWritten(entries);
+    const written = await readEntries(store, keysOf(withMarkers));
+    await erase(store, keysOf(written).reverse());
+    throw new StorageFailure('Storage is full, with nothing left to drop.');
   }
 
-  /** A lost update is harmless: the change is sent again, and the server repeats its answer. */
+  /** Answers whether it is kept. A lost update is harmless: the server repeats its answer to a resend. */
   async update(changes: readonly SavedChange[]) {
-    if (changes.length > 0) await this.write(changes.map((change) => this.entry(change)));
+    const entries = changes.map(this.entry);
+    const isKept = await this.room.write(entries, worth.unsentWork);
+    this.noteWritten(isKept ? entries : await readEntries(this.room.store, keysOf(entries)));
+    return isKept;
   }
 
-  markSent(changes: readonly SavedChange[]) {
-    return this.removeKeys(changes.map((change) => this.neverSentKey(change)));
+  /** Never rejects. A full iPhone refuses every write and removal, but its keychain is a store of its own. */
+  async markSent(changes: readonly SavedChange[]) {
+    if (await succeeds(erase(this.room.store, changes.map(this.markerKey)))) return;
+    const last = Math.max(await this.readSentThrough(), ...changes.map(({ sequence }) => sequence));
+    await succeeds(this.secrets.setItemAsync(this.sentThroughKey, String(last)));
   }
 
   /** Last first: if this is cut short, no follower is left without its predecessor. */
-  remove(changes: readonly SavedChange[]) {
-    return this.removeKeys(
-      [...changes].reverse().flatMap((change) => [this.neverSentKey(change), this.key(change)]),
-    );
+  async remove(ids: readonly string[]) {
+    const { store } = this.room;
+    const keys = ids.map((id) => this.changeRoot + id).reverse();
+    await erase(store, keys);
+    for (const key of keys) this.seen.delete(key);
+    await succeeds(store.multiRemove(ids.map((id) => this.markerRoot + id)));
   }
 
-  private removeKeys(keys: string[]) {
-    return removeAll(this.store, keys).catch((cause: unknown) => {
-      throw new StorageFailure(cause);
-    });
+  /** Removes what kills and refused removals have left: empty keys, and markers of sent or absent changes. */
+  async sweep(sent: readonly SavedChange[]) {
+    const { store } = this.room;
+    const keys = await keysUnder(store, this.changeRoot, this.markerRoot);
+    const kept = new Map(await readEntries(store, keys));
+    for (const change of sent) kept.delete(this.markerKey(change));
+    const isLeftOver = (key: string) =>
+      !kept.has(key) || !kept.has(key.replace(this.markerRoot, this.changeRoot));
+    await erase(store, keys.filter(isLeftOver));
+    if (await this.readSentThrough()) await this.secrets.deleteItemAsync(this.sentThroughKey);
   }
 
-  private async write(entries: Entry[]) {
-    do {
-      if (await tryWrite(this.store, entries)) return true;
-    } while (await this.makeRoom());
-    return false;
+  private noteWritten(entries: readonly Entry[]) {
+    for (const [key, text] of entries) this.seen.set(key, text);
   }
 
-  private key = (change: SavedChange) => this.changeRoot + change.payload.actionId;
-  private neverSentKey = (change: SavedChange) => this.neverSentRoot + change.payload.actionId;
-  private entry = (change: SavedChange): Entry => [
-    this.key(change),
-    JSON.stringify({ ...change, neverSent: undefined }),
-  ];
+  private readSentThrough = async () =>
+    Number(await this.secrets.getItemAsync(this.sentThroughKey).catch(() => null)) || 0;
+
+  private key = (change: StoredChange) => this.changeRoot + idOf(change);
+  private markerKey = (change: StoredChange) => this.markerRoot + idOf(change);
+  private entry = ({ neverSent, ...change }: SavedChange): Entry => [this.key(change), encode(change)];
+  private idAt = (key: string) => key.slice(this.changeRoot.length);
 }

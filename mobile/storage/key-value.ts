@@ -1,6 +1,6 @@
-export type Entry = [key: string, value: string];
+export type Entry = [key: string, text: string];
 
-/** The part of AsyncStorage that we use. A `multiSet` that fails may have written some entries. */
+/** The part of AsyncStorage that we use. A call that fails may have done part of its work. */
 export interface KeyValueStore {
   getAllKeys(): Promise<readonly string[]>;
   multiGet(keys: readonly string[]): Promise<readonly (readonly [string, string | null])[]>;
@@ -14,30 +14,29 @@ export class StorageFailure extends Error {
   }
 }
 
-/** The number is the storage format. A later format moves these keys over before it reads anything. */
-export const KEY_ROOT = 'pestwork/1/';
+export const keysUnder = async (store: KeyValueStore, ...prefixes: string[]) =>
+  (await store.getAllKeys()).filter((key) => prefixes.some((prefix) => key.startsWith(prefix)));
 
-export const accountRoot = (userId: string) => `${KEY_ROOT}account/${userId}/`;
-
-export const keysUnder = async (store: KeyValueStore, prefix: string) =>
-  (await store.getAllKeys()).filter((key) => key.startsWith(prefix));
-
-export async function readAll<T>(store: KeyValueStore, keys: readonly string[]): Promise<T[]> {
-  if (keys.length === 0) return [];
-  const entries = await store.multiGet(keys);
-  return entries.flatMap(([, value]) => (value === null ? [] : [JSON.parse(value) as T]));
+/** Leaves out what is absent or erased. */
+export async function readEntries(store: KeyValueStore, keys: readonly string[]): Promise<Entry[]> {
+  const found = keys.length > 0 ? await store.multiGet(keys) : [];
+  return found.filter((entry): entry is Entry => !!entry[1]);
 }
 
-export async function removeAll(store: KeyValueStore, keys: readonly string[]) {
-  if (keys.length > 0) await store.multiRemove(keys);
+/** A store that refuses to remove a key may still empty it, and an empty text reads as none. */
+export async function erase(store: KeyValueStore, keys: readonly string[]) {
+  if (keys.length === 0) return;
+  await store
+    .multiRemove(keys)
+    .catch(() => store.multiSet(keys.map((key) => [key, ''])))
+    .catch((cause: unknown) => {
+      throw new StorageFailure(cause);
+    });
 }
 
-export const removeUnder = async (store: KeyValueStore, prefix: string) =>
-  removeAll(store, await keysUnder(store, prefix));
-
-/** Whether the write went through. */
-export const tryWrite = (store: KeyValueStore, entries: Entry[]) =>
-  store.multiSet(entries).then(
+/** For a write that is allowed to fail. */
+export const succeeds = (work: Promise<unknown>) =>
+  work.then(
     () => true,
     () => false,
   );

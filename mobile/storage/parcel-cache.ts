@@ -1,156 +1,104 @@
 import { groupBy, type Parcel } from '@pestwork/core';
-import { createTurns } from './in-turn';
-import {
-  KEY_ROOT,
-  keysUnder,
-  readAll,
-  removeAll,
-  removeUnder,
-  tryWrite,
-  type Entry,
-  type KeyValueStore,
-} from './key-value';
-import { fromRow, toRow, type ParcelRow } from './parcel-rows';
+import { erase, keysUnder, readEntries, type Entry } from './key-value';
+import { cacheFolder, cacheRoot, headerKey, readCacheKey } from './keys';
+import { chunkKind, chunkOf, fromChunk, headerKind, toChunk, type Header } from './parcel-rows';
+import type { Room } from './room';
+import { decode, encode } from './stored-value';
 
 /** A project's parcels as the server last gave them. */
 export interface ServerCopy {
   parcels: readonly Parcel[];
+  /** Empty for a cache that a kill or a second tab has left uneven. It can be shown, but not built on. */
   cursor: string;
   databaseId: string;
   pulledAt: string;
 }
 
-interface Header extends Omit<ServerCopy, 'parcels'> {
-  chunks: number[];
+/** What a poll changed in the copy that had the cursor `after`. */
+export interface Delta {
+  after: string;
+  changedIds: readonly string[];
 }
 
-const CACHE_ROOT = `${KEY_ROOT}parcels/`;
-
-// At 20,000 parcels a chunk is about 150 KB, far below Android's 2 MB an entry.
-const CHUNK_COUNT = 64;
-
-const chunkOf = (id: string) =>
-  (id.charCodeAt(id.length - 1) * 31 + id.charCodeAt(id.length - 2) * 7 + id.charCodeAt(id.length - 3)) %
-    CHUNK_COUNT || 0;
-
-const folderOf = (key: string) => key.slice(0, key.lastIndexOf('/') + 1);
-const headerKey = (folder: string) => `${folder}header`;
-const sizeOf = (entries: readonly (readonly [string, string | null])[]) =>
-  entries.reduce((sum, [, value]) => sum + (value?.length ?? 0), 0);
-
-/**
- * The header, which holds the cursor, is written last and removed first. So whenever the app is
- * killed, the cache is either absent or no older than its cursor.
- */
 export class ParcelCache {
-  /** The project on screen: it may push others out, and is pushed out last. */
-  currentProjectId: string | null = null;
+  /** Each project's header as this tab last read or wrote it. */
+  private readonly seen = new Map<string, Header>();
 
-  private readonly root: string;
-  private readonly inTurn = createTurns();
+  constructor(private readonly room: Room) {}
 
-  constructor(
-    private readonly store: KeyValueStore,
-    userId: string,
-    private readonly onEvicted: (projectId: string) => void,
-  ) {
-    this.root = `${CACHE_ROOT}${userId}/`;
-  }
+  /** The copy that an earlier launch or another tab has stored, or null if there is nothing new. */
+  readNews(projectId: string, mine: ServerCopy | null): Promise<ServerCopy | null> {
+    return this.room.inTurn(async () => {
+      const seen = this.seen.get(projectId);
+      const header = await this.readHeader(projectId);
+      if (!header || (mine && header.cursor === seen?.cursor)) return null;
+      this.seen.set(projectId, header);
 
-  read(projectId: string): Promise<ServerCopy | null> {
-    return this.inTurn(async () => {
+      const { stamps, ...position } = header;
+      const myStamps = seen && mine?.cursor === seen.cursor ? seen.stamps : {};
+      const isSame = (chunk: string) => chunk in stamps && myStamps[chunk] === stamps[chunk];
+      const parcels = mine?.parcels.filter(({ id }) => isSame(chunkOf(id))) ?? [];
+      const names = Object.keys(stamps).filter((name) => !isSame(name));
       const folder = this.folder(projectId);
-      const [header] = await readAll<Header>(this.store, [headerKey(folder)]);
-      if (!header) return null;
-      const { chunks, ...position } = header;
-      const rows = await readAll<ParcelRow[]>(
-        this.store,
-        chunks.map((chunk) => `${folder}${chunk}`),
+      const texts = new Map(
+        await readEntries(
+          this.room.store,
+          names.map((name) => folder + name),
+        ),
       );
-      if (rows.length < chunks.length) return null;
-      return { ...position, parcels: rows.flat().map((row) => fromRow(row, projectId)) };
+      for (const name of names) {
+        const chunk = decode(chunkKind, texts.get(folder + name));
+        if (!chunk) return null;
+        if (chunk.stamp !== stamps[name]) position.cursor = '';
+        parcels.push(...fromChunk(chunk, projectId));
+      }
+      return { ...position, parcels };
     });
   }
 
-  /** Rewrites the chunks that hold `changedIds`, or all without it. Answers whether the project is kept. */
-  write(projectId: string, { parcels, ...position }: ServerCopy, changedIds?: readonly string[]) {
-    return this.inTurn(async () => {
+  /** Answers whether the project is kept. One that is not is tried again at its next full load, not at every poll. */
+  write(projectId: string, { parcels, ...position }: ServerCopy, delta?: Delta) {
+    return this.room.inTurn(async () => {
+      const stored = await this.readHeader(projectId);
+      if (delta && !stored) return false;
+
       const folder = this.folder(projectId);
-      const [kept] = await readAll<Header>(this.store, [headerKey(folder)]);
-      const changed = kept && changedIds && new Set(changedIds.map(chunkOf));
-      if (!changed) await this.removeFolder(folder);
+      const chunks = groupBy(parcels, ({ id }) => chunkOf(id));
+      const header: Header = { ...position, stamps: { ...stored?.stamps } };
+      const changed =
+        delta && delta.after === stored?.cursor
+          ? delta.changedIds.map(chunkOf)
+          : [...chunks.keys(), ...Object.keys(header.stamps)];
+      const entries: Entry[] = [];
+      for (const name of new Set(changed)) {
+        header.stamps[name] = header.cursor;
+        entries.push([folder + name, encode(toChunk(chunks.get(name) ?? [], header.cursor))]);
+      }
+      entries.push([headerKey(folder), encode(header)]);
 
-      const chunks = groupBy(parcels, (parcel) => chunkOf(parcel.id));
-      const entries = [...(changed ?? chunks.keys())].map((chunk): Entry => [
-        `${folder}${chunk}`,
-        JSON.stringify((chunks.get(chunk) ?? []).map(toRow)),
-      ]);
-      entries.push([
-        headerKey(folder),
-        JSON.stringify({ ...position, chunks: [...chunks.keys()] } satisfies Header),
-      ]);
-
-      const written = await this.writeInOrder(entries, projectId === this.currentProjectId);
-      if (!written) await this.removeFolder(folder);
-      return written;
+      const isKept = await this.room.squeezeIn(entries, this.room.worthOfCache(projectId));
+      if (isKept) this.seen.set(projectId, header);
+      else await erase(this.room.store, await keysUnder(this.room.store, folder));
+      return isKept;
     });
   }
 
-  remove(projectId: string) {
-    return this.inTurn(() => this.removeFolder(this.folder(projectId)));
+  /** Whether a launch would now open with another copy than this one. */
+  async differsFrom(projectId: string, { cursor }: ServerCopy) {
+    const header = await this.room.inTurn(() => this.readHeader(projectId));
+    return !!header && header.cursor !== cursor;
   }
 
-  async removeAllBut(projectIds: readonly string[]) {
-    const kept = new Set(projectIds.map((id) => this.folder(id)));
-    await this.inTurn(async () => {
-      for (const folder of new Set((await keysUnder(this.store, this.root)).map(folderOf))) {
-        if (!kept.has(folder)) await this.removeFolder(folder);
-      }
-    });
+  keepOnly(projectIds: readonly string[]) {
+    const { store, userId, inTurn } = this.room;
+    const isUnwanted = (key: string) => !projectIds.includes(readCacheKey(key).projectId);
+    return inTurn(async () => erase(store, (await keysUnder(store, cacheRoot(userId))).filter(isUnwanted)));
   }
 
-  /** Drops one project's cache for the queue's sake. False when none is left. */
-  evictOne() {
-    return this.inTurn(async () => this.evictFirstOf(await keysUnder(this.store, CACHE_ROOT)));
+  private async readHeader(projectId: string) {
+    const [entry] = await readEntries(this.room.store, [headerKey(this.folder(projectId))]);
+    return decode(headerKind, entry?.[1]);
   }
 
-  private async writeInOrder(entries: Entry[], mayEvict: boolean) {
-    for (const [at, entry] of entries.entries()) {
-      while (!(await tryWrite(this.store, [entry]))) {
-        if (!mayEvict) return false;
-        const others = (await keysUnder(this.store, CACHE_ROOT)).filter(
-          (key) => folderOf(key) !== folderOf(entry[0]),
-        );
-        // A project that will not fit anyway must not cost the others their offline copies.
-        if (others.length === 0 || sizeOf(await this.store.multiGet(others)) < sizeOf(entries.slice(at)))
-          return false;
-        await this.evictFirstOf(others);
-      }
-    }
-    return true;
-  }
-
-  /** Other accounts' go first, then the longest unchanged, and the current project last. */
-  private async evictFirstOf(keys: readonly string[]) {
-    const ranked = await Promise.all(
-      [...new Set(keys.map(folderOf))].map(async (folder) => {
-        const [header] = await readAll<Header>(this.store, [headerKey(folder)]);
-        const projectId = folder.startsWith(this.root) ? folder.slice(this.root.length, -1) : null;
-        const tier = projectId === null ? 0 : projectId === this.currentProjectId ? 2 : 1;
-        return { folder, projectId, rank: `${tier}${header?.pulledAt ?? ''}` };
-      }),
-    );
-    const [victim] = ranked.sort((a, b) => (a.rank < b.rank ? -1 : 1));
-    if (!victim) return false;
-    await this.removeFolder(victim.folder);
-    if (victim.projectId) this.onEvicted(victim.projectId);
-    return true;
-  }
-
-  private async removeFolder(folder: string) {
-    await removeAll(this.store, [headerKey(folder)]);
-    await removeUnder(this.store, folder);
-  }
-
-  private folder = (projectId: string) => `${this.root}${projectId}/`;
+  private folder = (projectId: string) => cacheFolder(this.room.userId, projectId);
 }

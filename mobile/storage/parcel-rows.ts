@@ -1,46 +1,54 @@
-import type { Parcel } from '@pestwork/core';
+import { parcelSchema, type Parcel } from '@pestwork/core';
+import { z } from 'zod';
 
-/** Cached parcels are rows without field names, which is a third smaller. The order is part of the format. */
-export const toRow = (parcel: Parcel) =>
-  [
-    parcel.id,
-    parcel.code,
-    parcel.address,
-    parcel.areaM2,
-    parcel.lat,
-    parcel.lng,
-    parcel.polygonWkt,
-    parcel.assigneeId,
-    parcel.status,
-    parcel.statusReason,
-    parcel.note,
-    parcel.completedAt,
-    parcel.completedBy,
-    parcel.aircraftId,
-    parcel.updatedBy,
-    parcel.updatedAt,
-    parcel.version,
-  ] as const;
+const cachedFields = parcelSchema.keyof().exclude(['projectId']).options;
 
-export type ParcelRow = ReturnType<typeof toRow>;
+// At 20,000 parcels a chunk is about 150 KB, far below Android's 2 MB an entry.
+const CHUNK_COUNT = 64;
 
-export const fromRow = (row: ParcelRow, projectId: string): Parcel => ({
-  id: row[0],
-  projectId,
-  code: row[1],
-  address: row[2],
-  areaM2: row[3],
-  lat: row[4],
-  lng: row[5],
-  polygonWkt: row[6],
-  assigneeId: row[7],
-  status: row[8],
-  statusReason: row[9],
-  note: row[10],
-  completedAt: row[11],
-  completedBy: row[12],
-  aircraftId: row[13],
-  updatedBy: row[14],
-  updatedAt: row[15],
-  version: row[16],
+export const chunkOf = (id: string) =>
+  String(
+    (id.charCodeAt(id.length - 1) * 31 + id.charCodeAt(id.length - 2) * 7 + id.charCodeAt(id.length - 3)) %
+      CHUNK_COUNT || 0,
+  );
+
+/** A chunk's stamp is the cursor at which it was written. The header lists the stamp of each. */
+export const headerKind = {
+  name: 'header',
+  schema: z.object({
+    cursor: z.string(),
+    databaseId: z.string(),
+    pulledAt: z.string(),
+    stamps: z.record(z.string(), z.string()),
+  }),
+};
+export type Header = z.infer<typeof headerKind.schema>;
+
+/** Field names are given once, which is a third smaller. */
+export const chunkKind = {
+  name: 'chunk',
+  schema: z
+    .object({
+      stamp: z.string(),
+      fields: z.array(z.string()),
+      rows: z.array(z.custom<unknown[]>(Array.isArray)),
+    })
+    .refine(({ fields, rows }) => rows.every((row) => row.length === fields.length)),
+};
+type Chunk = z.infer<typeof chunkKind.schema>;
+
+export const toChunk = (parcels: readonly Parcel[], stamp: string): Chunk => ({
+  stamp,
+  fields: cachedFields,
+  rows: parcels.map((parcel) => cachedFields.map((field) => parcel[field])),
 });
+
+/** A field that was declared after the chunk was written reads as null. */
+export function fromChunk({ fields, rows }: Chunk, projectId: string) {
+  const blank = { projectId, ...Object.fromEntries(cachedFields.map((field) => [field, null])) };
+  return rows.map((row) => {
+    const parcel: Record<string, unknown> = { ...blank };
+    fields.forEach((field, at) => (parcel[field] = row[at]));
+    return parcel as Parcel;
+  });
+}

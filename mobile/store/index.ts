@@ -1,13 +1,15 @@
 import { combineSlices, configureStore, type UnknownAction } from '@reduxjs/toolkit';
+import pLimit from 'p-limit';
 import type { AppServices } from '@/services/app-services';
-import { accountClosed, type StoreContext } from './context';
-import { linkSlice } from './link';
-import { parcelsSlice } from './parcels';
-import { preferencesSlice } from './preferences';
-import { projectsSlice } from './projects';
-import { queueSlice } from './queue';
+import { inBackground, type StoreContext } from './context';
 import { serverApi } from './server';
-import { sessionSlice } from './session';
+import { launch } from './session';
+import { linkSlice } from './slices/link';
+import { parcelsSlice } from './slices/parcels';
+import { preferencesSlice } from './slices/preferences';
+import { projectsSlice } from './slices/projects';
+import { queueSlice } from './slices/queue';
+import { accountClosed, sessionSlice } from './slices/session';
 import { workViewSlice } from './work-view';
 
 const slices = combineSlices(
@@ -31,8 +33,8 @@ function reducer(state: RootState | undefined, action: UnknownAction): RootState
 }
 
 export function createAppStore(services: AppServices) {
-  const context: StoreContext = { services, account: null };
-  return configureStore({
+  const context: StoreContext = { services, account: null, sessionTurn: pLimit(1) };
+  const store = configureStore({
     reducer,
     // The development checks walk the whole state on every action, which is too slow with 5,000 parcels.
     middleware: (defaults) =>
@@ -40,6 +42,8 @@ export function createAppStore(services: AppServices) {
         serverApi.middleware,
       ),
   });
+  services.otherTabs?.watch(() => inBackground(store.dispatch(launch())));
+  return store;
 }
 
 export type AppStore = ReturnType<typeof createAppStore>;

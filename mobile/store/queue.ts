@@ -1,140 +1,28 @@
-import type { MoveObstacle, RefusalCode, Status, WorkState } from '@pestwork/core';
-import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { idOf, isPending, reviewGroups } from '@/services/sync/chains';
-import { retrySteps, type SkippedParcel, type Tap } from '@/services/sync/plan-changes';
-import type { SavedChange } from '@/storage/change-store';
-import type { RootState } from '.';
-import { signedInAccount, type AppThunk } from './context';
-import { selectParcelView } from './parcels';
-import { selectProject } from './projects';
+import { limits, Refusal } from '@pestwork/core';
+import { parcelIdOf, reviewGroups, withFollowers } from '@/services/sync/chains';
+import { planTap, type PlanContext, type SkippedParcel, type TapOf } from '@/services/sync/plan-changes';
+import { planRetry } from '@/services/sync/plan-retry';
+import { WRONG_CLOCK_MS } from '@/services/sync/server-clock';
+import { idOf, type SavedChange } from '@/storage/saved-change';
+import { accountThunk, refreshThunk, type Account } from './context';
+import { learnDecisions } from './decisions';
+import { HOLD_MS, sendNow } from './holds';
+import { pull, selectParcelView } from './parcels';
+import { selectSharesLocation } from './profile';
+import { listProjects, selectProject } from './projects';
+import { selectSyncLists } from './queue-lists';
+import { addChanges, backToWaiting, queueStep, removeChanges, revise } from './queue-steps';
+import { tapCounted } from './slices/queue';
 
-export type { SavedChange, SkippedParcel, Tap };
+export * from './queue-lists';
+export type { SavedChange, SkippedParcel };
 
-const initialState: { changes: readonly SavedChange[] } = { changes: [] };
-
-export const queueSlice = createSlice({
-  name: 'queue',
-  initialState,
-  reducers: {
-    queueChanged: (_, { payload }: PayloadAction<readonly SavedChange[]>) => ({ changes: payload }),
-  },
-});
-
-/** Resolves once the changes are saved on the phone. Rejects, with nothing saved, for bad text or full storage. */
-export const recordStatus =
-  (tap: Tap): AppThunk<Promise<TapResult>> =>
-  async (_dispatch, getState, context) => {
-    const { session, preferences } = getState();
-    const position = session.user?.sharesLocation ? tap.position : null;
-    const result = await signedInAccount(context).record(
-      { ...tap, position },
-      preferences.account.aircraftId,
-    );
-    return { ...result, tapId: context.services.newId() };
-  };
-
-/** Answers false if the change has been sent meanwhile. */
-export const withdrawChange =
-  (actionId: string): AppThunk<Promise<boolean>> =>
-  (_dispatch, _getState, context) =>
-    signedInAccount(context).queue.withdraw(actionId);
-
-/** A flagged or stranded change, or a review by its id, with the later changes to that parcel. */
-export const discardChange =
-  (actionId: string): AppThunk =>
-  (_dispatch, _getState, context) =>
-    signedInAccount(context).queue.discard(actionId);
-
-/** Without an id, all flagged changes. */
-export const retryFlagged =
-  (actionId?: string): AppThunk =>
-  async (_dispatch, _getState, context) => {
-    const account = signedInAccount(context);
-    await account.queue.unflag(actionId);
-    void account.sender.flush();
-  };
-
-/** Rejects with a `Refusal` if the change is no longer legal. */
-export const retryReview =
-  (reviewId: string): AppThunk =>
-  (_dispatch, _getState, context) =>
-    signedInAccount(context).retryRefused(reviewId);
-
-export const flushQueue =
-  (): AppThunk =>
-  async (_dispatch, _getState, { account }) =>
-    account?.sender.flush();
-
-/** A refused change and its followers, which are retried or discarded together. */
-export interface Review {
-  id: string;
-  projectId: string;
-  parcelId: string;
-  refusal: RefusalCode;
-  /** In tap order. */
-  changes: SavedChange[];
-  /** The last of them: what the user meant the parcel to be. */
-  mine: SavedChange;
+export interface Tap extends Omit<TapOf<'status_change'>, 'kind' | 'aircraftId'> {
+  /** These keep their status, and take the reason and note as a note. */
+  notedIds?: readonly string[];
 }
-
-const selectChanges = (state: RootState) => state.queue.changes;
-
-function toReview(changes: SavedChange[]): Review[] {
-  const [first, mine] = [changes[0], changes.at(-1)];
-  const refusal = first?.outcome?.refusal;
-  if (!refusal || !mine) return [];
-  return [
-    { id: idOf(first), projectId: mine.projectId, parcelId: mine.payload.parcelId, refusal, changes, mine },
-  ];
-}
-
-/** Every change that is not applied stands in exactly one of these lists. */
-export const selectSyncLists = createSelector([selectChanges], (changes) => {
-  const reviews = reviewGroups(changes).flatMap(toReview);
-  const inReview = new Set(reviews.flatMap((review) => review.changes));
-  const rest = changes.filter((change) => !inReview.has(change));
-  return {
-    reviews,
-    // A refused change stays here until the server has also heard its followers.
-    waiting: rest.filter(({ state }) => state === 'waiting' || state === 'refused'),
-    flagged: rest.filter(({ state }) => state === 'flagged'),
-    stranded: rest.filter(({ state }) => state === 'stranded'),
-  };
-});
-
-/** Waiting and flagged changes, in all projects. */
-export const selectPendingCount = createSelector(
-  [selectChanges],
-  (changes) => changes.filter(isPending).length,
-);
-
-/** Reviews, flagged changes and stranded ones: what only the user can clear. */
-export function selectAttentionCount(state: RootState) {
-  const { reviews, flagged, stranded } = selectSyncLists(state);
-  return reviews.length + flagged.length + stranded.length;
-}
-
-/** The parcel's work as the server has it now, or else as it was at the refusal. */
-export function selectTheirs(state: RootState, { projectId, parcelId, mine }: Review): WorkState | null {
-  const view = selectParcelView(state, projectId);
-  return (view?.unsent.has(parcelId) ? null : view?.find(parcelId)) ?? mine.outcome?.work ?? null;
-}
-
-export type RetryObstacle = MoveObstacle | 'not_found' | 'not_member' | 'not_loaded';
-
-/** Why Retry is not on offer, or null. `not_loaded` passes once the project's parcels are on the phone. */
-export function selectRetryObstacle(state: RootState, review: Review): RetryObstacle | null {
-  const project = selectProject(state, review.projectId);
-  if (!project || !state.session.user) return 'not_member';
-  const view = selectParcelView(state, review.projectId);
-  const parcel = view?.find(review.parcelId);
-  if (!parcel) return view ? 'not_found' : 'not_loaded';
-  const steps = retrySteps(review.changes, parcel, { userId: state.session.user.id, role: project.role });
-  return typeof steps === 'string' ? steps : null;
-}
-
-export type NoteTap = Pick<Tap, 'projectId' | 'parcelIds' | 'position'> & { note: string };
-export type ResetTap = Pick<Tap, 'projectId' | 'parcelIds' | 'position' | 'note'>;
+export type NoteTap = Omit<TapOf<'note'>, 'kind'>;
+export type ResetTap = Omit<TapOf<'reset_request'>, 'kind'>;
 
 export interface TapResult {
   tapId: string;
@@ -142,42 +30,142 @@ export interface TapResult {
   skipped: SkippedParcel[];
 }
 
-export interface UndoableTap {
-  tapId: string;
-  parcelIds: readonly string[];
-  status: Status;
-  /** When it will be sent, by the phone's own clock. */
-  untilMs: number;
-}
-
-export interface ParcelSync {
-  /** Of the latest action that the server has not answered. */
-  unsent: 'held' | 'waiting' | 'flagged' | null;
-  review: Review | null;
-  /** This phone has asked for a reset, and the owner has not decided. */
-  resetAsked: boolean;
-}
-
-/** Counts of parcels. */
-export type TapOutcome = Record<'unsent' | 'applied' | 'refused', number>;
-
-const notQueuedYet = (): Promise<TapResult> =>
-  Promise.reject(new Error('The queue takes only status changes.'));
-export const addNote: (tap: NoteTap) => AppThunk<Promise<TapResult>> = () => notQueuedYet;
-export const requestReset: (tap: ResetTap) => AppThunk<Promise<TapResult>> = () => notQueuedYet;
-export const undoTap = withdrawChange;
-export const selectUndoableTap: (state: RootState, projectId: string) => UndoableTap | null = () => null;
-export const selectTapOutcome: (state: RootState, tapId?: string) => TapOutcome = () => ({
-  unsent: 0,
-  applied: 0,
-  refused: 0,
-});
-
-export function selectParcelSync(state: RootState, projectId: string, parcelId = ''): ParcelSync {
-  const unsent = selectParcelView(state, projectId)?.unsent.get(parcelId);
+function planContext(account: Account, projectId: string): PlanContext {
+  const state = account.getState();
+  const project = selectProject(state, projectId);
+  const view = selectParcelView(state, projectId);
+  if (!project || !view) throw new Refusal(project ? 'not_found' : 'not_member');
   return {
-    unsent: unsent ? (unsent.state === 'flagged' ? 'flagged' : 'waiting') : null,
-    review: selectSyncLists(state).reviews.find((review) => review.parcelId === parcelId) ?? null,
-    resetAsked: false,
+    view,
+    saved: state.queue.changes,
+    actor: { userId: account.userId, role: project.role },
+    projectName: project.name,
+    newId: () => account.services.newId(),
   };
 }
+
+/** Resolves once the tap is in storage and shown. Rejects, with nothing saved, for bad text or full storage. */
+async function record(account: Account, tap: TapOf, ...alongWith: TapOf[]): Promise<TapResult> {
+  const { services } = account;
+  const state = account.getState();
+  const position =
+    selectSharesLocation(state) && state.preferences.account.locationExplained ? tap.position : null;
+  const [tappedMs, phoneMs] = [account.clock.now(), services.now()];
+  const tapId = services.newId();
+  const isUndoable = tap.kind === 'status_change';
+
+  const result = await queueStep(account, async () => {
+    const parts = [tap, ...alongWith].map((part) => ({ ...part, position }));
+    const { changes, ...parcels } = planTap(
+      parts,
+      new Date(tappedMs).toISOString(),
+      planContext(account, tap.projectId),
+    );
+    await addChanges(account, changes, {
+      tapId,
+      heldUntilMs: isUndoable ? services.now() + HOLD_MS : undefined,
+      phoneTime: tappedMs - phoneMs > WRONG_CLOCK_MS ? new Date(phoneMs).toISOString() : undefined,
+    });
+    account.dispatch(tapCounted({ tapId, size: parcels.recorded.length }));
+    return { tapId, ...parcels };
+  });
+  if (!account.holdTimers.has(tapId)) void account.sender.run();
+  return result;
+}
+
+export const recordStatus = accountThunk((account, { notedIds = [], ...tap }: Tap) => {
+  const { aircraftId } = account.getState().preferences.account;
+  const note = [...[tap.reason, tap.note].filter(Boolean).join(' · ')].slice(0, limits.note).join('');
+  return record(
+    account,
+    { ...tap, kind: 'status_change', aircraftId },
+    { kind: 'note', projectId: tap.projectId, parcelIds: notedIds, note },
+  );
+});
+
+export const addNote = accountThunk((account, tap: NoteTap) => record(account, { ...tap, kind: 'note' }));
+
+export const requestReset = accountThunk((account, tap: ResetTap) =>
+  record(account, { ...tap, kind: 'reset_request' }),
+);
+
+/** Takes changes back with what followed them. False once one of them may have reached the server. */
+async function takeBack(
+  account: Account,
+  changes: readonly SavedChange[],
+  isChosen: (change: SavedChange) => boolean,
+) {
+  const taken = withFollowers(changes, isChosen);
+  if (!taken.every(({ neverSent }) => neverSent)) return false;
+  await removeChanges(account, taken.map(idOf));
+  return taken.length > 0;
+}
+
+export const undoTap = accountThunk((account, tapId: string) =>
+  queueStep(account, async (changes) => {
+    const isUndone = await takeBack(account, changes, (change) => change.tapId === tapId);
+    if (isUndone) account.dispatch(tapCounted({ tapId, size: 0 }));
+    return isUndone;
+  }),
+);
+
+/** Takes back what one tap did to one parcel. */
+export const withdrawChange = accountThunk((account, actionId: string) =>
+  queueStep(account, (changes) => {
+    const chosen = changes.find((change) => idOf(change) === actionId);
+    return takeBack(
+      account,
+      changes,
+      (change) => change.tapId === chosen?.tapId && parcelIdOf(change) === parcelIdOf(chosen),
+    );
+  }),
+);
+
+/** Gives up changes that are flagged, stranded, refused or unreadable, with their followers. */
+export const discardChange = accountThunk((account, ...ids: string[]) =>
+  queueStep(account, (changes) => {
+    const chosen = new Set(ids);
+    const isStuck = ({ state }: SavedChange) => state !== 'waiting' && state !== 'applied';
+    const readable = withFollowers(changes, (change) => chosen.has(idOf(change)) && isStuck(change));
+    const unreadable = account
+      .getState()
+      .queue.unreadable.map(({ id }) => id)
+      .filter((id) => chosen.has(id));
+    const answered = readable.flatMap(({ neverSent, replaces = [] }) => (neverSent ? [] : replaces));
+    return removeChanges(account, [...readable.map(idOf), ...answered, ...unreadable]);
+  }),
+);
+
+/** Without an id, all flagged changes. */
+export const retryFlagged = accountThunk(async (account, actionId?: string) => {
+  await revise(
+    account,
+    (change) => change.state === 'flagged' && (actionId ?? idOf(change)) === idOf(change) && backToWaiting,
+  );
+  void account.sender.run();
+});
+
+/** Saves a refused group again, on the parcel as it is now. Rejects with a `Refusal` if that is not legal. */
+export const retryReview = accountThunk(async (account, reviewId: string) => {
+  await queueStep(account, async (changes) => {
+    const group = reviewGroups(changes).find((each) => each.map(idOf).includes(reviewId));
+    if (!group?.[0]) return;
+    const retry = planRetry(group, planContext(account, group[0].projectId));
+    await addChanges(account, retry, { tapId: account.services.newId() });
+  });
+  void account.sender.run();
+});
+
+export const flushQueue = refreshThunk(sendNow);
+
+/** Fetches whatever can free a change that is stuck: its parcel, the owner's decision, a way back into its project. */
+export const refreshStuck = refreshThunk((account) => {
+  const { reviews, stranded } = selectSyncLists(account.getState());
+  const projectIds = [...new Set([...reviews, ...stranded].map(({ projectId }) => projectId))];
+  const isShutOut = stranded.length > 0 || projectIds.some((id) => !selectProject(account.getState(), id));
+  return Promise.all([
+    learnDecisions(account),
+    isShutOut && listProjects(account),
+    ...projectIds.map((id) => pull(account, id)),
+  ]);
+});

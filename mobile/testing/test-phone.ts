@@ -6,18 +6,20 @@ let idsMade = 0;
 
 /**
  * The app's real store and sync code on a disk in memory. `network` gives `connect`, and may replace any
- * other service. The queue's timers run only when the test says so.
+ * other service. The queue's timers, Undo's hold among them, run only when the test says so.
  */
 export class TestPhone {
-  disk = new MemoryDisk();
   clockSkewMs = 0;
   store;
   timers = new Set();
   wakeListeners = new Set();
   life = { alive: false };
 
-  constructor(network) {
+  /** Phones that are given the same disk are tabs of one browser. */
+  constructor(network, sharedDisk) {
     this.network = network;
+    this.disk = sharedDisk ?? new MemoryDisk();
+    this.isBrowser = !!sharedDisk;
   }
 
   /** A fresh store on the same disk, not yet launched. */
@@ -33,7 +35,13 @@ export class TestPhone {
       });
 
     this.store = createAppStore({
-      ...this.disk.open(() => life.alive),
+      ...this.disk.open(
+        () => life.alive,
+        () => (this.hasUnheardWrites = true),
+      ),
+      otherTabs: this.isBrowser
+        ? { watch: (listener) => (this.onOthersWrite = listener), catchUp: () => Promise.resolve() }
+        : null,
       openTransport: () => () => Promise.reject(new Error('This test gave no transport for workbooks.')),
       newId: () => `id-${Date.now().toString(36)}-${(idsMade += 1)}`,
       random: () => 0.5,
@@ -42,12 +50,13 @@ export class TestPhone {
         if (life.alive) this.timers.add(timer);
         return () => this.timers.delete(timer);
       },
-      afterPaint: (task) => task(),
+      afterPaint: () => Promise.resolve(),
       watchWakes: (listener) => {
         this.wakeListeners.add(listener);
         return () => this.wakeListeners.delete(listener);
       },
       ...this.network,
+      steadyNow: () => (this.network.now ?? Date.now)(),
       now: () => (this.network.now ?? Date.now)() + this.clockSkewMs,
       connect: (credentials) => whileAlive(this.network.connect(credentials)),
     });
@@ -75,6 +84,14 @@ export class TestPhone {
 
   wake(kind) {
     for (const listener of [...this.wakeListeners]) listener(kind);
+  }
+
+  /** Delivers the browser's storage events, which a test may hold back as a frozen tab's would be. */
+  hearOtherTabs() {
+    if (!this.hasUnheardWrites) return false;
+    this.hasUnheardWrites = false;
+    this.onOthersWrite?.();
+    return true;
   }
 
   runTimers() {

@@ -1,5 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { pullParcels } from '@/store/parcels';
+import { savePreferences } from '@/store/preferences';
 import { refreshProjects } from '@/store/projects';
 import { flushQueue, retryFlagged } from '@/store/queue';
 import { signIn } from '@/store/session';
@@ -37,6 +38,7 @@ export class World {
     for (const parcelCount of [5, 2]) await this.addProject(parcelCount);
     for (const phone of this.phones) await phone.launch();
     await this.calm();
+    for (const phone of this.phones) await phone.dispatch(savePreferences({ locationExplained: true }));
   }
 
   async addPhone(email) {

@@ -22,6 +22,7 @@ test('after a kill in mid-send, that change and the next both apply, in order', 
   const { phone, parcels, logOf } = await openCrew();
   phone.gateway.fail('swallowReply', SENDS, 1);
   await phone.mark(parcels[0], 'in_progress');
+  phone.runTimers();
   await vi.waitFor(async () => expect(await logOf(parcels[0])).toEqual(['in_progress']));
 
   phone.gateway.fail('noSignal');

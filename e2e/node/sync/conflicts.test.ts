@@ -128,6 +128,7 @@ test('a double tap records once, and a selection says what it skipped', async ()
     code: 'reason_required',
   });
   expect(await phone.mark(parcels, 'interrupted', { reason: 'rain' })).toEqual({
+    tapId: expect.any(String),
     recorded: [parcels[0].id],
     skipped: [
       { parcelId: parcels[1].id, why: 'illegal_transition' },

@@ -1,14 +1,16 @@
 import { once } from 'node:events';
-import { createServer, request as httpRequest } from 'node:http';
+import { Agent, createServer, request as httpRequest } from 'node:http';
+import { Refusal } from '@pestwork/core';
 
 /** Stands between a phone and the test server, like the proxies and weak signals of a real day. */
 export async function openGateway(serverUrl) {
   const faults = [];
+  const agent = new Agent({ keepAlive: true });
 
   function forward(request, onReply) {
     const { method, headers } = request;
     request.pipe(
-      httpRequest(serverUrl() + request.url, { method, headers }, onReply).on('error', () =>
+      httpRequest(serverUrl() + request.url, { method, headers, agent }, onReply).on('error', () =>
         request.socket.destroy(),
       ),
     );
@@ -18,6 +20,12 @@ export async function openGateway(serverUrl) {
     loseReply: (request) =>
       forward(request, (reply) => reply.resume().on('end', () => request.socket.destroy())),
     swallowReply: (request) => forward(request, (reply) => reply.resume()),
+    timeOut: (request, response) =>
+      forward(request, (reply) => reply.resume().on('end', () => response.writeHead(504).end())),
+    storageDown: (_, response) =>
+      response
+        .writeHead(503, { 'content-type': 'application/json' })
+        .end(JSON.stringify(new Refusal('storage_unavailable').toReply())),
     hang: (request) => request.resume(),
     portalPage: (_, response) =>
       response.writeHead(200, { 'content-type': 'text/html' }).end('<h1>Free Wi-Fi</h1>'),
@@ -51,6 +59,7 @@ export async function openGateway(serverUrl) {
     close() {
       listener.closeAllConnections();
       listener.close();
+      agent.destroy();
     },
   });
 }

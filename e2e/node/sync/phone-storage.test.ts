@@ -89,7 +89,7 @@ test.each([
   },
 );
 
-test('acknowledged changes are kept for a week', async () => {
+test('acknowledged changes are kept for 30 days', async () => {
   const { phone, parcels, clock } = await openCrew();
   await phone.mark(parcels[0], 'completed');
   await phone.flush();
@@ -97,7 +97,7 @@ test('acknowledged changes are kept for a week', async () => {
     clock.advance(days * DAY_MS);
     await phone.pull();
     await phone.flush();
-    return [...phone.disk.entries.keys()].filter((key) => key.includes('/change/')).length;
+    return [...phone.disk.keysWith('/change/'), ...phone.disk.keysWith('/acknowledged/')].length;
   };
-  expect([await keptAfter(6), await keptAfter(2)]).toEqual([1, 0]);
+  expect([await keptAfter(0), await keptAfter(29), await keptAfter(2)]).toEqual([1, 1, 0]);
 });

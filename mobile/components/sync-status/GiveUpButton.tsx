@@ -2,56 +2,82 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ConfirmDialog, useToast } from '@/components/common';
 import { useAttempt } from '@/hooks/use-attempt';
-import { useAppDispatch } from '@/hooks/use-store';
-import { discardChange, withdrawChange, type SavedChange } from '@/store/queue';
+import { useQueueActions, type SavedChange } from '@/hooks/use-sync-status';
+import { changeTitle } from './change-text';
 
-interface Props {
-  how: 'withdraw' | 'discard';
-  /** Its later changes to the same parcel go with it. */
-  change: SavedChange;
+interface Question {
+  label: string;
+  title: string;
+  consequence: 'notApplied' | 'mayHaveArrived' | 'ownerStillDecides' | 'unreadable';
+  giveUp: () => Promise<void>;
+}
+
+interface Look {
   variant?: 'outline' | 'link';
   className?: string;
 }
 
-/** The only way that a saved change is ever dropped, so it always asks first. */
-export function GiveUpButton({ how, change, variant = 'outline', className }: Props) {
+/** Apart from Undo, the only way that a saved change is ever dropped, so it always asks first. */
+function AskingButton({ variant = 'outline', className, ...question }: Question & Look) {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const toast = useToast();
   const { attempt, failure } = useAttempt();
   // A list may hand this button to another change while its dialog is open.
-  const [asked, setAsked] = useState<Pick<Props, 'how' | 'change'> | null>(null);
-  const labels = { withdraw: t('syncStatus.withdraw'), discard: t('common.discard') };
-
-  async function giveUp({ how: chosen, change: { payload } }: Pick<Props, 'how' | 'change'>) {
-    if (chosen === 'discard') await dispatch(discardChange(payload.actionId));
-    else if (!(await dispatch(withdrawChange(payload.actionId))))
-      toast({ kind: 'problem', message: t('syncStatus.alreadySent') });
-    setAsked(null);
-  }
+  const [asked, setAsked] = useState<Question | null>(null);
 
   return (
     <>
       <Button
         variant={variant}
         size="small"
-        label={labels[how]}
-        onPress={() => setAsked({ how, change })}
+        label={question.label}
+        onPress={() => setAsked(question)}
         className={className}
       />
       {asked && (
         <ConfirmDialog
           danger
           icon="undo-variant"
-          title={t(`syncStatus.${asked.how}Title`, { code: asked.change.parcelCode })}
-          message={t('syncStatus.giveUpMessage')}
-          confirmLabel={labels[asked.how]}
+          title={asked.title}
+          message={t(`syncStatus.consequence.${asked.consequence}`)}
+          confirmLabel={asked.label}
           cancelLabel={t('syncStatus.keep')}
           failure={failure}
-          onConfirm={() => attempt(() => giveUp(asked))}
+          onConfirm={() => attempt(() => asked.giveUp().then(() => setAsked(null)))}
           onCancel={() => setAsked(null)}
         />
       )}
     </>
   );
+}
+
+type DiscardProps = Look & Pick<Question, 'title' | 'consequence'> & { ids: string[]; label?: string };
+
+export function DiscardButton({ ids, ...props }: DiscardProps) {
+  const { t } = useTranslation();
+  const { discard } = useQueueActions();
+  return <AskingButton label={t('common.discard')} giveUp={() => discard(...ids)} {...props} />;
+}
+
+/** A change that was sent and never answered may have been applied. */
+export const consequenceOf = (changes: readonly SavedChange[]) =>
+  changes.every(({ neverSent, state }) => neverSent || state === 'refused') ? 'notApplied' : 'mayHaveArrived';
+
+/** The change's later changes to the same parcel go with it. */
+export function GiveUpButton({
+  how,
+  change,
+  ...look
+}: Look & { how: 'withdraw' | 'discard'; change: SavedChange }) {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const { withdraw } = useQueueActions();
+  const { actionId } = change.payload;
+  const title = t(`syncStatus.${how}Title`, { code: changeTitle(t, change) });
+  const question = { title, consequence: consequenceOf([change]), ...look } as const;
+  if (how === 'discard') return <DiscardButton ids={[actionId]} {...question} />;
+
+  async function giveUp() {
+    if (!(await withdraw(actionId))) toast({ kind: 'problem', message: t('syncStatus.alreadySent') });
+  }
+  return <AskingButton label={t('syncStatus.withdraw')} giveUp={giveUp} {...question} />;
 }

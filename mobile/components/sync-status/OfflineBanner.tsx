@@ -3,10 +3,9 @@ import { useCallback, useContext, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Icon, Text, type IconName } from '@/components/common';
-import { useAppSelector } from '@/hooks/use-store';
-import { selectIsOffline } from '@/store/link';
-import { selectAttentionCount, selectPendingCount, selectSyncLists } from '@/store/queue';
-import { reviewHeadline } from './review-text';
+import { useSyncTrouble } from '@/hooks/use-sync-status';
+import { changeTitle, reviewHeadline } from './change-text';
+import { useDecisionToast } from './use-decision-toast';
 
 interface StripProps {
   icon: IconName;
@@ -41,24 +40,21 @@ export function OfflineBanner() {
     watchRoute,
     () => navigation?.isReady() && navigation.getCurrentRoute()?.name === 'SyncStatus',
   );
-  const pendingOffline = useAppSelector((state) =>
-    selectIsOffline(state) ? selectPendingCount(state) : null,
-  );
-  const attentionCount = useAppSelector(selectAttentionCount);
-  const review = useAppSelector((state) => selectSyncLists(state).reviews.at(-1));
+  const { stall, pendingCount, attentionCount, latestReview: review } = useSyncTrouble();
+  useDecisionToast();
 
   const openSyncStatus = () => navigation?.navigate('SyncStatus');
   const others = attentionCount > 1 ? ` (+${attentionCount - 1})` : '';
   const attention = review
-    ? `${review.mine.parcelCode} · ${reviewHeadline(t, review)}${others}`
+    ? `${changeTitle(t, review.mine)} · ${reviewHeadline(t, review)}${others}`
     : t('syncStatus.attention', { count: attentionCount });
 
   return (
     <View aria-live="polite" testID="sync-banner">
-      {pendingOffline !== null && (
+      {stall && (
         <Strip
           icon="cloud-off-outline"
-          message={t('syncStatus.offline', { count: pendingOffline })}
+          message={t(`syncStatus.${stall}`, { count: pendingCount })}
           className="bg-ink"
           onPress={openSyncStatus}
         />

@@ -1,18 +1,16 @@
-import { isRefusedCompletion, untouchedWork } from '@pestwork/core';
-import { useEffect } from 'react';
+import { untouchedWork } from '@pestwork/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Card, FailureNotice, Text } from '@/components/common';
 import { useAttempt } from '@/hooks/use-attempt';
 import { useProject } from '@/hooks/use-projects';
-import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
+import { useReview, type Review } from '@/hooks/use-sync-status';
 import { dotted } from '@/i18n/format';
 import { useFormat } from '@/i18n/use-format';
-import { pullParcels } from '@/store/parcels';
-import { retryReview, selectRetryObstacle, selectTheirs, type Review } from '@/store/queue';
-import { ChangeLine } from './ChangeLine';
-import { GiveUpButton } from './GiveUpButton';
-import { reviewHeadline } from './review-text';
+import { wentToOwner } from '@/services/sync/chains';
+import { changeTitle, reviewHeadline } from './change-text';
+import { ChangeLine, WorkLine } from './ChangeLine';
+import { DiscardButton } from './GiveUpButton';
 
 interface Props {
   review: Review;
@@ -24,39 +22,29 @@ interface Props {
 export function ReviewCard({ review, withinParcel = false }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
-  const dispatch = useAppDispatch();
   const { projectId, changes, mine } = review;
   const { nameOf } = useProject(projectId);
-  const theirs = useAppSelector((state) => selectTheirs(state, review));
-  const obstacle = useAppSelector((state) => selectRetryObstacle(state, review));
+  const { theirs, obstacle, retry } = useReview(review);
   const { attempt, failure } = useAttempt();
-
-  useEffect(() => {
-    if (obstacle === 'not_loaded') void dispatch(pullParcels(projectId));
-  }, [dispatch, projectId, obstacle]);
-
-  const ownerKnows = changes.some(
-    ({ payload, outcome }) => outcome?.refusal && isRefusedCompletion(payload, outcome.refusal),
-  );
-  const place = dotted(mine.parcelCode, mine.parcelAddress, mine.projectName);
+  const ownerKnows = changes.some(wentToOwner);
+  const title = changeTitle(t, mine);
+  const advice = [obstacle && t(`syncStatus.noRetry.${obstacle}`), ownerKnows && t('syncStatus.ownerKnows')];
 
   return (
     <Card className="gap-2" testID="review-card">
-      {!withinParcel && <Text variant="label">{place}</Text>}
+      {!withinParcel && <Text variant="label">{dotted(title, mine.projectName)}</Text>}
       <Text variant="heading" role="alert">
         {reviewHeadline(t, review)}
       </Text>
-      {changes.map(({ payload: { actionId, clientTime, status, reason, note } }) => (
+      {changes.map((change) => (
         <ChangeLine
-          key={actionId}
-          caption={`${t('common.you')}, ${format.moment(clientTime)}`}
-          status={status}
-          reason={reason}
-          note={note}
+          key={change.payload.actionId}
+          caption={`${t('common.you')}, ${format.moment(change.payload.clientTime)}`}
+          change={change}
         />
       ))}
       {theirs && (
-        <ChangeLine
+        <WorkLine
           caption={
             theirs.version === untouchedWork.version
               ? t('syncStatus.onServer')
@@ -66,20 +54,24 @@ export function ReviewCard({ review, withinParcel = false }: Props) {
           reason={theirs.statusReason}
         />
       )}
-      {obstacle && (
+      {advice.some(Boolean) && (
         <Text variant="label" tone="secondary">
-          {t(`syncStatus.noRetry.${obstacle}`)}
-          {ownerKnows && ` ${t('syncStatus.ownerKnows')}`}
+          {advice.filter(Boolean).join(' ')}
         </Text>
       )}
       <FailureNotice failure={failure} />
       <View className="flex-row gap-2">
-        <GiveUpButton how="discard" change={changes[0] ?? mine} className="flex-1" />
+        <DiscardButton
+          ids={[review.id]}
+          title={t('syncStatus.discardTitle', { code: title })}
+          consequence={ownerKnows ? 'ownerStillDecides' : 'notApplied'}
+          className="flex-1"
+        />
         <Button
           size="small"
           label={t('common.retry')}
           disabled={obstacle !== null}
-          onPress={() => attempt(() => dispatch(retryReview(review.id)))}
+          onPress={() => attempt(retry)}
           className="flex-1"
         />
       </View>

@@ -1,88 +1,128 @@
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useMemo } from 'react';
+import { useCallback, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, EmptyState, FailureNotice, Header, Screen, SectionTitle, Text } from '@/components/common';
+import {
+  Button,
+  EmptyState,
+  FailureNotice,
+  Header,
+  Notice,
+  Screen,
+  SectionTitle,
+  Text,
+} from '@/components/common';
 import { Settling } from '@/components/parcels/Settling';
 import { useAttempt } from '@/hooks/use-attempt';
-import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
-import { useFormat } from '@/i18n/use-format';
-import { selectLastSyncedAt } from '@/store/link';
 import {
-  flushQueue,
-  retryFlagged,
-  selectAttentionCount,
-  selectSyncLists,
+  useLastSyncedAt,
+  useQueueActions,
+  useSendFailure,
+  useSyncLists,
+  useSyncTrouble,
   type Review,
   type SavedChange,
-} from '@/store/queue';
-import { ChangeCard } from './ChangeCard';
+  type UnreadableChange,
+} from '@/hooks/use-sync-status';
+import { useFormat } from '@/i18n/use-format';
+import { ChangeCard, DecidedCard, UnreadableCard } from './ChangeCard';
+import { consequenceOf, DiscardButton } from './GiveUpButton';
 import { ReviewCard } from './ReviewCard';
 
-const sections = ['reviews', 'flagged', 'stranded', 'waiting'] as const;
+const sections = ['unreadable', 'reviews', 'flagged', 'stranded', 'waiting', 'decided'] as const;
 type Section = (typeof sections)[number];
+type Item = Review | SavedChange | UnreadableChange;
 
-type Row = { key: string } & (
-  | { kind: 'title'; section: Section; count: number }
-  | { kind: 'review'; review: Review }
-  | { kind: 'change'; change: SavedChange }
-);
+/** A row with no item is its section's title. */
+interface Row {
+  key: string;
+  section: Section;
+  item?: Item;
+}
 
-const rowOf = (item: Review | SavedChange): Row =>
-  'payload' in item
-    ? { kind: 'change', key: item.payload.actionId, change: item }
-    : { kind: 'review', key: item.id, review: item };
-
-const rowsOf = (lists: Record<Section, (Review | SavedChange)[]>) =>
+const rowsOf = (lists: Record<Section, readonly Item[]>) =>
   sections.flatMap((section): Row[] => {
-    const items = lists[section];
-    return items.length > 0
-      ? [{ kind: 'title', key: section, section, count: items.length }, ...items.map(rowOf)]
-      : [];
+    const rows = lists[section].map((item) => ({
+      key: `${section} ${'id' in item ? item.id : item.payload.actionId}`,
+      section,
+      item,
+    }));
+    return rows.length > 0 ? [{ key: section, section }, ...rows] : [];
   });
 
-function LastSynced() {
+function Overview({ isAllSent }: { isAllSent: boolean }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const lastSyncedAt = useAppSelector(selectLastSyncedAt);
+  const lastSyncedAt = useLastSyncedAt();
+  const failure = useSendFailure();
   return (
-    <Text variant="detail" tone="secondary" className="pb-2 text-center">
-      {lastSyncedAt
-        ? t('syncStatus.lastSynced', { time: format.moment(lastSyncedAt) })
-        : t('syncStatus.neverSynced')}
-    </Text>
+    <View className="gap-2 px-4 pb-2">
+      <Text variant="detail" tone="secondary" className="text-center">
+        {lastSyncedAt
+          ? t('syncStatus.lastSynced', { time: format.moment(lastSyncedAt) })
+          : t('syncStatus.neverSynced')}
+      </Text>
+      {failure && (
+        <Notice
+          kind="warning"
+          message={t(`syncStatus.stalled.${failure.code === 'offline' ? 'offline' : 'failing'}`)}
+        />
+      )}
+      {isAllSent && (
+        <EmptyState
+          icon="cloud-check-outline"
+          title={t('syncStatus.allSent')}
+          message={t('syncStatus.allSentDetail')}
+        />
+      )}
+    </View>
   );
 }
 
 export function SyncStatusScreen() {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const lists = useAppSelector(selectSyncLists);
-  const attentionCount = useAppSelector(selectAttentionCount);
+  const lists = useSyncLists();
+  const { attentionCount } = useSyncTrouble();
+  const { sendNow, retryFlagged } = useQueueActions();
   const rows = useMemo(() => rowsOf(lists), [lists]);
   const { attempt, failure } = useAttempt();
   const retry = useCallback(
-    (actionId?: string) => attempt(() => dispatch(retryFlagged(actionId))),
-    [attempt, dispatch],
+    (actionId?: string) => attempt(() => retryFlagged(actionId)),
+    [attempt, retryFlagged],
   );
 
-  const sectionActions: Partial<Record<Section, { label: string; onPress: () => unknown }>> = {
-    flagged: { label: t('syncStatus.retryAll'), onPress: () => retry() },
-    waiting: { label: t('syncStatus.sendNow'), onPress: () => attempt(() => dispatch(flushQueue())) },
+  const sectionActions: Partial<Record<Section, ReactNode>> = {
+    flagged: <Button variant="link" size="small" label={t('syncStatus.retryAll')} onPress={() => retry()} />,
+    waiting: <Button variant="link" size="small" label={t('syncStatus.sendNow')} onPress={() => sendNow()} />,
+    stranded: lists.stranded.length > 1 && (
+      <DiscardButton
+        variant="link"
+        label={t('syncStatus.discardAll')}
+        ids={lists.stranded.map(({ payload }) => payload.actionId)}
+        title={t('syncStatus.discardAllTitle', { total: lists.stranded.length })}
+        consequence={consequenceOf(lists.stranded)}
+      />
+    ),
   };
 
-  function content(row: Row) {
-    if (row.kind === 'review') return <ReviewCard key={row.key} review={row.review} />;
-    if (row.kind === 'change') return <ChangeCard change={row.change} onRetry={retry} />;
-    const action = sectionActions[row.section];
-    return (
-      <View className="min-h-10 justify-end">
-        <SectionTitle
-          title={t(`syncStatus.section.${row.section}`)}
-          count={row.count}
-          action={action && <Button variant="link" size="small" {...action} />}
-        />
-      </View>
+  function content({ key, section, item }: Row) {
+    if (!item) {
+      return (
+        <View className="min-h-10 justify-end">
+          <SectionTitle
+            title={t(`syncStatus.section.${section}`)}
+            count={lists[section].length}
+            action={sectionActions[section]}
+          />
+        </View>
+      );
+    }
+    if ('refusal' in item) return <ReviewCard key={key} review={item} />;
+    if ('id' in item) return <UnreadableCard change={item} />;
+    return section === 'decided' ? (
+      <DecidedCard change={item} />
+    ) : (
+      <ChangeCard change={item} onRetry={retry} />
     );
   }
 
@@ -96,16 +136,9 @@ export function SyncStatusScreen() {
         <FlashList
           data={rows}
           keyExtractor={(row) => row.key}
-          getItemType={(row) => row.kind}
+          getItemType={({ section, item }) => (item ? section : 'title')}
           maintainVisibleContentPosition={{ disabled: true }}
-          ListHeaderComponent={LastSynced}
-          ListEmptyComponent={
-            <EmptyState
-              icon="cloud-check-outline"
-              title={t('syncStatus.allSent')}
-              message={t('syncStatus.allSentDetail')}
-            />
-          }
+          ListHeaderComponent={<Overview isAllSent={rows.every(({ section }) => section === 'decided')} />}
           renderItem={({ item }) => <View className="px-4 pb-2.5">{content(item)}</View>}
         />
       </Settling>

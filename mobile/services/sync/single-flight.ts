@@ -1,15 +1,16 @@
-/** Runs `task` once at a time. Calls made during a run share one further run, so each sees fresh results. */
-export function singleFlight(task: () => Promise<void>): () => Promise<void> {
-  let running: Promise<void> | null = null;
-  let next: Promise<void> | null = null;
+/**
+ * Runs one task at a time for each subject. Calls made during a run share one further run, so each sees
+ * fresh results.
+ */
+export function singleFlights() {
+  const flights = new Map<string, { running: Promise<void>; next?: Promise<void> }>();
 
-  const start = (): Promise<void> => {
-    if (!running) return (running = task().finally(() => (running = null)));
-    const again = () => {
-      next = null;
-      return start();
-    };
-    return (next ??= running.then(again, again));
+  return function fly(subject: string, task: () => Promise<void>): Promise<void> {
+    const flight = flights.get(subject);
+    const again = () => fly(subject, task);
+    if (flight) return (flight.next ??= flight.running.then(again, again));
+    const running = task().finally(() => flights.delete(subject));
+    flights.set(subject, { running });
+    return running;
   };
-  return start;
 }

@@ -1,0 +1,3 @@
+import type { OtherTabs } from './app-services';
+
+export const findOtherTabs = (): OtherTabs | null => null;

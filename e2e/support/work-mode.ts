@@ -1,5 +1,7 @@
-import type { Status } from '@pestwork/core';
+import { parcelLabel, parcelTitle, type Status } from '@pestwork/core';
 import { expect, type Page } from '@playwright/test';
+import type { Job, Person } from '../../scripts/samples/crew';
+import { samplePaddies } from '../../scripts/samples/paddies';
 
 const statusColors: Record<Status, string> = {
   pending: '#6B7280',
@@ -14,23 +16,50 @@ export async function openTab(page: Page, projectName: string, tab: 'Work' | 'Pa
   await page.getByRole('tab', { name: tab }).click();
 }
 
-export const labelOf = (page: Page, code: string) => page.getByTestId('map-label').filter({ hasText: code });
+/** A parcel, or the code of one of those that `createJob` makes from a count. */
+type Named = string | { code: string; address?: string | null };
+
+const paddies = samplePaddies(250);
+
+const parcelOf = (named: Named) =>
+  typeof named === 'string' ? (paddies.find(({ code }) => code === named) ?? { code: named }) : named;
+
+export const titleOf = (parcel: Named) => parcelTitle(parcelOf(parcel));
+
+export const sheetOf = (page: Page, parcel: Named) =>
+  page.getByRole('dialog', { name: titleOf(parcel), exact: true });
+
+export const labelOf = (page: Page, parcel: Named) =>
+  page.getByTestId('map-label').getByText(parcelLabel(parcelOf(parcel)), { exact: true });
 
 /** A spot inside the paddy, just clear of its label, once the map has stopped moving. */
-export async function spotIn(page: Page, code: string) {
-  await labelOf(page, code).click({ trial: true });
-  const box = (await labelOf(page, code).boundingBox())!;
+export async function spotIn(page: Page, parcel: Named) {
+  await labelOf(page, parcel).click({ trial: true });
+  const box = (await labelOf(page, parcel).boundingBox())!;
   return { x: box.x + box.width / 2, y: box.y + box.height + 8 };
 }
 
 /** Taps the drawn outline itself, and gives the sheet that opens. */
-export async function tapParcel(page: Page, code: string) {
-  const { x, y } = await spotIn(page, code);
+export async function tapParcel(page: Page, parcel: Named) {
+  const { x, y } = await spotIn(page, parcel);
   await page.touchscreen.tap(x, y);
-  const sheet = page.getByRole('dialog', { name: code });
-  await sheet.waitFor();
-  return sheet;
+  await sheetOf(page, parcel).waitFor();
+  return sheetOf(page, parcel);
 }
+
+export const rowOf = (page: Page, parcel: Named) =>
+  page
+    .getByTestId('parcel-row')
+    .filter({ has: page.getByText(titleOf(parcel), { exact: true }), visible: true });
+
+/** Taps a listed parcel, and gives the sheet that opens. */
+export async function openRow(page: Page, parcel: Named) {
+  await rowOf(page, parcel).click();
+  return sheetOf(page, parcel);
+}
+
+export const searchBox = (page: Page) =>
+  page.getByRole('textbox', { name: 'Village, lot, grower, phone or code' });
 
 /** The status whose colour is on the canvas at this spot of the page. */
 export async function statusAt(page: Page, spot: { x: number; y: number }) {
@@ -46,5 +75,9 @@ export async function statusAt(page: Page, spot: { x: number; y: number }) {
   return Object.entries(statusColors).find(([, hex]) => isShown(hex))?.[0];
 }
 
-export const expectColour = (page: Page, code: string, status: Status) =>
-  expect.poll(async () => statusAt(page, await spotIn(page, code))).toBe(status);
+export const expectColour = (page: Page, parcel: Named, status: Status) =>
+  expect.poll(async () => statusAt(page, await spotIn(page, parcel))).toBe(status);
+
+/** The latest first. */
+export const statusChanges = async (owner: Person, job: Job) =>
+  (await owner.api.listHistory({ projectId: job.id, query: { action: 'status_change' } })).entries;

@@ -1,55 +1,55 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { Status } from '@pestwork/core';
-import type { RootState } from '.';
-
-/** A row of Home. Its key is null for the parcels with no village or no grower. */
-export interface ParcelGroup {
-  by: 'village' | 'grower' | 'day';
-  key: string | null;
-}
+import type { Grouping, Status } from '@pestwork/core';
 
 export interface ParcelFilter {
-  /** `all`, `unassigned` or a user's id. "Mine" is one's own id. */
+  /** Whom the parcels count for: `all`, `unassigned` or a user's id. "Mine" is one's own id. */
   assignee: string;
   /** Empty lets every status through. */
   statuses: Status[];
   text: string;
-  /** A Korean day. */
-  completedOn: string | null;
-  group: ParcelGroup | null;
+  /** A row of Home, by its key in `groupParcels`. */
+  group: { by: Grouping; key: string | null } | null;
 }
 
-export const noFilter: ParcelFilter = {
-  assignee: 'all',
-  statuses: [],
-  text: '',
-  completedOn: null,
-  group: null,
-};
+export const noFilter: ParcelFilter = { assignee: 'all', statuses: [], text: '', group: null };
 
-type Change = PayloadAction<Partial<ParcelFilter> & { projectId: string }>;
+interface WorkView {
+  /** With no assignee yet, the project's type chooses one. */
+  filter?: Partial<ParcelFilter>;
+  /** The parcel whose sheet is open on the map, or several that lie on one spot. */
+  pickedIds?: string[];
+}
 
-/** With no assignee yet, the project's type chooses one. */
-const initialState: Record<string, Partial<ParcelFilter>> = {};
+type InProject<Payload> = PayloadAction<Payload & { projectId: string }>;
 
-/** The filter that a project's map and list share. */
+const initialState: Record<string, WorkView> = {};
+
+/** What a project's map and list show, which its other screens can also set. */
 export const workViewSlice = createSlice({
   name: 'workView',
   initialState,
   reducers: {
-    filterChanged(state, { payload: { projectId, ...change } }: Change) {
-      state[projectId] = { ...state[projectId], ...change };
+    filterChanged(state, { payload: { projectId, ...change } }: InProject<Partial<ParcelFilter>>) {
+      const view = (state[projectId] ??= {});
+      view.filter = { ...view.filter, ...change };
     },
     /** Replaces the whole filter, to show the parcels behind a figure. */
-    parcelsShown(state, { payload: { projectId, ...filter } }: Change) {
-      state[projectId] = { ...noFilter, ...filter };
+    parcelsShown(state, { payload: { projectId, ...filter } }: InProject<Partial<ParcelFilter>>) {
+      (state[projectId] ??= {}).filter = { ...noFilter, ...filter };
     },
-    filterForgotten(state, { payload: projectId }: PayloadAction<string>) {
+    parcelsPicked(state, { payload: { projectId, parcelIds } }: InProject<{ parcelIds: string[] }>) {
+      (state[projectId] ??= {}).pickedIds = parcelIds;
+    },
+    workViewForgotten(state, { payload: projectId }: PayloadAction<string>) {
       state[projectId] = {};
     },
   },
+  selectors: {
+    selectChosenFilter: (state, projectId: string) => state[projectId]?.filter,
+    selectPickedIds: (state, projectId: string) => state[projectId]?.pickedIds,
+  },
 });
 
-export const { filterChanged, filterForgotten, parcelsShown } = workViewSlice.actions;
+export const { filterChanged, parcelsPicked, parcelsShown, workViewForgotten } = workViewSlice.actions;
 
-export const selectChosenFilter = (state: RootState, projectId: string) => state.workView[projectId];
+export const { selectChosenFilter, selectPickedIds } = workViewSlice.selectors;

@@ -1,8 +1,11 @@
 import { createInMemoryBackend } from '@/services/api/in-memory';
 import { createProject, renderApp, signUp } from './render-app';
 
-/** Kim's project with the pilots Park and Lee, and parcels A-1, A-2… of 1,000 m² from west to east. */
-export async function openJob(parcelCount, fields = {}) {
+/**
+ * Kim's project with the pilots Park and Lee, and parcels A-1, A-2… of 1,000 m², 90 m apart from west to east.
+ * `details` is how many, or a list of what each has besides.
+ */
+export async function openJob(details, fields = {}) {
   const backend = createInMemoryBackend();
   const [kim, park, lee] = [
     await signUp(backend, 'Kim'),
@@ -12,11 +15,12 @@ export async function openJob(parcelCount, fields = {}) {
   const projectId = (await createProject(kim, fields, [park, lee])).id;
   const parcels = backend.seedParcels(
     projectId,
-    Array.from({ length: parcelCount }, (_, at) => ({
+    Array.from(Array.isArray(details) ? details : { length: details }, (own, at) => ({
       code: `A-${at + 1}`,
       areaM2: 1000,
       lat: 36,
       lng: 127 + at / 1000,
+      ...own,
     })),
   );
   let taps = 0;

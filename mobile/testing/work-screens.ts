@@ -1,10 +1,23 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { SETTLE_MS } from '@/components/parcels/Settling';
 import { pullParcels } from '@/store/parcels';
-import { renderApp, settle } from './render-app';
+import { renderApp, settle, type } from './render-app';
+
+let isClockMoved = false;
+
+/** Call it at the top of a test file, and `pass` and `steady` there move the clock without waiting. */
+export function moveTheClock() {
+  isClockMoved = true;
+  jest.useFakeTimers({ advanceTimers: 1 });
+}
+
+export const pass = (ms) =>
+  act(() =>
+    isClockMoved ? jest.advanceTimersByTimeAsync(ms) : new Promise((resolve) => setTimeout(resolve, ms)),
+  );
 
 /** Waits until buttons that have just appeared take touches. */
-export const steady = () => act(() => new Promise((resolve) => setTimeout(resolve, SETTLE_MS + 50)));
+export const steady = () => pass(SETTLE_MS + 50);
 
 export async function openTab({ projectId }, person, tab) {
   await renderApp(person.phone, { name: 'Project', params: { projectId, screen: tab } });
@@ -17,17 +30,40 @@ export async function layOutMap() {
   await settle();
 }
 
-export async function openRow(code) {
-  fireEvent.press(await screen.findByText(code));
+export const mapView = () => screen.UNSAFE_getByType('MapView');
+
+export async function tapMap({ lat, lng }) {
+  fireEvent(mapView(), 'press', { nativeEvent: { coordinate: { latitude: lat, longitude: lng } } });
   await steady();
+}
+
+export async function openRow(title) {
+  fireEvent.press(await screen.findByText(title));
+  await steady();
+}
+
+/** The codes of all the list's parcels, drawn or not. */
+export const listedCodes = () =>
+  screen.UNSAFE_root.find((node) => node.props.keyExtractor).props.data.map(({ code }) => code);
+
+export async function search(text) {
+  type('Village, lot, grower, phone or code', text);
+  await settle();
 }
 
 export const poll = ({ projectId }, { phone }) => act(() => phone.dispatch(pullParcels(projectId)));
 
 export const sheetStatus = () => within(screen.getByTestId('sheet-status'));
 
-/** The project's status changes on the server, oldest first. */
-export async function loggedChanges({ kim, projectId }) {
-  const { entries } = await kim.api.listHistory({ projectId, query: { action: 'status_change' } });
+/** Lets the time for Undo run out on every phone, so that what was held is sent. */
+export async function endHold({ kim, park, lee }) {
+  await act(async () => [kim, park, lee].forEach(({ phone }) => phone.runTimers()));
+  await settle();
+}
+
+/** The project's entries of one action on the server, oldest first, once nothing is held for Undo. */
+export async function loggedChanges(job, action = 'status_change') {
+  await endHold(job);
+  const { entries } = await job.kim.api.listHistory({ projectId: job.projectId, query: { action } });
   return entries.toReversed();
 }

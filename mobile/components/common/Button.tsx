@@ -50,7 +50,7 @@ export function Button({ label, onPress, variant = 'primary', size = 'regular', 
       disabled={props.disabled || busy}
       onPress={press}
       testID={props.testID}
-      className={`min-w-target flex-row flex-wrap content-center items-center justify-center gap-x-2 overflow-hidden rounded-full py-2 active:opacity-70 ${heights[size]} ${box} ${props.className ?? ''}`}
+      className={`min-w-target flex-row flex-wrap content-center items-center justify-center gap-x-2 overflow-hidden rounded-full py-0.5 active:opacity-70 ${heights[size]} ${box} ${props.className ?? ''}`}
     >
       {variant === 'primary' && !props.disabled && <BrandFill />}
       {busy ? (
@@ -69,6 +69,7 @@ const roundLooks = {
   tint: { box: 'h-target w-target bg-tint', tone: 'ink', size: 24, shadow: undefined },
   plain: { box: 'h-target w-target', tone: 'secondary', size: 22, shadow: undefined },
   floating: { box: 'h-target w-target bg-page', tone: 'ink', size: 24, shadow: shadows.floating },
+  strong: { box: 'h-target w-target bg-ink', tone: 'page', size: 22, shadow: undefined },
   add: { box: 'h-16 w-16 bg-ink', tone: 'page', size: 32, shadow: shadows.floating },
 } as const;
 

@@ -54,7 +54,7 @@ export function TextBox({ label, value, onChangeText, invalid, icon, trailing, r
           <Icon name={icon} size={20} tone="secondary" />
         </View>
       )}
-      {!!trailing && <View className="absolute right-1">{trailing}</View>}
+      {!!trailing && <View className="absolute right-0.5">{trailing}</View>}
     </View>
   );
 }
@@ -85,11 +85,7 @@ export function TextField({ label, optional, hint, error, secureTextEntry, ...in
 }
 
 /** `label` is also the placeholder. */
-export function SearchBox({
-  label,
-  value,
-  onChangeText,
-}: Pick<InputProps, 'label' | 'value' | 'onChangeText'>) {
+export function SearchBox({ label, value, onChangeText, ...input }: InputProps) {
   const { t } = useTranslation();
   const clear = (
     <IconButton
@@ -110,6 +106,7 @@ export function SearchBox({
       autoCapitalize="none"
       autoCorrect={false}
       returnKeyType="search"
+      {...input}
     />
   );
 }

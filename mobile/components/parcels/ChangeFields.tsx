@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { FormTextField, Pill, Text, TextBox } from '@/components/common';
+import { FormTextField, IconButton, Pill, Text, TextBox } from '@/components/common';
 import { problemText } from '@/i18n/messages';
 import type { ChangeText, ReasonedStatus } from './use-change-form';
 
@@ -40,13 +40,21 @@ export function ReasonField({ control, status }: Props & { status: ReasonedStatu
   return <FormTextField control={control} name="reason" label={t(`parcelSheet.reason.${status}`)} />;
 }
 
-export const NoteField = memo(function NoteField({ control }: Props) {
+interface NoteProps extends Props {
+  /** Beside buttons that save it together with a status. */
+  isOptional?: boolean;
+  /** Saves the note on its own. Its button shows for as long as there is text that is not saved. */
+  onSave?: () => unknown;
+}
+
+export const NoteField = memo(function NoteField({ control, isOptional, onSave }: NoteProps) {
   const { t } = useTranslation();
   const {
     field: { value, onChange },
     fieldState: { error },
   } = useController({ control, name: 'note' });
-  const label = t('parcelSheet.note');
+  const label = t(isOptional ? 'parcelSheet.note' : 'notes.add');
+  const save = value?.trim() ? onSave : undefined;
   return (
     <View className="gap-1.5">
       <TextBox
@@ -55,6 +63,8 @@ export const NoteField = memo(function NoteField({ control }: Props) {
         value={value ?? ''}
         onChangeText={onChange}
         invalid={!!error}
+        onSubmitEditing={save}
+        trailing={save && <IconButton variant="strong" icon="send" label={t('notes.save')} onPress={save} />}
       />
       {!!error?.message && (
         <Text variant="detail" tone="danger" role="alert" className="px-1">

@@ -1,44 +1,36 @@
 import { metresBetween, type Parcel } from '@pestwork/core';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { memo, useCallback, useEffect, useRef, type Dispatch, type SetStateAction } from 'react';
+import { memo, useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, EmptyState } from '@/components/common';
+import { Button, EmptyState, Text } from '@/components/common';
 import { LocationProblem } from '@/components/work-mode/LocationProblem';
 import { useProject } from '@/hooks/use-projects';
+import type { Ticks } from './bulk/use-ticks';
 import { ParcelRow } from './ParcelRow';
 import { NotOfflineNotice } from './ParcelStates';
 import type { FilteredParcels } from './use-filtered-parcels';
 import { useListOrder } from './use-list-order';
+import { useWayOut } from './use-way-out';
 
 interface Props {
   filtered: FilteredParcels;
-  tickedIds: ReadonlySet<string>;
-  setTickedIds: Dispatch<SetStateAction<ReadonlySet<string>>>;
+  ticks: Ticks;
   onOpen: (parcel: Parcel) => void;
 }
 
 const idOf = (parcel: Parcel) => parcel.id;
 
-export const ParcelList = memo(function ParcelList({ filtered, tickedIds, setTickedIds, onOpen }: Props) {
+export const ParcelList = memo(function ParcelList({ filtered, ticks, onOpen }: Props) {
   const { t } = useTranslation();
-  const { projectId, shown, filter } = filtered;
+  const { projectId, parcels, shown, filter, isExact } = filtered;
   const { nameOf } = useProject(projectId);
-  const { ordered, origin, toggle, problem } = useListOrder(shown);
+  const { ordered, origin, toggle, problem } = useListOrder(parcels, shown);
+  const wayOut = useWayOut(filtered);
 
   const list = useRef<FlashListRef<Parcel>>(null);
   const isNearestFirst = origin !== null;
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [filter, isNearestFirst]);
-
-  const tick = useCallback(
-    ({ id }: Parcel) =>
-      setTickedIds((before) => {
-        const after = new Set(before);
-        if (!after.delete(id)) after.add(id);
-        return after;
-      }),
-    [setTickedIds],
-  );
 
   // The same function for the same selection, or every row in view would be drawn again for one change.
   const renderItem = useCallback(
@@ -48,19 +40,24 @@ export const ParcelList = memo(function ParcelList({ filtered, tickedIds, setTic
           parcel={item}
           nameOf={nameOf}
           onPress={onOpen}
-          onTick={tick}
-          isTicked={tickedIds.has(item.id)}
+          onTick={ticks.toggle}
+          isTicked={ticks.ids.has(item.id)}
           metresAway={origin ? metresBetween(origin, item) : undefined}
         />
       </View>
     ),
-    [nameOf, onOpen, tick, tickedIds, origin],
+    [nameOf, onOpen, ticks, origin],
   );
 
   const head = (
     <View className="px-4">
       <NotOfflineNotice projectId={projectId} />
       <LocationProblem problem={problem} />
+      {shown.length > 0 && !isExact && (
+        <Text variant="label" tone="warning" className="pt-1">
+          {t('parcelList.inexact')}
+        </Text>
+      )}
       {shown.length > 0 && (
         <View className="-mx-2 flex-row flex-wrap justify-between">
           <Button
@@ -68,13 +65,13 @@ export const ParcelList = memo(function ParcelList({ filtered, tickedIds, setTic
             size="small"
             icon="checkbox-multiple-marked-outline"
             label={t('parcelList.selectAll', { count: shown.length })}
-            onPress={() => setTickedIds(new Set([...tickedIds, ...ordered.map(idOf)]))}
+            onPress={() => ticks.add(shown)}
           />
           <Button
             variant="link"
             size="small"
             icon="swap-vertical"
-            label={t(origin ? 'parcelList.nearest' : 'parcelList.byCode')}
+            label={t(origin ? 'parcelList.nearest' : 'parcelList.byLot')}
             onPress={toggle}
           />
         </View>
@@ -92,8 +89,8 @@ export const ParcelList = memo(function ParcelList({ filtered, tickedIds, setTic
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={head}
       ListEmptyComponent={
-        <EmptyState icon="filter-off-outline" message={t('parcelFilter.noMatches')}>
-          <Button variant="outline" label={t('parcelFilter.clear')} onPress={filtered.clear} />
+        <EmptyState icon="filter-off-outline" message={wayOut.message}>
+          <Button variant="outline" {...wayOut.action} />
         </EmptyState>
       }
     />

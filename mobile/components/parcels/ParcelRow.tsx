@@ -1,12 +1,11 @@
-import { isUnfinished, type Parcel } from '@pestwork/core';
+import { creditedTo, DELETED_PILOT, isUnfinished, parcelTitle, placeOf, type Parcel } from '@pestwork/core';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { Icon, StatusBadge, Text, TickBox } from '@/components/common';
-import { useAppSelector } from '@/hooks/use-store';
-import { dotted, formatNumber } from '@/i18n/format';
+import { Icon, StatusBadge, Text, TickBox, type IconName } from '@/components/common';
+import { useHasUnsent } from '@/hooks/use-sync';
+import { dotted } from '@/i18n/format';
 import { useFormat } from '@/i18n/use-format';
-import { selectParcelView } from '@/store/parcels';
 
 interface Props {
   parcel: Parcel;
@@ -18,21 +17,45 @@ interface Props {
   onTick?: (parcel: Parcel) => void;
 }
 
-const distanceText = (metres: number) =>
-  metres < 995 ? `${Math.round(metres / 10) * 10} m` : `${formatNumber(metres / 1000, 1)} km`;
+/** An office's own codes are said aloud. A 19-digit land code is not, and stays on the sheet. */
+const LONGEST_CODE_LISTED = 10;
+
+const markLooks = {
+  caution: { icon: 'alert', tone: 'ink', box: 'self-start rounded-md bg-cautionGround px-1.5 py-0.5' },
+  reported: { icon: 'help-circle-outline', tone: 'warning', box: '' },
+  unsent: { icon: 'cloud-upload-outline', tone: 'secondary', box: '' },
+} as const satisfies Record<string, { icon: IconName; tone: string; box: string }>;
+
+function Mark({ kind, text }: { kind: keyof typeof markLooks; text: string }) {
+  const { icon, tone, box } = markLooks[kind];
+  return (
+    <View className={`max-w-full flex-row items-center gap-1 ${box}`}>
+      <Icon name={icon} size={15} tone={tone} />
+      <Text variant="label" tone={tone} numberOfLines={1} className="shrink">
+        {text}
+      </Text>
+    </View>
+  );
+}
 
 export const ParcelRow = memo(function ParcelRow({ parcel, nameOf, onPress, onTick, ...props }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const { isTicked = false, metresAway } = props;
-  const isUnsent = useAppSelector((state) =>
-    selectParcelView(state, parcel.projectId)?.unsent.has(parcel.id),
+  const isUnsent = useHasUnsent(parcel.projectId, parcel.id);
+  const { code } = parcel;
+  const title = parcelTitle(parcel);
+  const pilotId = creditedTo(parcel);
+  const whose = dotted(
+    parcel.grower,
+    title !== parcel.address && placeOf(parcel).district,
+    code !== title && code.length <= LONGEST_CODE_LISTED && code,
   );
-  const facts = [
+  const facts = dotted(
     format.parcelArea(parcel.areaM2),
-    parcel.assigneeId && nameOf(parcel.assigneeId),
-    metresAway !== undefined && distanceText(metresAway),
-  ];
+    pilotId === DELETED_PILOT ? t('common.deletedAccount') : nameOf(pilotId),
+    metresAway !== undefined && format.distance(metresAway),
+  );
   const outline = isUnfinished(parcel.status) ? 'border-outline' : 'border-muted';
 
   return (
@@ -43,9 +66,9 @@ export const ParcelRow = memo(function ParcelRow({ parcel, nameOf, onPress, onTi
         <Pressable
           role="checkbox"
           aria-checked={isTicked}
-          aria-label={t('parcelList.tick', { code: parcel.code })}
+          aria-label={t('parcelList.tick', { parcel: title })}
           onPress={() => onTick(parcel)}
-          className="w-14 items-center justify-center active:opacity-70"
+          className="w-target items-center justify-center active:opacity-70"
         >
           <TickBox checked={isTicked} />
         </Pressable>
@@ -54,31 +77,26 @@ export const ParcelRow = memo(function ParcelRow({ parcel, nameOf, onPress, onTi
         role="button"
         testID="parcel-row"
         onPress={() => onPress(parcel)}
-        className={`flex-1 gap-0.5 py-3 pr-3.5 active:opacity-70 ${onTick ? '' : 'pl-3.5'}`}
+        className={`flex-1 gap-0.5 py-2 pr-3 active:opacity-70 ${onTick ? '' : 'pl-3.5'}`}
       >
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           <Text variant="heading" className="shrink">
-            {parcel.code}
+            {title}
           </Text>
           <StatusBadge status={parcel.status} />
         </View>
-        {!!parcel.address && <Text variant="detail">{parcel.address}</Text>}
+        {!!whose && <Text variant="label">{whose}</Text>}
         <Text variant="label" tone="secondary">
-          {dotted(...facts)}
+          {facts}
         </Text>
         {!!parcel.statusReason && (
           <Text variant="label" tone="warning" numberOfLines={2}>
             {t('parcelSheet.reasonLine', { text: parcel.statusReason })}
           </Text>
         )}
-        {isUnsent && (
-          <View className="flex-row items-center gap-1">
-            <Icon name="cloud-upload-outline" size={15} tone="secondary" />
-            <Text variant="label" tone="secondary">
-              {t('parcelList.notSent')}
-            </Text>
-          </View>
-        )}
+        {!!parcel.caution && <Mark kind="caution" text={parcel.caution} />}
+        {!!parcel.reportedAt && <Mark kind="reported" text={t('parcelList.reported')} />}
+        {isUnsent && <Mark kind="unsent" text={t('parcelList.notSent')} />}
       </Pressable>
     </View>
   );

@@ -1,116 +1,103 @@
-import type { Parcel, Status } from '@pestwork/core';
+import { isUnfinished, parcelTitle, type Parcel } from '@pestwork/core';
 import { useIsFocused } from '@react-navigation/native';
-import { memo, startTransition, useDeferredValue, useEffect, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View, type ViewProps } from 'react-native';
-import { Button, FailureNotice, Notice, Sheet } from '@/components/common';
-import { ReviewCard } from '@/components/sync-status/ReviewCard';
+import { memo, useDeferredValue, useMemo, useState, type ComponentProps } from 'react';
+import type { ViewProps } from 'react-native';
+import { SheetFrame } from '@/components/common';
 import { useProject } from '@/hooks/use-projects';
+import { useUndo } from '@/hooks/use-record';
 import { useStableHandler } from '@/hooks/use-stable-handler';
-import { useAppSelector } from '@/hooks/use-store';
-import { selectParcelView } from '@/store/parcels';
-import { selectSyncLists, type SavedChange } from '@/store/queue';
-import { NoteField, ReasonField, ReasonPresets } from './ChangeFields';
-import { OwnerActions } from './OwnerActions';
-import { ParcelFacts } from './ParcelFacts';
-import { Settling } from './Settling';
-import { sheetObstacle, StatusActions } from './StatusActions';
-import { useChangeForm, type ChangeText, type ReasonedStatus } from './use-change-form';
+import { useParcelSync } from '@/hooks/use-sync';
+import { useShowOnMap } from '@/hooks/use-work-view';
+import { nextParcel } from './parcel-order';
+import { ParcelPage } from './sheet/ParcelPage';
+import { UndoToast } from './sheet/Undo';
+import { useLeftNotes } from './sheet/use-left-notes';
 
-interface Props extends Pick<ViewProps, 'onLayout'> {
-  projectId: string;
-  /** The sheet is open while there is one. */
-  parcel: Parcel | undefined;
-  onClose: () => void;
+interface Frame extends Pick<ViewProps, 'onLayout'> {
   /** False beside a map. */
   modal?: boolean;
 }
 
-type OpenProps = Props & { parcel: Parcel; unsent?: SavedChange; drafts: Map<string, ChangeText> };
+interface Props extends Frame {
+  projectId: string;
+  /** The sheet is open while there is one. */
+  parcel: Parcel | undefined;
+  onClose: () => void;
+  /** With these two, a finished parcel offers the nearest unfinished one. */
+  nextAmong?: readonly Parcel[];
+  onNext?: (parcel: Parcel) => void;
+}
 
-const OpenSheet = memo(function OpenSheet({ projectId, parcel, unsent, drafts, ...sheet }: OpenProps) {
-  const { t } = useTranslation();
-  const { actor, isOwner } = useProject(projectId);
-  const review = useAppSelector((state) =>
-    selectSyncLists(state).reviews.find(({ parcelId }) => parcelId === parcel.id),
-  );
-
-  const [asked, setAsked] = useState<ReasonedStatus | null>(null);
-  // A teammate's change can take the action away while its reason is being typed.
-  const asking = asked && !sheetObstacle(parcel, asked, actor) ? asked : null;
-  const target = { projectId, parcelIds: [parcel.id], source: 'sheet' } as const;
-  const { form, save, failure } = useChangeForm(target, asking !== null, drafts.get(parcel.id));
-  useEffect(() => () => void drafts.set(parcel.id, form.getValues()), [drafts, form, parcel.id]);
-
-  const [seenVersion, setSeenVersion] = useState(parcel.version);
-  if (review && seenVersion !== parcel.version) setSeenVersion(parcel.version);
-  const wasOvertaken = parcel.version !== seenVersion && parcel.updatedBy !== actor.userId;
-
-  const record = (status: Status) => save(status, () => startTransition(() => setAsked(null)));
-  const onChoose = useStableHandler((status: Status) =>
-    status === 'interrupted' || status === 'excluded' ? setAsked(status) : record(status),
-  );
-
-  const footer = (
-    <Settling watch={`${parcel.status} ${asking}`} className="gap-2">
-      <FailureNotice failure={failure} />
-      {asking && <ReasonField control={form.control} status={asking} />}
-      <NoteField control={form.control} />
-      {asking ? (
-        <View className="flex-row gap-2">
-          <Button
-            variant="outline"
-            label={t('common.cancel')}
-            onPress={() => setAsked(null)}
-            className="flex-1"
-          />
-          <Button label={t('common.save')} onPress={() => record(asking)} className="flex-1" />
-        </View>
-      ) : (
-        <StatusActions
-          status={parcel.status}
-          assigneeId={parcel.assigneeId}
-          actor={actor}
-          onChoose={onChoose}
-        />
-      )}
-    </Settling>
-  );
-
+const OpenSheet = memo(function OpenSheet({
+  modal,
+  onLayout,
+  ...page
+}: Frame & ComponentProps<typeof ParcelPage>) {
   return (
-    <Sheet
-      title={parcel.code}
-      actions={isOwner && <OwnerActions id={parcel.id} projectId={projectId} />}
-      footer={footer}
-      {...sheet}
-    >
-      <Settling watch={`${parcel.status} ${asking} ${review?.id}`} className="gap-3">
-        {review && <ReviewCard review={review} withinParcel />}
-        {wasOvertaken && !review && <Notice kind="warning" message={t('failures.stale_version')} />}
-        {asking ? (
-          <ReasonPresets control={form.control} status={asking} />
-        ) : (
-          <ParcelFacts parcel={parcel} unsent={unsent} />
-        )}
-      </Settling>
-    </Sheet>
+    <SheetFrame title={parcelTitle(page.parcel)} modal={modal} onLayout={onLayout} onClose={page.onClose}>
+      <ParcelPage key={page.parcel.id} {...page} />
+    </SheetFrame>
   );
 });
 
-/** Keep it mounted: it holds on to text that was typed for a parcel and not saved. */
-export function ParcelSheet({ parcel, onClose, ...props }: Props) {
-  const [drafts] = useState(() => new Map<string, ChangeText>());
-  const close = useStableHandler(onClose);
-  const unsent = useAppSelector(
-    (state) => parcel && selectParcelView(state, parcel.projectId)?.unsent.get(parcel.id),
-  );
+/** Keep it mounted: Undo, and a note that could not be saved, outlast the open sheet. */
+export function ParcelSheet({ projectId, parcel, nextAmong, modal = true, onLayout, ...on }: Props) {
+  const { actor } = useProject(projectId);
+  const { tap } = useUndo(projectId);
+  const sync = useParcelSync(projectId, parcel?.id);
+  const { saveLeftNote, unsavedNoteSheet } = useLeftNotes();
+  const [reasonDrafts] = useState(() => new Map<string, string>());
+  const [nextId, setNextId] = useState<string>();
+  const close = useStableHandler(on.onClose);
+  const goTo = useStableHandler((next: Parcel) => {
+    setNextId(next.id);
+    on.onNext?.(next);
+  });
+  const showOnMap = useShowOnMap(projectId);
+  const goToMap = useStableHandler(() => {
+    close();
+    if (parcel) showOnMap(parcel.id);
+  });
+
   // Beside a map, a change is painted there first and reaches the sheet a frame later.
-  const latest = useMemo(() => parcel && { parcel, unsent }, [parcel, unsent]);
-  const deferred = useDeferredValue(props.modal === false ? latest : undefined);
-  const shown = deferred?.parcel.id === parcel?.id ? deferred : latest;
+  const latest = useMemo(() => ({ parcel, sync, tap }), [parcel, sync, tap]);
+  const deferred = useDeferredValue(modal ? null : latest);
+  const shown = deferred && deferred.parcel?.id === parcel?.id ? deferred : latest;
+
+  const finished = shown.parcel && !isUnfinished(shown.parcel.status) ? shown.parcel : undefined;
+  const next = useMemo(
+    () => finished && nextAmong && nextParcel(finished, nextAmong, actor),
+    [finished, nextAmong, actor],
+  );
+
+  // After a reset all four status buttons are back, which leaves no place for Undo among them.
+  const undoesHere =
+    shown.tap?.parcelIds.length === 1 &&
+    shown.tap.parcelIds[0] === parcel?.id &&
+    shown.parcel?.status !== 'pending';
   // A sheet is drawn over every screen, so it has to step aside when its own is left.
   const isFocused = useIsFocused();
-  return shown && isFocused ? (
-    <OpenSheet key={shown.parcel.id} {...shown} drafts={drafts} onClose={close} {...props} />
-  ) : null;
+
+  return (
+    <>
+      {isFocused && shown.parcel && (
+        <OpenSheet
+          modal={modal}
+          onLayout={onLayout}
+          parcel={shown.parcel}
+          sync={shown.sync}
+          undoable={undoesHere ? shown.tap : null}
+          next={next}
+          cameByNext={shown.parcel.id === nextId}
+          reasonDrafts={reasonDrafts}
+          onNext={goTo}
+          onShowOnMap={modal ? goToMap : undefined}
+          onNoteLeft={saveLeftNote}
+          onClose={close}
+        />
+      )}
+      {isFocused && shown.tap && !undoesHere && <UndoToast projectId={projectId} tap={shown.tap} />}
+      {unsavedNoteSheet}
+    </>
+  );
 }

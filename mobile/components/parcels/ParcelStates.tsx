@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, ErrorState, Notice, Skeleton } from '@/components/common';
-import { useParcels } from '@/hooks/use-parcels';
+import { useAvailableOffline, useParcels } from '@/hooks/use-parcels';
 import { useProject } from '@/hooks/use-projects';
-import { useAppSelector } from '@/hooks/use-store';
 
 interface Props {
   projectId: string;
@@ -50,7 +49,7 @@ export function NoParcels({ projectId }: Props) {
 
 export function NotOfflineNotice({ projectId }: Props) {
   const { t } = useTranslation();
-  const isAvailable = useAppSelector((state) => state.parcels[projectId]?.availableOffline ?? true);
+  const isAvailable = useAvailableOffline(projectId);
   return isAvailable ? null : (
     <Notice kind="warning" icon="cloud-alert" message={t('parcelList.notOffline')} />
   );

@@ -1,19 +1,27 @@
-import { metresBetween, sortByCode, type Parcel, type Point } from '@pestwork/core';
+import {
+  metresBetween,
+  moveObstacle,
+  sortByTitle,
+  type Actor,
+  type Parcel,
+  type Point,
+} from '@pestwork/core';
 
 const sortsAlike = (a: Parcel, b?: Parcel) =>
-  a === b || (a.code === b?.code && a.lat === b.lat && a.lng === b.lng);
+  a === b || (a.code === b?.code && a.address === b.address && a.lat === b.lat && a.lng === b.lng);
 
 function placesInOrder(parcels: readonly Parcel[], origin: Point | null) {
-  const entries = parcels.map((parcel, place) => ({
-    place,
-    code: parcel.code,
-    metres: origin ? metresBetween(origin, parcel) : 0,
-  }));
-  const sorted = origin ? entries.sort((a, b) => a.metres - b.metres) : sortByCode(entries);
-  return sorted.map(({ place }) => place);
+  if (origin) {
+    return parcels
+      .map((parcel, place) => ({ place, metres: metresBetween(origin, parcel) }))
+      .sort((a, b) => a.metres - b.metres)
+      .map(({ place }) => place);
+  }
+  const places = new Map(parcels.map((parcel, place) => [parcel, place]));
+  return sortByTitle(parcels).map((parcel) => places.get(parcel) ?? -1);
 }
 
-/** Gives a sorter, nearest first or else by code, that does not sort again when only statuses have changed. */
+/** Gives a sorter, nearest first or else by village and lot, that does not sort again when only statuses have changed. */
 export function createParcelSorter() {
   let last: { parcels: readonly Parcel[]; origin: Point | null; places: number[] } | undefined;
   return (parcels: readonly Parcel[], origin: Point | null): Parcel[] => {
@@ -25,4 +33,16 @@ export function createParcelSorter() {
     last = { parcels, origin, places };
     return places.map((place) => parcels[place]).filter((parcel) => parcel !== undefined);
   };
+}
+
+/** The nearest parcel that this pilot could complete. One that is reported as sprayed must not be sprayed twice. */
+export function nextParcel(from: Parcel, among: readonly Parcel[], pilot: Actor) {
+  let nearest: Parcel | undefined;
+  let least = Infinity;
+  for (const parcel of among) {
+    if (parcel.id === from.id || parcel.reportedAt || moveObstacle(parcel, 'completed', pilot)) continue;
+    const metres = metresBetween(from, parcel);
+    if (metres < least) [nearest, least] = [parcel, metres];
+  }
+  return nearest;
 }

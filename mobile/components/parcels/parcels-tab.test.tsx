@@ -3,14 +3,9 @@ import { act, screen } from '@testing-library/react-native';
 import { parcelsShown } from '@/store/work-view';
 import { gps } from '@/testing/fake-location';
 import { openJob } from '@/testing/open-job';
-import { press, settle, type } from '@/testing/render-app';
-import { loggedChanges, openTab, poll, steady } from '@/testing/work-screens';
+import { press, settle } from '@/testing/render-app';
+import { listedCodes, openTab, poll, search } from '@/testing/work-screens';
 import * as filtering from './filter-parcels';
-
-jest.mock('expo-location', () => jest.requireActual('@/testing/fake-location').expoLocation);
-
-const rows = () =>
-  screen.UNSAFE_root.find((node) => node.props.keyExtractor).props.data.map(({ code }) => code);
 
 test.each([
   ['joint', 'park', ['A-2']],
@@ -20,7 +15,7 @@ test.each([
   const job = await openJob(3, { type });
   await job.assign([job.parcels[1]], job.park);
   await openTab(job, job[who], 'Parcels');
-  expect(rows()).toEqual(codes);
+  expect(listedCodes()).toEqual(codes);
 });
 
 test('filters combine, count what each choice would show, and can be set from elsewhere', async () => {
@@ -30,71 +25,75 @@ test('filters combine, count what each choice would show, and can be set from el
   await job.mark(job.lee, job.parcels[10], 'completed');
   await openTab(job, job.kim, 'Parcels');
 
-  type('Search code or address', 'a-1');
-  expect(rows()).toEqual(['A-1', 'A-10', 'A-11', 'A-12']);
+  await search('-1');
+  expect(listedCodes()).toEqual(['A-1', 'A-10', 'A-11', 'A-12']);
   await press('Status');
   await press('Completed 2', 'checkbox');
-  await press('Unassigned 1', 'radio');
+  await press('Lee 1', 'radio');
   await press('Show 1 parcel');
-  expect(rows()).toEqual(['A-11']);
+  expect(listedCodes()).toEqual(['A-11']);
 
   const show = (filter) =>
     act(() => job.kim.phone.dispatch(parcelsShown({ projectId: job.projectId, ...filter })));
-  await show({ assignee: job.park.user.id, completedOn: koreanDay(Date.now()) });
-  expect(rows()).toEqual(['A-1']);
+  await show({ assignee: job.park.user.id, group: { by: 'day', key: koreanDay(Date.now()) } });
+  expect(listedCodes()).toEqual(['A-1']);
   await press('Park', 'checkbox');
-  expect(rows()).toEqual(['A-1', 'A-11']);
-  await show({ completedOn: '2020-01-01' });
+  expect(listedCodes()).toEqual(['A-1', 'A-11']);
+  await show({ group: { by: 'day', key: '2020-01-01' } });
   await press('Clear filters');
-  expect(rows()).toHaveLength(12);
+  expect(listedCodes()).toHaveLength(12);
 });
 
 test('the nearest parcel comes first once the position is known', async () => {
+  gps.reset();
   const job = await openJob(3);
   await openTab(job, job.park, 'Parcels');
   await settle();
   act(() => gps.report({ lat: 36, lng: 127.0016 }));
-  expect(rows()).toEqual(['A-3', 'A-2', 'A-1']);
+  expect(listedCodes()).toEqual(['A-3', 'A-2', 'A-1']);
   await press('Nearest first');
-  expect(rows()).toEqual(['A-1', 'A-2', 'A-3']);
+  expect(listedCodes()).toEqual(['A-1', 'A-2', 'A-3']);
 });
 
-test('interrupting several takes one reason, and says which were skipped and why', async () => {
-  const job = await openJob(5);
-  await job.assign([job.parcels[4]], job.lee);
-  await job.mark(job.park, job.parcels[0], 'in_progress');
-  await job.mark(job.park, job.parcels[1], 'in_progress');
-  await job.mark(job.park, job.parcels[2], 'completed');
-  await openTab(job, job.park, 'Parcels');
-
-  await press('Select all 5');
-  expect(screen.queryByRole('button', { name: 'Assign' })).toBeNull();
-  await press('Interrupt');
-  await steady();
-  await press('Rain', 'radio');
-  await press('Save');
-
-  expect(await screen.findByLabelText('2 parcels changed')).toHaveTextContent(
-    /Skipped \(3\)Already completedA-3Not started yetA-4Assigned to another memberA-5/,
-  );
-  await steady();
-  await press('Done');
-  expect(screen.queryByText('5 selected')).toBeNull();
-  expect((await loggedChanges(job)).slice(3)).toMatchObject([
-    { parcelCode: 'A-1', toStatus: 'interrupted', reason: 'Rain' },
-    { parcelCode: 'A-2', toStatus: 'interrupted', reason: 'Rain' },
-  ]);
-});
-
-test('the owner assigns the ticked parcels, and keeps seeing all of them', async () => {
+test('Mine and the rows count work for whoever did it', async () => {
   const job = await openJob(3);
+  await job.mark(job.park, job.parcels[0], 'completed');
+  await job.mark(job.park, job.parcels[1], 'completed');
+  await job.assign(job.parcels.slice(1), job.lee);
+  await openTab(job, job.park, 'Parcels');
+  expect(screen.getByRole('radio', { name: 'Mine 2' })).toBeChecked();
+  expect(screen.getAllByTestId('parcel-row')[1]).toHaveTextContent(/A-2.*Completed.* · Park$/);
+});
+
+test("a search under Mine does not take a similar village for another pilot's, and offers theirs", async () => {
+  const job = await openJob([{ address: '신리 1' }, { address: '용신리 1' }]);
+  await job.assign([job.parcels[1]], job.park);
+  await openTab(job, job.park, 'Parcels');
+  await search('신');
+  expect(listedCodes()).toEqual(['A-2']);
+  expect(screen.getByText(/No exact match/)).toBeTruthy();
+
+  await search('신리');
+  expect(listedCodes()).toEqual([]);
+  await press('Show 1 in All');
+  expect(listedCodes()).toEqual(['A-1']);
+});
+
+test('a village from Home is not mixed with its namesake, and the next visit starts unfiltered', async () => {
+  const job = await openJob([{ address: '새들면 대창리 1' }, { address: '너른면 대창리 1' }]);
   await openTab(job, job.kim, 'Parcels');
-  await press('Select A-1', 'checkbox');
-  await press('Select A-3', 'checkbox');
-  await press('Assign');
-  await press(/Kim/);
-  expect(await job.holders()).toEqual(['Kim', null, 'Kim']);
-  expect(rows()).toHaveLength(3);
+  const group = { by: 'village', key: '너른면 대창리' };
+  await act(() => job.kim.phone.dispatch(parcelsShown({ projectId: job.projectId, group })));
+  await press('History', 'tab');
+  await press('Parcels', 'tab');
+  expect(screen.getByRole('checkbox', { name: '너른면 대창리' })).toBeChecked();
+  expect(listedCodes()).toEqual(['A-2']);
+
+  await press('Home', 'tab');
+  await press('Back');
+  await press(/Rice field spray/);
+  await press('Parcels', 'tab');
+  expect(screen.getByRole('radio', { name: 'All 2' })).toBeChecked();
 });
 
 test('a hidden tab does no work on a change, and catches up when shown', async () => {
@@ -118,5 +117,5 @@ test('a project that was never opened says that it is not available offline', as
   expect(screen.getByText(/not available offline/)).toBeTruthy();
   job.backend.faults.clear();
   await press('Retry');
-  expect(rows()).toEqual(['A-1']);
+  expect(listedCodes()).toEqual(['A-1']);
 });

@@ -1,3 +1,4 @@
+import { DELETED_PILOT } from '@pestwork/core';
 import { useTranslation } from 'react-i18next';
 import { useProject } from '@/hooks/use-projects';
 
@@ -8,6 +9,7 @@ export function useAssigneeLabel(projectId: string) {
   return (assignee: string) => {
     if (assignee === 'all') return t('common.all');
     if (assignee === 'unassigned') return t('parcelFilter.unassigned');
+    if (assignee === DELETED_PILOT) return t('common.deletedAccount');
     return assignee === actor.userId ? t('parcelFilter.mine') : (nameOf(assignee) ?? t('syncStatus.someone'));
   };
 }

@@ -1,62 +1,64 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { limits, optionalText, requiredText, type Status } from '@pestwork/core';
-import { useEffect, useState } from 'react';
+import { limits, optionalText, requiredText, type Point, type Status } from '@pestwork/core';
+import { useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { useIsInFront } from '@/hooks/use-location';
-import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
+import { useTapPosition } from '@/hooks/use-location';
+import type { TapResult } from '@/hooks/use-record';
+import { useStableHandler } from '@/hooks/use-stable-handler';
 import { toFailure, type Failure } from '@/services/failure';
-import { followPosition, freshFix } from '@/services/location/position-feed';
-import { recordStatus, type SkippedParcel, type Tap } from '@/store/queue';
 
 export type ReasonedStatus = Extract<Status, 'interrupted' | 'excluded'>;
-
-export interface ChangeResult {
-  recorded: string[];
-  skipped: SkippedParcel[];
-}
 
 const withReason = z.object({ reason: requiredText(limits.reason), note: optionalText(limits.note) });
 const withoutReason = withReason.extend({ reason: z.string() });
 
 export type ChangeText = z.input<typeof withReason>;
 
-const blankText: ChangeText = { reason: '', note: '' };
+type Save = (given: { reason: string; note?: string; position: Point | null }) => Promise<TapResult>;
 
-/** The reason and note of a status change, and saving it with the phone's position. */
-export function useChangeForm(
-  target: Pick<Tap, 'projectId' | 'parcelIds' | 'source'>,
-  asksReason: boolean,
-  draft = blankText,
-) {
-  const dispatch = useAppDispatch();
+/** The reason and note that go with an action, and saving it with the phone's position. */
+export function useChangeForm(asksReason: boolean, firstNote = '') {
+  const readPosition = useTapPosition();
   const [failure, setFailure] = useState<Failure | null>(null);
+  const isSaving = useRef(false);
   const schema = asksReason ? withReason : withoutReason;
   const form = useForm<ChangeText>({
-    defaultValues: draft,
+    defaultValues: { reason: '', note: firstNote },
     resolver: zodResolver(schema),
   });
 
-  const sharesLocation = useAppSelector((state) => state.session.user?.sharesLocation);
-  const wantsFixes = useIsInFront() && sharesLocation;
-  useEffect(() => (wantsFixes ? followPosition(() => {}) : undefined), [wantsFixes]);
-
-  async function save(status: Status, onSaved: (result: ChangeResult) => void) {
+  /** Gives null when nothing was saved; the fields or `failure` then say why. */
+  const submit = useStableHandler(async (save: Save) => {
+    if (isSaving.current) return null;
     // Submitting the form would draw its fields again, so it is submitted only to show what is wrong.
     const { data } = schema.safeParse(form.getValues());
-    if (!data) return form.handleSubmit(() => {})();
+    if (!data)
+      return form
+        .handleSubmit(() => {})()
+        .then(() => null);
 
     const { reason, note } = data;
+    isSaving.current = true;
     try {
-      const tap = { ...target, reason, note: note ?? undefined, status, position: freshFix() };
-      const result = await dispatch(recordStatus(tap));
+      const result = await save({ reason, note: note ?? undefined, position: readPosition() });
       if (failure) setFailure(null);
-      if (result.recorded.length > 0 && (reason || note)) form.reset(blankText);
-      onSaved(result);
+      if (result.recorded.length > 0 && (reason || note)) form.reset({ reason: '', note: '' });
+      return result;
     } catch (error) {
       setFailure(toFailure(error));
+      return null;
+    } finally {
+      isSaving.current = false;
     }
+  });
+
+  /** Empties the note field and gives its text, unless that is being saved already. */
+  function takeNote() {
+    const note = isSaving.current ? '' : form.getValues('note')?.trim();
+    if (note) form.resetField('note');
+    return note;
   }
 
-  return { form, save, failure };
+  return { form, submit, takeNote, failure };
 }

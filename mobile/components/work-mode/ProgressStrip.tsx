@@ -3,16 +3,16 @@ import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Icon, ProgressBar, Text } from '@/components/common';
-import { isAssignedAs } from '@/components/parcels/filter-parcels';
+import { AircraftSheet } from '@/components/parcels/AircraftSheet';
+import { countsFor } from '@/components/parcels/filter-parcels';
 import { useAssigneeLabel } from '@/components/parcels/use-assignee-label';
-import { useAppSelector } from '@/hooks/use-store';
+import { usePreference } from '@/hooks/use-preferences';
 import { useFormat } from '@/i18n/use-format';
 import { leftToDo } from '@/store/project-figures';
-import { AircraftSheet } from './AircraftSheet';
 
 const AircraftButton = memo(function AircraftButton() {
   const { t } = useTranslation();
-  const aircraftId = useAppSelector((state) => state.preferences.account.aircraftId);
+  const [aircraftId] = usePreference('aircraftId');
   const [isEditing, setEditing] = useState(false);
   return (
     <>
@@ -27,7 +27,7 @@ const AircraftButton = memo(function AircraftButton() {
           {aircraftId ?? t('aircraft.short')}
         </Text>
       </Pressable>
-      {isEditing && <AircraftSheet aircraftId={aircraftId} onClose={() => setEditing(false)} />}
+      {isEditing && <AircraftSheet onClose={() => setEditing(false)} />}
     </>
   );
 });
@@ -45,7 +45,7 @@ export const ProgressStrip = memo(function ProgressStrip({ projectId, parcels, a
   const format = useFormat();
   const labelOf = useAssigneeLabel(projectId);
   const progress = useMemo(
-    () => progressOf(assignee === 'all' ? parcels : parcels.filter(isAssignedAs(assignee))),
+    () => progressOf(assignee === 'all' ? parcels : parcels.filter(countsFor(assignee))),
     [parcels, assignee],
   );
   const { percentCompleted, completedAreaM2, targetAreaM2 } = progress;

@@ -1,7 +1,7 @@
-import { sortByCode, type Parcel } from '@pestwork/core';
+import { searchParcels, sortByTitle, type Parcel } from '@pestwork/core';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SearchBox, Sheet, Text, textFilter } from '@/components/common';
+import { SearchBox, Sheet, Text } from '@/components/common';
 import { ParcelRow } from '@/components/parcels/ParcelRow';
 import { useProject } from '@/hooks/use-projects';
 
@@ -19,10 +19,8 @@ export function StackSheet({ projectId, parcels, onPick, onClose }: Props) {
   const { t } = useTranslation();
   const { nameOf } = useProject(projectId);
   const [typed, setTyped] = useState('');
-  const matches = textFilter(typed);
-  const found = useMemo(() => sortByCode(parcels), [parcels]).filter(({ code, address }) =>
-    matches(code, address),
-  );
+  const sorted = useMemo(() => sortByTitle(parcels), [parcels]);
+  const { found } = searchParcels(sorted, typed);
   const unlisted = found.length - MOST_ROWS;
 
   return (

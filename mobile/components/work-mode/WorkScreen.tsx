@@ -1,31 +1,30 @@
-import { useCallback, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useDeferredValue, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { TabScreenProps } from '@/components/common/routes';
-import { Notice, Screen, useToast } from '@/components/common';
+import { Screen } from '@/components/common';
 import type { ParcelMapHandle } from '@/components/map/ParcelMap';
-import { FilterBar } from '@/components/parcels/FilterBar';
 import { ParcelSheet } from '@/components/parcels/ParcelSheet';
 import { NoParcels, NotOfflineNotice, ParcelsLoading } from '@/components/parcels/ParcelStates';
 import { useFilteredParcels } from '@/components/parcels/use-filtered-parcels';
-import { useLocationPermission } from '@/hooks/use-location';
 import { useParcelsById } from '@/hooks/use-parcels';
 import { useStableHandler } from '@/hooks/use-stable-handler';
-import { useAppSelector } from '@/hooks/use-store';
-import { freshFix, nextFix } from '@/services/location/position-feed';
-import { selectParcelView } from '@/store/parcels';
+import { useHasUnsent } from '@/hooks/use-sync';
+import { usePickedIds } from '@/hooks/use-work-view';
 import { LiveMap } from './LiveMap';
 import { LocationPrompt } from './LocationPrompt';
 import { MapControls } from './MapControls';
+import { MapFilters } from './MapFilters';
 import { ProgressStrip } from './ProgressStrip';
 import { StackSheet } from './StackSheet';
+import { useMapSearch, useSearchTarget } from './use-map-search';
 
 const FILTER_BAR_HEIGHT = 56;
 const TAB_BAR_HEIGHT = 64;
 /** With the margin that the map keeps anyway, this clears its buttons. */
 const CONTROLS_INSET = 20;
-const LEAST_ROOM_FOR_FILTERS = 260;
+const LEAST_ROOM_FOR_FILTERS = 200;
 
 function useHeight(initial = 0) {
   const [height, setHeight] = useState(initial);
@@ -37,29 +36,32 @@ function useHeight(initial = 0) {
 }
 
 export function WorkScreen({ route }: TabScreenProps<'Work'>) {
-  const { t } = useTranslation();
-  const toast = useToast();
   const { projectId } = route.params;
   const { filtered, lagging, isLoaded } = useFilteredParcels(projectId);
   const { shown, filter } = filtered;
-  const hasUnsent = useDeferredValue(
-    useAppSelector((state) => !!selectParcelView(state, projectId)?.unsent.size),
-  );
+  const hasUnsent = useDeferredValue(useHasUnsent(projectId));
   const map = useRef<ParcelMapHandle>(null);
 
-  const { permission, ask } = useLocationPermission();
-  const sharesLocation = useAppSelector((state) => state.session.user?.sharesLocation ?? false);
-  const [wantsPrompt, setWantsPrompt] = useState<boolean | null>(null);
-
-  const [pressedIds, setPressedIds] = useState<string[]>([]);
-  const pressed = useParcelsById(projectId, pressedIds);
-  const selected = pressed.length === 1 ? pressed[0] : undefined;
-  const deselect = () => setPressedIds([]);
+  const [pickedIds, setPickedIds] = usePickedIds(projectId);
+  const picked = useParcelsById(projectId, pickedIds);
+  const selected = picked.length === 1 ? picked[0] : undefined;
+  const deselect = () => setPickedIds([]);
   // A parcel that has just left the status filter stays until its sheet is closed.
-  const parcels = useMemo(
-    () => (selected && !shown.includes(selected) ? [...shown, selected] : shown),
-    [shown, selected],
-  );
+  const stray = selected && !shown.includes(selected) ? selected : undefined;
+  const parcels = useMemo(() => (stray ? [...shown, stray] : shown), [shown, stray]);
+
+  const search = useMapSearch(filtered);
+  const target = useSearchTarget(filtered, !!selected);
+  const pick = useStableHandler((parcelIds: string[]) => {
+    // A search for one parcel is over once that is open: its neighbours come back, and Next with them.
+    if (search.isOpen && parcelIds.length > 0 && (shown.length === 1 || !filter.text)) search.end();
+    setPickedIds(parcelIds);
+  });
+  const pickOnlyResult = useStableHandler(() => shown.length === 1 && pick(shown.map(({ id }) => id)));
+
+  const isFocused = useIsFocused();
+  const reveal = useEffectEvent(() => !selected && !target && map.current?.reveal());
+  useEffect(() => void (isFocused && reveal()), [filter, isFocused]);
 
   const [topHeight, measureTop] = useHeight(FILTER_BAR_HEIGHT);
   const [stripHeight, measureStrip] = useHeight();
@@ -68,18 +70,8 @@ export function WorkScreen({ route }: TabScreenProps<'Work'>) {
   const insets = selected
     ? { top: topHeight, bottom: Math.max(sheetHeight - belowMap, 0) }
     : { top: topHeight, bottom: 0, right: CONTROLS_INSET };
-
-  const roomAboveSheet = useWindowDimensions().height - (selected ? sheetHeight : 0);
-  const showsFilters = roomAboveSheet >= LEAST_ROOM_FOR_FILTERS;
-
-  useEffect(() => map.current?.reveal(), [filter]);
-
-  const locate = useStableHandler(async () => {
-    if (permission !== 'granted') return setWantsPrompt(true);
-    const fix = freshFix() ?? (await nextFix());
-    if (fix) map.current?.centreOn(fix);
-    else toast({ kind: 'problem', message: t('location.unavailable') });
-  });
+  const roomAboveSheet = useWindowDimensions().height - sheetHeight;
+  const showsFilters = !selected || roomAboveSheet >= LEAST_ROOM_FOR_FILTERS;
 
   if (!isLoaded) {
     return (
@@ -97,36 +89,31 @@ export function WorkScreen({ route }: TabScreenProps<'Work'>) {
           key={String(isEmpty)}
           ref={map}
           projectId={projectId}
-          mayLocate={permission === 'granted'}
           remembersView={!isEmpty}
           parcels={parcels}
           selected={selected}
+          target={target}
           insets={insets}
-          onParcelsPress={setPressedIds}
+          onParcelsPress={pick}
         />
         <View pointerEvents="box-none" style={StyleSheet.absoluteFill}>
           <View pointerEvents="box-none" className="gap-2 pt-2" onLayout={measureTop}>
-            {!isEmpty && showsFilters && <FilterBar filtered={lagging} showText />}
-            {!selected && (
+            {!isEmpty && showsFilters && (
+              <MapFilters
+                filtered={lagging}
+                search={search}
+                isCramped={!!selected}
+                onSubmit={pickOnlyResult}
+              />
+            )}
+            {!selected && !search.isOpen && (
               <View pointerEvents="box-none" className="max-w-[440px] gap-2 px-3">
-                {permission && (wantsPrompt ?? sharesLocation) && (
-                  <LocationPrompt
-                    permission={permission}
-                    onAsk={ask}
-                    onDismiss={() => setWantsPrompt(false)}
-                  />
-                )}
+                <LocationPrompt />
                 <NotOfflineNotice projectId={projectId} />
-                {!isEmpty && shown.length === 0 && (
-                  <Notice
-                    message={t('parcelFilter.noMatches')}
-                    action={{ label: t('parcelFilter.clear'), onPress: filtered.clear }}
-                  />
-                )}
               </View>
             )}
           </View>
-          {!selected && <MapControls map={map} onLocate={locate} />}
+          {!selected && <MapControls map={map} />}
         </View>
       </View>
       {isEmpty ? (
@@ -147,14 +134,16 @@ export function WorkScreen({ route }: TabScreenProps<'Work'>) {
         projectId={projectId}
         parcel={selected}
         modal={false}
+        nextAmong={lagging.shown}
+        onNext={({ id }) => setPickedIds([id])}
         onLayout={measureSheet}
         onClose={deselect}
       />
-      {pressed.length > 1 && (
+      {picked.length > 1 && (
         <StackSheet
           projectId={projectId}
-          parcels={pressed}
-          onPick={({ id }) => setPressedIds([id])}
+          parcels={picked}
+          onPick={({ id }) => setPickedIds([id])}
           onClose={deselect}
         />
       )}

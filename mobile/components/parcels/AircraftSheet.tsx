@@ -3,20 +3,19 @@ import { statusChangeSchema } from '@pestwork/core';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormSheet, FormTextField } from '@/components/common';
-import { useAppDispatch } from '@/hooks/use-store';
-import { savePreferences } from '@/store/preferences';
+import { usePreference } from '@/hooks/use-preferences';
 
 const schema = statusChangeSchema.pick({ aircraftId: true });
 
-export function AircraftSheet({ aircraftId, onClose }: { aircraftId: string | null; onClose: () => void }) {
+export function AircraftSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
+  const [aircraftId, setAircraftId] = usePreference('aircraftId');
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(schema),
     defaultValues: { aircraftId: aircraftId ?? '' },
   });
   const save = handleSubmit(async (values) => {
-    await dispatch(savePreferences({ aircraftId: values.aircraftId ?? null }));
+    await setAircraftId(values.aircraftId ?? null);
     onClose();
   });
 

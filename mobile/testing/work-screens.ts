@@ -44,7 +44,7 @@ export async function openRow(title) {
 
 /** The codes of all the list's parcels, drawn or not. */
 export const listedCodes = () =>
-  screen.UNSAFE_root.find((node) => node.props.keyExtractor).props.data.map(({ code }) => code);
+  screen.UNSAFE_root.find((node) => node.props.testID === 'parcel-list').props.data.map(({ code }) => code);
 
 export async function search(text) {
   type('Village, lot, grower, phone or code', text);

@@ -82,6 +82,7 @@ export const ParcelList = memo(function ParcelList({ filtered, ticks, onOpen }: 
   return (
     <FlashList
       ref={list}
+      testID="parcel-list"
       data={ordered}
       keyExtractor={idOf}
       renderItem={renderItem}

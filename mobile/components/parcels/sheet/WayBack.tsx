@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ConfirmDialog } from '@/components/common';
+import { GiveUpButton } from '@/components/sync-status/GiveUpButton';
 import { useProject } from '@/hooks/use-projects';
 import type { UndoableTap } from '@/hooks/use-record';
 import type { ParcelSync } from '@/hooks/use-sync';
@@ -30,6 +31,8 @@ export function WayBack({ parcel, sync, undoable, actions }: Props) {
 
   if (status === 'pending') return null;
   if (undoable) return <UndoButton projectId={projectId} tap={undoable} className={className} />;
+  if (sync.withdrawable)
+    return <GiveUpButton how="withdraw" change={sync.withdrawable} className={className} />;
   if (isOwner) {
     return isUnfinished(status)
       ? button(t('correction.title'), () => navigation.navigate('Correction', { projectId, parcelIds: [id] }))

@@ -9,6 +9,7 @@ import {
   openRow,
   openTab,
   pass,
+  poll,
   sheetStatus,
   steady,
 } from '@/testing/work-screens';
@@ -59,6 +60,25 @@ describe('Undo', () => {
     await endHold(job);
     expect(screen.getByText(/by Park · T40-1$/)).toBeTruthy();
     expect(await job.stored()).toEqual(before);
+  });
+
+  test('leaves alone a note that was saved after the tap', async () => {
+    const job = await openFirst('park');
+    await pressInTurn('Complete');
+    type('Add a note', 'gate left open');
+    await pressInTurn(/^Next/, /^Undo/);
+    expect(await loggedChanges(job)).toEqual([]);
+    expect(await loggedChanges(job, 'note')).toMatchObject([{ note: 'gate left open' }]);
+  });
+
+  test('gives way to Withdraw while the change cannot leave the phone', async () => {
+    const job = await openFirst('park');
+    job.backend.faults.fail('offline', { times: Infinity });
+    await poll(job, job.park);
+    await pressInTurn('Complete');
+    await endHold(job);
+    await pressInTurn('Withdraw', 'Withdraw');
+    expect(sheetStatus().getByText('Pending')).toBeTruthy();
   });
 
   test('gives way to "Marked by mistake", which asks the owner once', async () => {

@@ -1,14 +1,11 @@
 import {
   endpoints,
   historyEntrySchema,
-  historyFileEndpoints,
-  importEndpoints,
   importMappingSchema,
   invitationSchema,
   parcelSchema,
   projectSchema,
   refusals,
-  reportEndpoints,
   reportSchema,
   userSchema,
   WORKBOOK_TYPE,
@@ -20,13 +17,6 @@ import manifest from '../../package.json' with { type: 'json' };
 import { inRoot } from '../run';
 
 export const documentPath = inRoot('docs', 'openapi.json');
-
-export const documentedEndpoints: Record<string, Endpoint> = {
-  ...endpoints,
-  ...importEndpoints,
-  ...historyFileEndpoints,
-  ...reportEndpoints,
-};
 
 const refusalSchema = z.looseObject({
   error: z.object({
@@ -93,21 +83,21 @@ function parametersOf({ path, query = z.object() }: Endpoint) {
 }
 
 function requestBodyOf(endpoint: Endpoint) {
-  if (endpoint === importEndpoints.importParcels) {
+  if (endpoint.form) {
     return { required: true, content: content(uploadSchema, 'multipart/form-data') };
   }
   return endpoint.body && { required: true, content: content(endpoint.body) };
 }
 
-function successOf({ method, reply }: Endpoint) {
+function successOf({ download, reply }: Endpoint) {
   if (reply) return { 200: { description: 'Done', content: content(reply) } };
-  if (method === 'GET') return { 200: { description: 'A workbook', content: { [WORKBOOK_TYPE]: {} } } };
+  if (download) return { 200: { description: 'A workbook', content: { [WORKBOOK_TYPE]: {} } } };
   return { 204: { description: 'Done' } };
 }
 
 export function openApiDocument() {
   const paths: Record<string, Record<string, object>> = {};
-  for (const [operationId, endpoint] of Object.entries(documentedEndpoints)) {
+  for (const [operationId, endpoint] of Object.entries<Endpoint>(endpoints)) {
     const operations = (paths[endpoint.path.replace(/:(\w+)/g, '{$1}')] ??= {});
     operations[endpoint.method.toLowerCase()] = {
       operationId,

@@ -1,11 +1,10 @@
 import { z } from 'zod';
 import { areaUnits } from '../rules/area';
 import type { Endpoint } from './endpoint';
+import { parcelTexts } from './parcel-details';
 import { fieldProblems } from './problems';
 
-export const WORKBOOK_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
-
-export const importFields = ['code', 'address', 'area', 'lat', 'lng', 'polygon', 'assignee'] as const;
+export const importFields = ['code', ...parcelTexts, 'area', 'lat', 'lng', 'polygon', 'assignee'] as const;
 export type ImportField = (typeof importFields)[number];
 
 /** Why a row is refused. Each text follows the name of the field at fault. */
@@ -56,6 +55,12 @@ export type ImportMapping = z.infer<typeof importMappingSchema>;
 /** Whatever is left out is suggested from the file. */
 export const mappingChoiceSchema = importMappingSchema.partial();
 export type MappingChoice = z.infer<typeof mappingChoiceSchema>;
+
+export const importFormSchema = z.object({
+  mapping: mappingChoiceSchema.default({}),
+  commit: z.boolean().default(false),
+});
+export type ImportForm = z.infer<typeof importFormSchema>;
 
 const rowErrorSchema = z.object({
   row: z.number().describe("Excel's own row number"),
@@ -126,6 +131,7 @@ export const importEndpoints = {
     access: 'owner',
     summary:
       'Check a parcel list. Multipart fields: `file` (.xlsx), `mapping` (optional JSON, shaped as in the reply), and `commit` (`true` saves the valid rows).',
+    form: importFormSchema,
     reply: importResultSchema,
   },
   readImportTemplate: {
@@ -133,5 +139,14 @@ export const importEndpoints = {
     path: '/import-template.xlsx',
     access: 'signed_in',
     summary: 'A blank parcel list.',
+    download: true,
+  },
+  readResultList: {
+    method: 'GET',
+    path: '/projects/:projectId/parcels.xlsx',
+    access: 'owner',
+    summary:
+      'Every parcel with what was done on it, then totals by pilot, village, grower and day. The first sheet imports again.',
+    download: true,
   },
 } as const satisfies Record<string, Endpoint>;

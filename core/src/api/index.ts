@@ -3,8 +3,10 @@ import { changeEndpoints } from './changes';
 import type { Endpoint } from './endpoint';
 import { serverStampSchema } from './fields';
 import { historyEndpoints } from './history';
+import { importEndpoints } from './import';
 import { parcelEndpoints } from './parcels';
 import { projectEndpoints } from './projects';
+import { reportEndpoints } from './reports';
 import { teamEndpoints } from './team';
 
 export * from './accounts';
@@ -34,6 +36,8 @@ export const endpoints = {
   ...changeEndpoints,
   ...teamEndpoints,
   ...historyEndpoints,
+  ...importEndpoints,
+  ...reportEndpoints,
 } as const satisfies Record<string, Endpoint>;
 
 export type Endpoints = typeof endpoints;

@@ -1,12 +1,14 @@
 import { z } from 'zod';
 import { limits } from '../limits';
+import { koreanDay } from '../rules/korean-time';
 import type { Endpoint } from './endpoint';
-import { dayField, daysInOrder, positiveField, requiredText } from './fields';
+import { dayField, daysInOrder, idField, positiveField, requiredText } from './fields';
 
 const periodFields = z.object({ periodStart: dayField, periodEnd: dayField });
 const periodInOrder = daysInOrder('periodStart', 'periodEnd');
 
 export const reportPeriodSchema = periodFields.check(periodInOrder);
+export type ReportPeriod = z.infer<typeof reportPeriodSchema>;
 
 export const reportHeaderSchema = periodFields
   .extend({
@@ -25,7 +27,8 @@ export const reportSchema = z.object({
   periodStart: z.string(),
   periodEnd: z.string(),
   operatorRegNo: z.string(),
-  aircraftId: z.string(),
+  aircraftId: z.string().describe('For the rows that recorded none'),
+  aircraftFlown: z.string().describe('Every aircraft in the rows, as the header names them'),
   pesticide: z.string(),
   doseLPerHa: z.number(),
   totalAreaM2: z.number(),
@@ -45,11 +48,13 @@ const reportLineSchema = z.object({
 export type ReportLine = z.infer<typeof reportLineSchema>;
 
 export const reportSummarySchema = z.object({
+  fingerprint: z.string().describe('Changes whenever the lines do'),
   periodStart: z.string(),
   periodEnd: z.string(),
   parcelCount: z.number(),
   totalAreaM2: z.number(),
   outsidePeriod: z.number().describe('Completed parcels that the period leaves out'),
+  undecided: z.number().describe('Parcels reported as sprayed, which wait for the owner to decide'),
   lines: z.array(reportLineSchema).describe('In the order completed'),
   prefill: reportSchema
     .pick({ operatorRegNo: true, aircraftId: true, pesticide: true, doseLPerHa: true })
@@ -73,7 +78,12 @@ export const reportEndpoints = {
     path: '/projects/:projectId/report',
     access: 'owner',
     summary: 'Record a performance report of the parcels completed in the period.',
-    body: reportHeaderSchema,
+    body: reportHeaderSchema.safeExtend({
+      requestId: idField.optional().describe('The same id again returns the first report'),
+      fingerprint: idField
+        .optional()
+        .describe("The summary's. Refused with summary_outdated if the work has moved since"),
+    }),
     reply: z.object({ report: reportSchema }),
   },
   listReports: {
@@ -88,5 +98,34 @@ export const reportEndpoints = {
     path: '/reports/:reportId/file',
     access: 'owner',
     summary: 'The report as a workbook, with the rows that it had when it was made.',
+    download: true,
   },
 } as const satisfies Record<string, Endpoint>;
+
+/** Each aircraft once, in the order first flown. `fallback` stands for lines that recorded none. */
+export const aircraftFlown = (lines: readonly Pick<ReportLine, 'aircraftId'>[], fallback: string) =>
+  [...new Set(lines.map(({ aircraftId }) => aircraftId ?? fallback))].join(', ');
+
+/** The period asked for. An end left out is the project's, widened to take in work that the weather moved. */
+export function reportPeriod(
+  asked: Partial<ReportPeriod>,
+  { startDate, endDate }: { startDate: string; endDate: string },
+  completionTimes: readonly string[],
+): ReportPeriod {
+  const days = [startDate, endDate, ...completionTimes.map((instant) => koreanDay(instant))].sort();
+  return {
+    periodStart: asked.periodStart ?? days[0] ?? startDate,
+    periodEnd: asked.periodEnd ?? days.at(-1) ?? endDate,
+  };
+}
+
+export const reportPrefill = (
+  user: { operatorRegNo: string | null },
+  project: { defaultPesticide: string | null },
+  lastReport?: ReportHeader,
+): ReportSummary['prefill'] => ({
+  operatorRegNo: user.operatorRegNo ?? lastReport?.operatorRegNo,
+  aircraftId: lastReport?.aircraftId,
+  pesticide: lastReport?.pesticide ?? project.defaultPesticide ?? undefined,
+  doseLPerHa: lastReport?.doseLPerHa,
+});

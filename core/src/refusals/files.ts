@@ -19,5 +19,6 @@ export const fileRefusals = {
   file_empty: [400, 'This file is empty. Choose the file that holds the parcel list.'],
   mapping_incomplete: [422, 'Choose a column for each needed field.'],
   export_too_large: [422, `An export holds up to ${count(limits.exportRows)} rows. Narrow the filter.`],
+  summary_outdated: [409, 'The work has changed since this summary. Check the new one, then generate again.'],
   nothing_to_report: [422, 'No parcel was completed in this period.'],
 } as const satisfies RefusalEntries;

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PickerSheet, Pill } from '@/components/common';
 import { useProject } from '@/hooks/use-projects';
-import { useAppSelector } from '@/hooks/use-store';
 import { useFormat } from '@/i18n/use-format';
 import { PeriodSheet } from './PeriodSheet';
 
@@ -19,8 +18,7 @@ const filterNames = ['member', 'date', 'action'] as const;
 export function HistoryFilters({ projectId, filter, onChange }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { members, nameOf } = useProject(projectId);
-  const formerMembers = useAppSelector((state) => state.projects.people[projectId]?.formerMembers);
+  const { members, formerMembers, nameOf } = useProject(projectId);
   const [open, setOpen] = useState<(typeof filterNames)[number]>();
   const close = () => setOpen(undefined);
 
@@ -39,7 +37,7 @@ export function HistoryFilters({ projectId, filter, onChange }: Props) {
     action: action && t(`history.actions.${action}`),
   };
   const all = { value: undefined, label: t('common.all') };
-  const people = [...members, ...(formerMembers ?? [])];
+  const people = [...members, ...formerMembers];
 
   return (
     <View className="flex-row flex-wrap gap-1.5 px-3 pb-3">

@@ -13,21 +13,18 @@ import {
   Skeleton,
   useSinglePress,
 } from '@/components/common';
-import { useAttempt } from '@/hooks/use-attempt';
-import { useAppDispatch } from '@/hooks/use-store';
-import { shareHistory } from '@/store/workbooks';
+import { useHistory } from '@/hooks/use-history';
+import { useShareWorkbook } from '@/hooks/use-workbooks';
 import { HistoryCard } from './HistoryCard';
 import { HistoryFilters } from './HistoryFilters';
-import { useHistory } from './use-history';
 
 export function HistoryScreen({ route }: TabScreenProps<'History'>) {
   const { projectId } = route.params;
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   const [filter, setFilter] = useState<HistoryFilter>({});
-  const { entries, failure, isLoadingMore, refresh, loadMore } = useHistory(projectId, filter);
+  const { entries, failure, hasMore, refresh, loadMore } = useHistory(projectId, filter);
   const pull = useSinglePress(refresh);
-  const exporting = useAttempt();
+  const exporting = useShareWorkbook('exportHistory');
 
   function changeFilter(next: HistoryFilter) {
     exporting.clearFailure();
@@ -60,7 +57,7 @@ export function HistoryScreen({ route }: TabScreenProps<'History'>) {
       <Button
         icon="file-excel-outline"
         label={t('history.export')}
-        onPress={() => exporting.attempt(() => dispatch(shareHistory(projectId, filter)))}
+        onPress={() => exporting.share({ projectId, query: filter }).then(refresh)}
       />
     </>
   );
@@ -80,7 +77,9 @@ export function HistoryScreen({ route }: TabScreenProps<'History'>) {
         refreshing={pull.running}
         onRefresh={pull.press}
         ListEmptyComponent={whenEmpty()}
-        ListFooterComponent={isLoadingMore ? <Skeleton rows={1} rowHeight={84} /> : null}
+        ListFooterComponent={
+          hasMore ? <Button variant="link" label={t('history.older')} onPress={loadMore} /> : null
+        }
       />
     </Screen>
   );

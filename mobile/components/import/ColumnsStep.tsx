@@ -5,10 +5,9 @@ import { FieldFrame, Notice, PillChoice, SelectField, Text } from '@/components/
 import { StepFrame } from './StepFrame';
 import type { StepProps } from './use-import';
 
-export function ColumnsStep({ flow, result, isFirstList }: StepProps & { isFirstList: boolean }) {
+export function ColumnsStep({ flow, result, mapping, isFirstList }: StepProps & { isFirstList: boolean }) {
   const { t } = useTranslation();
   const { preview, mappingProblems } = result;
-  const [mapping, setMapping] = useState(result.mapping);
   const [showsErrors, setShowsErrors] = useState(false);
   const { columns, areaUnit } = mapping;
 
@@ -23,7 +22,7 @@ export function ColumnsStep({ flow, result, isFirstList }: StepProps & { isFirst
   function choose(field: ImportField, letter: string | undefined) {
     const column = preview.columns.find((candidate) => candidate.letter === letter);
     const unit = field === 'area' ? (column?.areaUnit ?? null) : areaUnit;
-    setMapping({ ...mapping, columns: { ...columns, [field]: letter }, areaUnit: unit });
+    flow.choose({ ...mapping, columns: { ...columns, [field]: letter }, areaUnit: unit });
   }
 
   function errorOf(field: ImportField) {
@@ -47,7 +46,7 @@ export function ColumnsStep({ flow, result, isFirstList }: StepProps & { isFirst
   const needsUnit = !!columns.area && !areaUnit;
   const faulty = importFields.filter((field) => errorOf(field) ?? (field === 'area' && needsUnit));
   const doubts = mappingProblems.filter(({ code, field }) => code === 'ambiguous' && !columns[field]);
-  const next = () => (faulty.length > 0 ? setShowsErrors(true) : flow.check(mapping));
+  const next = () => (faulty.length > 0 ? setShowsErrors(true) : flow.check());
   const blocked =
     showsErrors &&
     faulty.length > 0 &&
@@ -79,7 +78,7 @@ export function ColumnsStep({ flow, result, isFirstList }: StepProps & { isFirst
                 label={t('import.unit')}
                 options={areaUnits.map((unit) => ({ value: unit, label: t(`import.units.${unit}`) }))}
                 value={areaUnit}
-                onChange={(unit) => setMapping({ ...mapping, areaUnit: unit })}
+                onChange={(unit) => flow.choose({ ...mapping, areaUnit: unit })}
               />
             </FieldFrame>
           )}

@@ -15,5 +15,5 @@ export function ImportScreen({ route }: RootScreenProps<'Import'>) {
   const flow = useImport(projectId);
   if (flow.step === 'file' || !flow.list) return <FileStep flow={flow} />;
   const Step = steps[flow.step];
-  return <Step flow={flow} result={flow.list.result} isFirstList={!project?.parcelCount} />;
+  return <Step flow={flow} {...flow.list} isFirstList={!project?.parcelCount} />;
 }

@@ -1,31 +1,42 @@
-import type { ImportResult, MappingChoice } from '@pestwork/core';
+import type { ImportMapping, ImportResult, MappingChoice } from '@pestwork/core';
 import { useState } from 'react';
 import { useAttempt } from '@/hooks/use-attempt';
-import { useAppDispatch } from '@/hooks/use-store';
+import { useServerCall } from '@/hooks/use-server';
+import { useShareWorkbook } from '@/hooks/use-workbooks';
+import type { PickedFile } from '@/services/api/api-client';
 import { pickFile } from '@/services/files/pick-file';
-import type { PickedFile } from '@/services/files/workbook-file';
-import { sendParcelList, shareImportTemplate } from '@/store/workbooks';
 
 export const importSteps = ['file', 'preview', 'columns', 'check', 'done'] as const;
 export type ImportStep = (typeof importSteps)[number];
 
 /** The server keeps nothing between steps: each sends the file again with what has been chosen so far. */
 export function useImport(projectId: string) {
-  const dispatch = useAppDispatch();
-  const { attempt, isBusy, failure, clearFailure } = useAttempt();
+  const picking = useAttempt();
+  const upload = useServerCall('importParcels');
+  const template = useShareWorkbook('readImportTemplate');
+  const attempts = [picking, upload, template];
+  const isBusy = attempts.some((attempt) => attempt.isBusy);
+
   const [step, setStep] = useState<ImportStep>('file');
-  const [list, setList] = useState<{ file: PickedFile; result: ImportResult }>();
+  // `mapping` holds the user's choices, which outlive going back a step.
+  const [list, setList] = useState<{ file: PickedFile; result: ImportResult; mapping: ImportMapping }>();
+
+  function clearFailures() {
+    for (const attempt of attempts) attempt.clearFailure();
+  }
 
   async function send(file: PickedFile | null | undefined, next: ImportStep, mapping?: MappingChoice) {
     if (!file) return;
-    const result = await dispatch(sendParcelList({ projectId, file, mapping, commit: next === 'done' }));
-    setList({ file, result });
+    clearFailures();
+    const sent = await upload.send({ projectId, file, form: { mapping, commit: next === 'done' } });
+    if (!sent.ok) return;
+    setList({ file, result: sent.value, mapping: sent.value.mapping });
     setStep(next);
   }
 
   function goTo(next: ImportStep) {
     if (isBusy) return;
-    clearFailure();
+    clearFailures();
     if (next === 'file') setList(undefined);
     setStep(next);
   }
@@ -34,13 +45,14 @@ export function useImport(projectId: string) {
     step,
     list,
     isBusy,
-    failure,
+    failure: attempts.find((attempt) => attempt.failure)?.failure ?? null,
     goTo,
-    pick: () => attempt(async () => send(await pickFile(), 'preview')),
-    relocate: (place: MappingChoice) => attempt(() => send(list?.file, 'preview', place)),
-    check: (mapping: MappingChoice) => attempt(() => send(list?.file, 'check', mapping)),
-    save: () => attempt(() => send(list?.file, 'done', list?.result.mapping)),
-    shareTemplate: () => attempt(() => dispatch(shareImportTemplate())),
+    pick: () => picking.attempt(async () => send(await pickFile(), 'preview')),
+    relocate: (place: MappingChoice) => send(list?.file, 'preview', place),
+    choose: (mapping: ImportMapping) => setList(list && { ...list, mapping }),
+    check: () => send(list?.file, 'check', list?.mapping),
+    save: () => send(list?.file, 'done', list?.mapping),
+    shareTemplate: () => template.share({}),
   };
 }
 
@@ -49,4 +61,5 @@ export type ImportFlow = ReturnType<typeof useImport>;
 export interface StepProps {
   flow: ImportFlow;
   result: ImportResult;
+  mapping: ImportMapping;
 }

@@ -1,5 +1,6 @@
-import type { ReportLine } from '@pestwork/core';
+import { parcelTitle, type ReportLine } from '@pestwork/core';
 import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '@/components/common';
 import { dotted } from '@/i18n/format';
@@ -14,11 +15,12 @@ export function CompletedLine({
   line: ReportLine;
   control: ReportFormState['form']['control'];
 }) {
+  const { t } = useTranslation();
   const format = useFormat();
   const [pesticide, aircraftId] = useWatch({ control, name: ['pesticide', 'aircraftId'] });
   const facts = [
     format.dayAndClock(line.completedAt),
-    line.workerName,
+    line.workerName ?? t('common.deletedAccount'),
     pesticide,
     line.aircraftId ?? aircraftId,
   ];
@@ -26,7 +28,7 @@ export function CompletedLine({
     <View className="border-b border-track py-2.5">
       <View className="flex-row flex-wrap items-center justify-between gap-x-2">
         <Text bold className="shrink">
-          {line.code}
+          {parcelTitle(line)}
         </Text>
         <Text variant="detail">{format.parcelArea(line.areaM2)}</Text>
       </View>

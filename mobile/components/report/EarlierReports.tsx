@@ -2,9 +2,9 @@ import type { Report } from '@pestwork/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, FailureNotice, IconButton, SectionTitle, Text } from '@/components/common';
+import { useServerQuery } from '@/hooks/use-server';
+import { dotted } from '@/i18n/format';
 import { useFormat } from '@/i18n/use-format';
-import type { Failure } from '@/services/failure';
-import { useReportsQuery } from '@/store/workbooks';
 
 interface Props {
   projectId: string;
@@ -14,9 +14,8 @@ interface Props {
 export function EarlierReports({ projectId, onShare }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { data, error, refetch } = useReportsQuery({ projectId });
-  if (!data?.reports.length)
-    return <FailureNotice failure={error as Failure | undefined} onRetry={refetch} />;
+  const { data, failure, refresh } = useServerQuery('listReports', { projectId });
+  if (!data?.reports.length) return <FailureNotice failure={failure} onRetry={refresh} />;
   return (
     <View className="gap-2.5">
       <SectionTitle title={t('report.earlier')} count={data.reports.length} />
@@ -28,6 +27,14 @@ export function EarlierReports({ projectId, onShare }: Props) {
               <Text bold>{period}</Text>
               <Text variant="detail" tone="secondary">
                 {`${t('common.parcels', { count: report.parcelCount })} · ${format.squareMetres(report.totalAreaM2)}`}
+              </Text>
+              <Text variant="detail" tone="secondary">
+                {dotted(
+                  report.pesticide,
+                  t('report.dose', { dose: report.doseLPerHa }),
+                  report.aircraftFlown,
+                  report.operatorRegNo,
+                )}
               </Text>
               <Text variant="detail" tone="secondary">
                 {t('report.madeAt', { time: format.dayAndClock(report.createdAt) })}

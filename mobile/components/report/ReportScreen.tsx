@@ -1,5 +1,7 @@
 import type { ReportSummary } from '@pestwork/core';
+import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { RootScreenProps } from '@/components/common/routes';
@@ -16,17 +18,23 @@ import {
   useLeaveGuard,
   useToast,
 } from '@/components/common';
-import type { Failure } from '@/services/failure';
-import { useReportSummaryQuery } from '@/store/workbooks';
+import { useServerQuery } from '@/hooks/use-server';
 import { CompletedLine } from './CompletedLine';
 import { EarlierReports } from './EarlierReports';
 import { PeriodSummary } from './PeriodSummary';
-import { headerFields, useReportForm } from './use-report-form';
+import { headerFields, useReportForm, type SummaryQuery } from './use-report-form';
 
-function ReportForm({ projectId, initial }: { projectId: string; initial: ReportSummary }) {
+interface FormProps {
+  projectId: string;
+  whole: SummaryQuery;
+  initial: ReportSummary;
+}
+
+function ReportForm({ projectId, whole, initial }: FormProps) {
   const { t } = useTranslation();
   const toast = useToast();
-  const state = useReportForm(projectId, initial);
+  const navigation = useNavigation();
+  const state = useReportForm(projectId, whole, initial);
   const { control, formState } = state.form;
   const lines = (!state.periodIssue && state.summary?.lines) || [];
   const { leaveDialog } = useLeaveGuard(headerFields.some((name) => formState.dirtyFields[name]));
@@ -52,6 +60,16 @@ function ReportForm({ projectId, initial }: { projectId: string; initial: Report
   const fields = (
     <View className="gap-4">
       <PeriodSummary {...state} />
+      {!!state.summary?.undecided && (
+        <Notice
+          kind="warning"
+          message={t('report.undecided', { count: state.summary.undecided })}
+          action={{
+            label: t('report.decide'),
+            onPress: () => navigation.navigate('ToDecide', { projectId }),
+          }}
+        />
+      )}
       {headerFields.map((name) => (
         <FormTextField
           key={name}
@@ -87,12 +105,17 @@ function ReportForm({ projectId, initial }: { projectId: string; initial: Report
 export function ReportScreen({ route }: RootScreenProps<'Report'>) {
   const { projectId } = route.params;
   const { t } = useTranslation();
-  const { data, error, refetch } = useReportSummaryQuery({ projectId });
-  if (data) return <ReportForm projectId={projectId} initial={data} />;
+  const whole = useServerQuery('readReportSummary', { projectId });
+  // The form takes its defaults once, so they must not come from an earlier visit's answer.
+  const [isCurrent, setCurrent] = useState(false);
+  const { refresh } = whole;
+  useEffect(() => void refresh().then(() => setCurrent(true)), [refresh]);
+
+  if (whole.data && isCurrent) return <ReportForm projectId={projectId} whole={whole} initial={whole.data} />;
   return (
     <Screen header={<Header title={t('report.title')} />}>
-      {error ? (
-        <ErrorState failure={error as Failure} onRetry={refetch} />
+      {whole.failure ? (
+        <ErrorState failure={whole.failure} onRetry={refresh} />
       ) : (
         <Skeleton rows={5} rowHeight={72} />
       )}

@@ -1,74 +1,94 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { reportHeaderSchema, reportPeriodSchema, type Report, type ReportSummary } from '@pestwork/core';
-import { useState } from 'react';
+import {
+  readNumber,
+  reportHeaderSchema,
+  reportPeriodSchema,
+  type Report,
+  type ReportHeader,
+  type ReportSummary,
+} from '@pestwork/core';
+import { useEffect, useRef } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
-import { readNumber } from '@/components/parcel-form/parcel-values';
-import { useAttempt } from '@/hooks/use-attempt';
-import { useAppDispatch } from '@/hooks/use-store';
-import type { Failure } from '@/services/failure';
-import { createReport, shareReport, useReportSummaryQuery } from '@/store/workbooks';
+import { useServerCall, useServerQuery } from '@/hooks/use-server';
+import { useShareWorkbook } from '@/hooks/use-workbooks';
+import { newId } from '@/services/new-id';
 
 export const headerFields = ['operatorRegNo', 'aircraftId', 'pesticide', 'doseLPerHa'] as const;
 
+/** No dose needs a thousands separator, so `1,500` is more likely 1.5 written with a comma. */
+const readDose = (typed: string) => (/[,，]/.test(typed) ? NaN : readNumber(typed));
+
 const formSchema = z
   .record(z.enum(['periodStart', 'periodEnd', ...headerFields]), z.string())
-  .transform((typed): unknown => ({
-    ...typed,
-    doseLPerHa: readNumber(typed.doseLPerHa),
-  }))
+  .transform((typed): unknown => ({ ...typed, doseLPerHa: readDose(typed.doseLPerHa) }))
   .pipe(reportHeaderSchema);
 
-/** `initial` is the summary for the default period, which also brings the prefilled fields. */
-export function useReportForm(projectId: string, initial: ReportSummary) {
-  const dispatch = useAppDispatch();
-  const { prefill } = initial;
+export type SummaryQuery = ReturnType<typeof useServerQuery<'readReportSummary'>>;
+
+/** `whole` reads the default period. Its first answer, `initial`, brings the prefilled fields. */
+export function useReportForm(projectId: string, whole: SummaryQuery, initial: ReportSummary) {
   const form = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: {
       periodStart: initial.periodStart,
       periodEnd: initial.periodEnd,
-      ...Object.fromEntries(headerFields.map((name) => [name, String(prefill[name] ?? '')])),
+      ...Object.fromEntries(headerFields.map((name) => [name, String(initial.prefill[name] ?? '')])),
     },
   });
 
   const [periodStart, periodEnd] = useWatch({ control: form.control, name: ['periodStart', 'periodEnd'] });
   const isDefault = periodStart === initial.periodStart && periodEnd === initial.periodEnd;
   const period = reportPeriodSchema.safeParse({ periodStart, periodEnd });
-  const chosen = useReportSummaryQuery(
+  const chosen = useServerQuery(
+    'readReportSummary',
     { projectId, query: period.data },
     { skip: isDefault || !period.success },
   );
+  const { data: summary, failure: summaryFailure, refresh: reloadSummary } = isDefault ? whole : chosen;
 
-  const { attempt, failure } = useAttempt();
-  // Recorded, but its file did not arrive: trying again must not record it twice.
-  const [undelivered, setUndelivered] = useState<{ header: string; report: Report }>();
+  const filing = useServerCall('createReport');
+  const sharing = useShareWorkbook('readReportFile');
+  const share = ({ id }: Report) => sharing.share({ reportId: id });
+  useEffect(filing.clearFailure, [filing.clearFailure, periodStart, periodEnd]);
+
+  // Kept until the file has arrived, so that trying again files the same content only once.
+  const unfinished = useRef<{ content: string; requestId: string }>(null);
+
+  async function file(header: ReportHeader) {
+    if (!summary) return void (await reloadSummary());
+    const body = { ...header, fingerprint: summary.fingerprint };
+    const content = JSON.stringify(body);
+    if (unfinished.current?.content !== content) unfinished.current = { content, requestId: newId() };
+
+    sharing.clearFailure();
+    const filed = await filing.send({
+      projectId,
+      body: { ...body, requestId: unfinished.current.requestId },
+    });
+    if (!filed.ok && filed.failure.code === 'summary_outdated') await reloadSummary();
+    return filed.ok ? filed.value.report : undefined;
+  }
 
   const generate = (onDone: () => void) =>
-    form.handleSubmit((fields) =>
-      attempt(async () => {
-        const header = JSON.stringify(fields);
-        const report =
-          undelivered?.header === header
-            ? undelivered.report
-            : await dispatch(createReport(projectId, fields));
-        setUndelivered({ header, report });
-        form.reset(form.getValues());
-        await dispatch(shareReport(report));
-        setUndelivered(undefined);
-        onDone();
-      }),
-    )();
+    form.handleSubmit(async (header) => {
+      const report = await file(header);
+      if (!report) return;
+      form.reset(form.getValues());
+      if (!(await share(report)).ok) return;
+      unfinished.current = null;
+      onDone();
+    })();
 
   return {
     form,
     periodIssue: period.error?.issues[0],
-    summary: isDefault ? initial : chosen.currentData,
-    summaryFailure: chosen.error as Failure | undefined,
-    reloadSummary: chosen.refetch,
-    failure,
+    summary,
+    summaryFailure,
+    reloadSummary,
+    failure: sharing.failure ?? filing.failure,
     generate,
-    share: (report: Report) => attempt(() => dispatch(shareReport(report))),
+    share,
   };
 }
 

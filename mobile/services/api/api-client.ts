@@ -1,6 +1,13 @@
 import { endpoints, type CallOf, type EndpointName, type Endpoints, type ReplyOf } from '@pestwork/core';
 
-export type ApiCall<Name extends EndpointName> = CallOf<Endpoints[Name]>;
+/** A file that the user chose, in the form that this platform's FormData uploads. */
+export interface PickedFile {
+  name: string;
+  size?: number;
+  part: Blob | { uri: string; name: string; type: string };
+}
+
+export type ApiCall<Name extends EndpointName> = CallOf<Endpoints[Name], PickedFile>;
 export type ApiReply<Name extends EndpointName> = ReplyOf<Endpoints[Name]>;
 
 /** One method for each endpoint. Each rejects with a `Refusal` or with `Unreachable`. */
@@ -18,7 +25,7 @@ export class Unreachable extends Error {
   }
 }
 
-export type AnyCall = Record<string, unknown>;
+export type AnyCall = Record<string, unknown> & { file?: PickedFile; form?: object };
 
 /** Builds a client whose every method goes through `send`. */
 export function clientFrom(send: (name: EndpointName, call: AnyCall) => Promise<unknown>): ApiClient {

@@ -4,25 +4,20 @@ import { Unreachable, type AnyCall, type Credentials } from './api-client';
 
 const DEFAULT_TIMEOUT_MS = 15_000;
 
-export interface RequestOptions {
-  timeoutMs?: number;
-  responseType?: 'arraybuffer';
-}
-
 /** Sends one request. `call` holds the path's parameters, `query`, and `body` (JSON or FormData). */
-export type HttpTransport = (
+export type HttpTransport = <Data = unknown>(
   endpoint: Endpoint,
   call: AnyCall,
-  options?: RequestOptions,
-) => Promise<AxiosResponse<unknown>>;
+  timeoutMs?: number,
+) => Promise<AxiosResponse<Data>>;
 
 const isRecord = (value: unknown): value is Record<string, unknown> => typeof value === 'object' && !!value;
 
 const isJson = (response: AxiosResponse) => String(response.headers['content-type']).includes('json');
 
-function refusalIn(response: AxiosResponse<unknown>, options: RequestOptions): Refusal | null {
+function refusalIn(response: AxiosResponse<unknown>, endpoint: Endpoint): Refusal | null {
   if (!isJson(response)) return null;
-  const data: unknown = options.responseType
+  const data: unknown = endpoint.download
     ? JSON.parse(new TextDecoder().decode(response.data as ArrayBuffer))
     : response.data;
   if (!isRecord(data)) return null;
@@ -37,8 +32,8 @@ function refusalIn(response: AxiosResponse<unknown>, options: RequestOptions): R
 }
 
 /** A captive portal or a proxy can answer 200 with a page of its own. */
-function isOurReply(response: AxiosResponse<unknown>, endpoint: Endpoint, options: RequestOptions) {
-  if (options.responseType) return String(response.headers['content-type']).includes('spreadsheetml');
+function isOurReply(response: AxiosResponse<unknown>, endpoint: Endpoint) {
+  if (endpoint.download) return String(response.headers['content-type']).includes('spreadsheetml');
   if (!endpoint.reply) return response.status === 204;
   const { data } = response;
   return (
@@ -59,25 +54,25 @@ export function createHttpTransport(
     validateStatus: null,
   });
 
-  return async (endpoint, call, options = {}) => {
+  return async <Data>(endpoint: Endpoint, call: AnyCall, timeoutMs = defaultTimeoutMs) => {
     const response = await http
-      .request<unknown>({
+      .request<Data>({
         method: endpoint.method,
         url: fillPath(endpoint.path, call),
         params: call.query,
         data: call.body,
         headers: call.body === undefined ? { 'Content-Type': false } : {},
-        timeout: options.timeoutMs ?? defaultTimeoutMs,
-        responseType: options.responseType,
+        timeout: timeoutMs,
+        responseType: endpoint.download && 'arraybuffer',
       })
       .catch((error: unknown) => {
         throw new Unreachable(String(error));
       });
 
-    if (response.status < 300 && isOurReply(response, endpoint, options)) return response;
+    if (response.status < 300 && isOurReply(response, endpoint)) return response;
     // A gateway's own 429 is as much a request to wait as ours.
     const refusal =
-      refusalIn(response, options) ?? (response.status === 429 ? new Refusal('too_many_tries') : null);
+      refusalIn(response, endpoint) ?? (response.status === 429 ? new Refusal('too_many_tries') : null);
     throw refusal ?? new Unreachable(`Something other than the server answered ${response.status}.`);
   };
 }

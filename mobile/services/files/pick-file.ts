@@ -1,6 +1,6 @@
 import { WORKBOOK_TYPE } from '@pestwork/core';
 import { getDocumentAsync } from 'expo-document-picker';
-import type { PickedFile } from './workbook-file';
+import type { PickedFile } from '../api/api-client';
 
 /** Null if the user cancels. Any type can be chosen, since messengers save workbooks under wrong ones. */
 export async function pickFile(): Promise<PickedFile | null> {

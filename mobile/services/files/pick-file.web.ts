@@ -1,6 +1,6 @@
 import { limits } from '@pestwork/core';
 import { getDocumentAsync } from 'expo-document-picker';
-import type { PickedFile } from './workbook-file';
+import type { PickedFile } from '../api/api-client';
 
 export async function pickFile(): Promise<PickedFile | null> {
   // The older kinds can be chosen too, so that the server can say how to convert them.

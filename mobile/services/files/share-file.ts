@@ -1,11 +1,10 @@
-import { WORKBOOK_TYPE } from '@pestwork/core';
+import { WORKBOOK_TYPE, type Download } from '@pestwork/core';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { StorageFailure } from '@/storage/key-value';
-import type { DownloadedFile } from './workbook-file';
 
 /** The file is left in the cache: on Android the receiving app may read it after the sheet has closed. */
-export async function shareFile({ name, bytes }: DownloadedFile) {
+export async function shareFile({ name, bytes }: Download) {
   const file = new File(Paths.cache, name);
   try {
     file.create({ overwrite: true });

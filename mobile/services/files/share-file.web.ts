@@ -1,11 +1,10 @@
-import { WORKBOOK_TYPE } from '@pestwork/core';
-import type { DownloadedFile } from './workbook-file';
+import { WORKBOOK_TYPE, type Download } from '@pestwork/core';
 
 /** Long enough for the user to answer a "Save as" dialog. */
 const KEEP_MS = 120_000;
 
 /** A browser's way to hand over a file is a download. */
-export function shareFile({ name, bytes }: DownloadedFile) {
+export function shareFile({ name, bytes }: Download) {
   const href = URL.createObjectURL(new Blob([bytes], { type: WORKBOOK_TYPE }));
   Object.assign(document.createElement('a'), { href, download: name }).click();
   setTimeout(() => URL.revokeObjectURL(href), KEEP_MS);

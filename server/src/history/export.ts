@@ -1,8 +1,8 @@
-import { historyFileEndpoints, koreanDay, limits, Refusal, type HistoryFilter } from '@pestwork/core';
+import { endpoints, koreanDay, limits, Refusal, type HistoryFilter } from '@pestwork/core';
 import type { FastifyInstance } from 'fastify';
-import pLimit from 'p-limit';
 import type { ProjectContext } from '../access/context';
 import { route } from '../http/route';
+import { takeTurn } from '../http/take-turn';
 import { findProject } from '../projects/queries';
 import { writeProject } from '../ledger/project-write';
 import { sendWorkbook, type WorkbookFile } from '../spreadsheets/send-workbook';
@@ -10,8 +10,6 @@ import { ROWS_PER_BATCH, writeTable } from '../spreadsheets/write-table';
 import { historyColumns } from './export-columns';
 import { logAction } from '../ledger/log';
 import { findEntrySpan, readShownEntries } from './queries';
-
-const EXPORTS_AT_ONCE = 2;
 
 async function exportHistory(context: ProjectContext, filter: HistoryFilter): Promise<WorkbookFile> {
   const { database, projectId } = context;
@@ -33,8 +31,7 @@ async function exportHistory(context: ProjectContext, filter: HistoryFilter): Pr
 }
 
 export function historyExportRoutes(app: FastifyInstance) {
-  const inTurn = pLimit(EXPORTS_AT_ONCE);
-  route(app, historyFileEndpoints.exportHistory, async (context, { query, reply }) =>
-    sendWorkbook(reply, await inTurn(exportHistory, context, query)),
+  route(app, endpoints.exportHistory, async (context, { query, request, reply }) =>
+    sendWorkbook(reply, await takeTurn(context, request, () => exportHistory(context, query))),
   );
 }

@@ -1,6 +1,35 @@
-import { dayEnd, dayStart, type HistoryEntry, type HistoryFilter } from '@pestwork/core';
+import { dayEnd, dayStart, shownSubject, type HistoryEntry, type HistoryFilter } from '@pestwork/core';
+import { sql } from 'kysely';
 import type { Sql } from '../database/sql';
-import { idColumns, shownColumns, type LogRow } from '../ledger/queries';
+import type { LogRow } from '../ledger/queries';
+
+const shownColumns = [
+  'action',
+  'parcelCode',
+  'fromStatus',
+  'toStatus',
+  'reason',
+  'note',
+  'aircraftId',
+  'completedAt',
+  'subjectId',
+  'count',
+  'lat',
+  'lng',
+  'clientTime',
+  'serverTime',
+  'timeAdjusted',
+] as const;
+const idColumns = ['id', 'projectId', 'userId', 'parcelId'] as const;
+
+const ofEntry = <Column extends keyof LogRow>(columns: readonly Column[]) =>
+  columns.map((column) => `entry.${column}` as const);
+
+/** A removed parcel leaves its details behind as JSON. */
+const parcelAddress = (db: Sql) =>
+  sql<string | null>`coalesce(parcel.address, (
+    select ${db.kind === 'postgres' ? sql`details::json` : sql`details`} ->> 'address' from "goneParcels"
+    where "goneParcels".id = entry."parcelId"))`.as('parcelAddress');
 
 /** Names are looked up on reading, so the log holds none that a deleted account would leave behind. */
 function shownEntries(db: Sql, projectId: string, filter: HistoryFilter) {
@@ -8,7 +37,9 @@ function shownEntries(db: Sql, projectId: string, filter: HistoryFilter) {
     .selectFrom('logEntries as entry')
     .leftJoin('users as author', 'author.id', 'entry.userId')
     .leftJoin('users as subject', 'subject.id', 'entry.subjectId')
-    .select([...shownColumns, 'author.displayName as userName', 'subject.displayName as subjectName'])
+    .leftJoin('parcels as parcel', 'parcel.id', 'entry.parcelId')
+    .select([...ofEntry(shownColumns), parcelAddress(db)])
+    .select(['author.displayName as userName', 'subject.displayName as subjectName'])
     .where('entry.projectId', '=', projectId);
   if (filter.userId) query = query.where('entry.userId', '=', filter.userId);
   if (filter.parcelId) query = query.where('entry.parcelId', '=', filter.parcelId);
@@ -21,7 +52,7 @@ function shownEntries(db: Sql, projectId: string, filter: HistoryFilter) {
 /** Newest first, and whole. */
 export const namedEntries = (db: Sql, projectId: string, filter: HistoryFilter = {}) =>
   shownEntries(db, projectId, filter)
-    .select(['entry.number', ...idColumns.map((column) => `entry.${column}` as const)])
+    .select(ofEntry(['number', ...idColumns]))
     .orderBy('entry.number', 'desc');
 
 export function selectEntryPage(
@@ -64,10 +95,11 @@ export async function* readShownEntries(
   }
 }
 
-type Names = Pick<HistoryEntry, 'userName' | 'subjectName'>;
+type Names = Pick<HistoryEntry, 'userName' | 'subjectName' | 'parcelAddress'>;
 export type ShownEntry = Pick<LogRow, (typeof shownColumns)[number]> & Names;
 
 export const toHistoryEntry = ({ number, timeAdjusted, ...entry }: LogRow & Names): HistoryEntry => ({
   ...entry,
+  ...shownSubject(entry),
   timeAdjusted: timeAdjusted === 1,
 });

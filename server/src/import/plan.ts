@@ -1,4 +1,11 @@
-import { readOutline, toHundredths, type ImportNotice, type RowError } from '@pestwork/core';
+import {
+  parcelTexts,
+  perParcelText,
+  readOutline,
+  toHundredths,
+  type ImportNotice,
+  type RowError,
+} from '@pestwork/core';
 import type { NewParcel, ParcelRow } from '../parcels/rows';
 import { outlineContains } from './outline-contains';
 import type { ListedParcel } from './reading/read-parcels';
@@ -6,7 +13,7 @@ import { RowFault, toRowError } from './reading/row-fault';
 
 /** All that an import may change on a known parcel. Status and version are not among them. */
 const importedColumns = [
-  'address',
+  ...parcelTexts,
   'areaHundredths',
   'lat',
   'lng',
@@ -46,7 +53,7 @@ function revise(known: ParcelRow, listed: ListedParcel, memberIds: Map<string, s
   const keepsPosition = leavesOutline(listed, known);
   const revised: ParcelRow = {
     ...known,
-    address: listed.address ?? known.address,
+    ...perParcelText((name) => listed[name] ?? known[name]),
     areaHundredths: listed.areaM2 === undefined ? known.areaHundredths : toHundredths(listed.areaM2),
     ...(keepsPosition ? {} : listed.position),
     ...assigneeOf(listed, memberIds),
@@ -78,7 +85,7 @@ export function planImport(
     errors: [],
   };
   for (const listed of list) {
-    const { code, address, areaM2, position } = listed;
+    const { code, areaM2, position } = listed;
     const known = byCode.get(code);
     if (known) {
       const { revised, notices } = revise(known, listed, memberIds);
@@ -88,7 +95,13 @@ export function planImport(
       plan.notices.push(...notices);
       plan.updated += 1;
     } else if (areaM2 !== undefined && position) {
-      plan.additions.push({ code, address, areaM2, ...position, ...assigneeOf(listed, memberIds) });
+      plan.additions.push({
+        code,
+        ...perParcelText((name) => listed[name]),
+        areaM2,
+        ...position,
+        ...assigneeOf(listed, memberIds),
+      });
     } else {
       plan.errors.push(toRowError(listed.row, new RowFault('code', 'new_parcel_incomplete'), code));
     }

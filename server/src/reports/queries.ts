@@ -1,16 +1,16 @@
-import { dayEnd, dayStart, type ReportHeader } from '@pestwork/core';
+import { dayEnd, dayStart, type ReportPeriod } from '@pestwork/core';
 import { sql } from 'kysely';
 import type { Sql } from '../database/sql';
 import type { Tables } from '../database/tables';
+import { areaInM2 } from '../parcels/rows';
 
 export type ReportRecord = Tables['reports'];
 export type ReportRow = Tables['reportRows'];
-export type Period = Pick<ReportHeader, 'periodStart' | 'periodEnd'>;
 
 const completed = (db: Sql, projectId: string) =>
   db.selectFrom('parcels').where('projectId', '=', projectId).where('status', '=', 'completed');
 
-const completedIn = (db: Sql, projectId: string, { periodStart, periodEnd }: Period) =>
+const completedIn = (db: Sql, projectId: string, { periodStart, periodEnd }: ReportPeriod) =>
   completed(db, projectId)
     .where('completedAt', '>=', dayStart(periodStart))
     .where('completedAt', '<', dayEnd(periodEnd));
@@ -24,22 +24,25 @@ export const findWorkSpan = (db: Sql, projectId: string) =>
     ])
     .executeTakeFirstOrThrow();
 
-export const selectLines = (db: Sql, projectId: string, period: Period) =>
+export const selectLines = (db: Sql, projectId: string, period: ReportPeriod) =>
   completedIn(db, projectId, period)
     .leftJoin('users', 'users.id', 'parcels.completedBy')
-    .select(['code', 'address', 'areaHundredths', 'completedAt', 'aircraftId', 'displayName as workerName'])
+    .select(['code', 'address', areaInM2, 'completedAt', 'aircraftId', 'displayName as workerName'])
     .orderBy('completedAt')
     .orderBy('code')
     .$narrowType<{ completedAt: string }>()
     .execute();
 
-export const findTotals = (db: Sql, projectId: string, period: Period) =>
-  completedIn(db, projectId, period)
-    .select(({ fn }) => [
-      fn.countAll<number>().as('parcelCount'),
-      fn.sum<number>('areaHundredths').as('totalAreaHundredths'),
-    ])
+export async function countUndecided(db: Sql, projectId: string) {
+  const { count } = await db
+    .selectFrom('decisions')
+    .select(({ fn }) => fn.count<number>('parcelId').distinct().as('count'))
+    .where('projectId', '=', projectId)
+    .where('state', '=', 'waiting')
+    .where('kind', '=', 'refused_completion')
     .executeTakeFirstOrThrow();
+  return count;
+}
 
 /** Copies the rows, so that later changes to the parcels leave the report as it was filed. */
 export async function insertReport(tx: Sql, report: ReportRecord) {
@@ -71,6 +74,14 @@ export const selectReports = (db: Sql, projectId: string) =>
 
 export const findReport = (db: Sql, id: string) =>
   db.selectFrom('reports').selectAll().where('id', '=', id).executeTakeFirst();
+
+export const findRequestedReport = (db: Sql, projectId: string, requestId: string) =>
+  db
+    .selectFrom('reports')
+    .selectAll()
+    .where('projectId', '=', projectId)
+    .where('requestId', '=', requestId)
+    .executeTakeFirst();
 
 export async function* readReportRows(db: Sql, { id, parcelCount }: ReportRecord, batchSize: number) {
   const rows = db.selectFrom('reportRows').selectAll().where('reportId', '=', id).orderBy('position');

@@ -61,7 +61,7 @@ const factsOf = (report: ReportRecord): (readonly [Fact, Fact])[] => [
   ],
   [
     ['신고번호 Registration no.', report.operatorRegNo],
-    ['기체번호 Aircraft ID', report.aircraftId],
+    ['기체번호 Aircraft ID', report.aircraftFlown],
   ],
   [
     ['시작일 Period start', new Date(report.periodStart), DAY],

@@ -1,25 +1,32 @@
-import { randomUUID } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import {
+  aircraftFlown,
   fromHundredths,
-  koreanDay,
   Refusal,
+  reportPeriod,
+  reportPrefill,
   reportSchema,
   sumAreaM2,
+  toHundredths,
+  type BodyOf,
+  type Endpoints,
   type Report,
-  type ReportHeader,
+  type ReportPeriod,
   type ReportSummary,
 } from '@pestwork/core';
-import { logAction } from '../ledger/log';
 import type { ProjectContext } from '../access/context';
-import { findProject } from '../projects/queries';
+import type { Sql } from '../database/sql';
+import { logAction } from '../ledger/log';
 import { writeProject } from '../ledger/project-write';
+import { claimStorage, recordBytes } from '../limits/quota';
+import { findProject } from '../projects/queries';
 import {
-  findTotals,
+  countUndecided,
+  findRequestedReport,
   findWorkSpan,
   insertReport,
   selectLines,
   selectReports,
-  type Period,
   type ReportRecord,
 } from './queries';
 
@@ -29,59 +36,69 @@ const toReport = (record: ReportRecord): Report =>
 export const listReports = async ({ database, projectId }: ProjectContext) =>
   (await selectReports(database.read, projectId)).map(toReport);
 
+/** The summary and the report both come from here, so equal fingerprints mean equal rows. */
+async function readWork(db: Sql, projectId: string, period: ReportPeriod) {
+  const lines = await selectLines(db, projectId, period);
+  return { lines, fingerprint: createHash('sha256').update(JSON.stringify(lines)).digest('base64url') };
+}
+
 export async function summariseReport(
   { database: { read: db }, projectId, user }: ProjectContext,
-  asked: Partial<Period>,
+  asked: Partial<ReportPeriod>,
 ): Promise<ReportSummary> {
   const project = await findProject(db, projectId);
-  const work = await findWorkSpan(db, projectId);
+  const { first, last, count } = await findWorkSpan(db, projectId);
   const [lastReport] = await selectReports(db, projectId);
-  // Rain moves jobs, so work is often done outside the project's planned days.
-  const [firstDay, lastDay] = [work.first, work.last].map((instant) => instant && koreanDay(instant));
-  const period = {
-    periodStart:
-      asked.periodStart ?? (firstDay && firstDay < project.startDate ? firstDay : project.startDate),
-    periodEnd: asked.periodEnd ?? (lastDay && lastDay > project.endDate ? lastDay : project.endDate),
-  };
-  const lines = (await selectLines(db, projectId, period)).map(({ areaHundredths, ...line }) => ({
-    ...line,
-    areaM2: fromHundredths(areaHundredths),
-  }));
+  const period = reportPeriod(asked, project, first && last ? [first, last] : []);
+  const { lines, fingerprint } = await readWork(db, projectId, period);
   return {
     ...period,
+    fingerprint,
     parcelCount: lines.length,
     totalAreaM2: sumAreaM2(lines),
-    outsidePeriod: Math.max(0, work.count - lines.length),
+    outsidePeriod: Math.max(0, count - lines.length),
+    undecided: await countUndecided(db, projectId),
     lines,
-    prefill: {
-      operatorRegNo: user.operatorRegNo ?? lastReport?.operatorRegNo,
-      aircraftId: lastReport?.aircraftId,
-      pesticide: lastReport?.pesticide ?? project.defaultPesticide ?? undefined,
-      doseLPerHa: lastReport?.doseLPerHa,
-    },
+    prefill: reportPrefill(user, project, lastReport),
   };
 }
 
-export const createReport = (context: ProjectContext, header: ReportHeader) =>
-  writeProject(context, async (write) => {
-    const { tx, projectId, now } = write;
-    const totals = await findTotals(tx, projectId, header);
-    if (totals.parcelCount === 0) throw new Refusal('nothing_to_report');
-    const { name: projectName, crop } = await findProject(tx, projectId);
-    const { id: createdBy, displayName: operatorName, organisation } = context.user;
-    const record: ReportRecord = {
-      ...header,
-      ...totals,
-      id: randomUUID(),
-      projectId,
-      projectName,
-      crop,
-      createdBy,
-      operatorName,
-      organisation,
-      createdAt: now,
-    };
-    await insertReport(tx, record);
-    await logAction(write, 'report', { count: totals.parcelCount });
-    return toReport(record);
-  });
+export const createReport = (
+  context: ProjectContext,
+  { requestId, fingerprint: shown, ...header }: BodyOf<Endpoints['createReport']>,
+) =>
+  writeProject(
+    context,
+    async (write) => {
+      const { tx, projectId, now } = write;
+      const first = requestId && (await findRequestedReport(tx, projectId, requestId));
+      if (first) return toReport(first);
+
+      const { lines, fingerprint } = await readWork(tx, projectId, header);
+      if (shown && shown !== fingerprint) throw new Refusal('summary_outdated');
+      if (lines.length === 0) throw new Refusal('nothing_to_report');
+      await claimStorage(write, recordBytes(lines.length));
+
+      const { name: projectName, crop } = await findProject(tx, projectId);
+      const { id: createdBy, displayName: operatorName, organisation } = context.user;
+      const record: ReportRecord = {
+        ...header,
+        id: randomUUID(),
+        requestId: requestId ?? null,
+        projectId,
+        projectName,
+        crop,
+        createdBy,
+        operatorName,
+        organisation,
+        aircraftFlown: aircraftFlown(lines, header.aircraftId),
+        parcelCount: lines.length,
+        totalAreaHundredths: toHundredths(sumAreaM2(lines)),
+        createdAt: now,
+      };
+      await insertReport(tx, record);
+      await logAction(write, 'report', { count: lines.length });
+      return toReport(record);
+    },
+    { long: true },
+  );

@@ -1,17 +1,20 @@
-import { reportEndpoints } from '@pestwork/core';
+import { endpoints } from '@pestwork/core';
 import type { FastifyInstance } from 'fastify';
 import { route } from '../http/route';
+import { takeTurn } from '../http/take-turn';
 import { sendWorkbook } from '../spreadsheets/send-workbook';
 import { reportFile } from './report-file';
 import { createReport, listReports, summariseReport } from './reports';
 
 export function reportRoutes(app: FastifyInstance) {
-  route(app, reportEndpoints.readReportSummary, (context, { query }) => summariseReport(context, query));
-  route(app, reportEndpoints.createReport, async (context, { body }) => ({
-    report: await createReport(context, body),
+  route(app, endpoints.readReportSummary, (context, { query, request }) =>
+    takeTurn(context, request, () => summariseReport(context, query)),
+  );
+  route(app, endpoints.createReport, async (context, { body, request }) => ({
+    report: await takeTurn(context, request, () => createReport(context, body)),
   }));
-  route(app, reportEndpoints.listReports, async (context) => ({ reports: await listReports(context) }));
-  route(app, reportEndpoints.readReportFile, async (context, { params, reply }) =>
-    sendWorkbook(reply, await reportFile(context, params.reportId)),
+  route(app, endpoints.listReports, async (context) => ({ reports: await listReports(context) }));
+  route(app, endpoints.readReportFile, async (context, { params, request, reply }) =>
+    sendWorkbook(reply, await takeTurn(context, request, () => reportFile(context, params.reportId))),
   );
 }

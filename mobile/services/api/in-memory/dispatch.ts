@@ -3,12 +3,14 @@ import type { AnyCall } from '../api-client';
 import { accountHandlers } from './accounts';
 import { changeHandlers } from './changes';
 import { historyHandlers } from './history';
+import { importHandlers } from './import';
 import { parcelHandlers } from './parcels';
 import { projectHandlers } from './projects';
 import { found, roleIn, type Handlers, type Records } from './records';
+import { filedAs, reportHandlers } from './reports';
 import { teamHandlers } from './team';
 
-const handlers: Handlers = {
+const handlers: Omit<Handlers, 'importParcels'> & typeof importHandlers = {
   checkHealth: ({ records }) => records.stamp(),
   ...accountHandlers,
   ...projectHandlers,
@@ -16,21 +18,30 @@ const handlers: Handlers = {
   ...changeHandlers,
   ...teamHandlers,
   ...historyHandlers,
+  ...importHandlers,
+  ...reportHandlers,
 };
 
 /** As on the wire: no object is shared between a client and the backend. */
 export const asJson = <T>(value: T) =>
   value === undefined ? value : (JSON.parse(JSON.stringify(value)) as T);
 
-function projectOf({ projects }: Records, { projectId, parcelId }: AnyCall) {
+function projectOf({ projects }: Records, { projectId, parcelId, reportId }: AnyCall) {
   if (typeof projectId === 'string') return projects.get(projectId);
-  return found([...projects.values()].find(({ parcels }) => parcels.has(String(parcelId))));
+  return found(
+    [...projects.values()].find(
+      (project) => project.parcels.has(String(parcelId)) || filedAs(project, reportId),
+    ),
+  );
 }
 
 function authorise(records: Records, { access }: Endpoint, token: string | null, call: AnyCall) {
   if (access === 'public') return { records };
   const user = records.userOf(records.tokens.get(token ?? '') ?? null);
-  if (!user) throw new Refusal('not_signed_in');
+  if (!user) {
+    const accountDeleted = records.tokens.has(token ?? '');
+    throw new Refusal('not_signed_in', accountDeleted ? { beside: { accountDeleted } } : {});
+  }
   if (access === 'signed_in') return { records, user, token };
 
   const project = projectOf(records, call);
@@ -53,6 +64,8 @@ export function dispatch(
   const scope = { ...authorise(records, endpoint, token, call), conflict };
   const body = endpoint.body && parseInput(endpoint.body, asJson(call.body));
   const query = endpoint.query && parseInput(endpoint.query, call.query ?? {});
+  const form = endpoint.form && parseInput(endpoint.form, asJson(call.form ?? {}));
   const handle = handlers[name] as (scope: unknown, input: unknown) => unknown;
-  return asJson(handle(scope, { ...call, body, query }));
+  const reply = handle(scope, { ...call, body, query, form });
+  return endpoint.download ? reply : asJson(reply);
 }

@@ -3,6 +3,7 @@ export interface ReportTables {
     id: string;
     projectId: string;
     createdBy: string;
+    requestId: string | null;
     projectName: string;
     crop: string | null;
     operatorName: string;
@@ -11,6 +12,7 @@ export interface ReportTables {
     periodEnd: string;
     operatorRegNo: string;
     aircraftId: string;
+    aircraftFlown: string;
     pesticide: string;
     doseLPerHa: number;
     totalAreaHundredths: number;

@@ -2,6 +2,9 @@ import {
   emailField,
   groupBy,
   parcelFieldsSchema,
+  parcelTexts,
+  perParcelText,
+  type ParcelText,
   type ImportField,
   type ImportMapping,
   type Point,
@@ -13,17 +16,16 @@ import { isSwapped, readPolygon, roundPoint } from './polygons';
 import { checked, RowFault, toRowError } from './row-fault';
 
 /** A valid row. What is undefined was unmapped or blank, and is left alone on a known parcel. */
-export interface ListedParcel {
+export interface ListedParcel extends Partial<Record<ParcelText, string>> {
   row: number;
   code: string;
-  address?: string;
   areaM2?: number;
   position?: Point & { polygonWkt?: string };
   assigneeEmail?: string;
 }
 
 /** Neighbours may share an address or an assignee, but an area merged over two rows would count twice. */
-const SHAREABLE: readonly ImportField[] = ['address', 'assignee'];
+const SHAREABLE: readonly ImportField[] = [...parcelTexts, 'assignee'];
 
 type CellOf = (field: ImportField) => Cell | undefined;
 
@@ -59,10 +61,12 @@ function readPosition(cellOf: CellOf, columns: ImportMapping['columns']): Listed
 }
 
 function readDetails(cellOf: CellOf, { columns, areaUnit }: ImportMapping) {
-  const [address, assignee] = [cellOf('address'), cellOf('assignee')];
+  const assignee = cellOf('assignee');
   return {
-    address:
-      (address && checked('address', parcelFieldsSchema.shape.address, shownText(address))) ?? undefined,
+    ...perParcelText((name) => {
+      const cell = cellOf(name);
+      return (cell && checked(name, parcelFieldsSchema.shape[name], shownText(cell))) ?? undefined;
+    }),
     areaM2: columns.area && areaUnit ? readArea(needed(cellOf, 'area'), areaUnit) : undefined,
     position: readPosition(cellOf, columns),
     assigneeEmail: assignee && checked('assignee', emailField, assignee.text),

@@ -17,6 +17,9 @@ export class RowFault extends Error {
 export const fieldLabels: Record<ImportField, string> = {
   code: 'Parcel code',
   address: 'Address',
+  grower: 'Grower',
+  growerPhone: 'Phone',
+  caution: 'Caution',
   area: 'Area',
   lat: 'Latitude',
   lng: 'Longitude',

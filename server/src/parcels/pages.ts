@@ -13,6 +13,8 @@ export interface Page {
   projectId: string;
   from: Position;
   reached: Position;
+  /** When it was measured. */
+  count: number;
 }
 
 const fields = Object.keys(parcelSchema.shape);
@@ -58,15 +60,17 @@ export async function measurePage(
     .limit(mostParcels + 1)
     .execute();
   let bytes = 0;
-  const fitting = sizes.filter((size, at) => at < mostParcels && (bytes += size.bytes) <= limits.pageBytes);
-  const last = fitting.at(-1) ?? sizes[0];
+  const fitting = sizes
+    .slice(0, mostParcels)
+    .filter((size, at) => (bytes += size.bytes) <= limits.pageBytes || at === 0);
+  const last = fitting.at(-1);
 
   // A project's writes commit in the order of their numbers, so seeing one means having seen all before it.
   const reached =
     last && last !== sizes.at(-1)
       ? { changeNumber: last.changeNumber, lastId: last.id }
       : { changeNumber: Math.max(latestChange, from.changeNumber, last?.changeNumber ?? 0) };
-  return { projectId, from, reached };
+  return { projectId, from, reached, count: fitting.length };
 }
 
 function parcelsOn(db: Sql, { projectId, from, reached: { changeNumber, lastId } }: Page) {

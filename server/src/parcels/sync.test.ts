@@ -99,6 +99,16 @@ describe.each(databaseKinds)('parcel sync on %s', (kind) => {
     expect([...mirror.parcels.values()].map(({ status }) => status)).toEqual(Array(54).fill('completed'));
   });
 
+  it('gives every parcel to a first load, also those that change during it', async () => {
+    const { owner, pilot, projectId, parcels, move } = await setUpCrew(server, 40);
+    let writing = true;
+    const written = parcels
+      .reduce((earlier, parcel) => earlier.then(() => move(owner, parcel, 'completed')), Promise.resolve())
+      .finally(() => (writing = false));
+    for (; writing; await nextTurn()) expect(byId((await pull(pilot, projectId)).parcels).size).toBe(40);
+    await written;
+  });
+
   it('starts again for a cursor from another project or from the future, and refuses a malformed one', async () => {
     const { pilot, projectId } = await setUpCrew(server, 3);
     const other = await setUpCrew(server, 3);

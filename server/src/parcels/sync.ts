@@ -6,12 +6,14 @@ import { BEGINNING, measurePage, selectParcelsOn, selectRemovedIds } from './pag
 
 async function readPage(context: ProjectContext, from: Position) {
   if (from.changeNumber === context.latestChange && !from.lastId) {
-    return { parcels: [], removedIds: [], reached: from };
+    return { parcels: [], removedIds: [], reached: from, more: false };
   }
   const db = context.database.read;
   const page = await measurePage(db, context, from);
   const [parcels, removedIds] = await Promise.all([selectParcelsOn(db, page), selectRemovedIds(db, page)]);
-  return { parcels, removedIds, reached: page.reached };
+  // A parcel that was altered since the measuring has moved on, so this page is not the last.
+  const more = page.reached.lastId !== undefined || parcels.length < page.count;
+  return { parcels, removedIds, reached: page.reached, more };
 }
 
 export async function listParcels(
@@ -20,13 +22,11 @@ export async function listParcels(
 ): Promise<ParcelPage> {
   if (cursor && !isCursor(cursor)) throw malformedCursor();
   const { context, position } = await readCursor(admitted, cursor, lastReceipt);
-  const { parcels, removedIds, reached } = await readPage(context, position ?? BEGINNING);
+  const { reached, ...page } = await readPage(context, position ?? BEGINNING);
   return {
     ...stampOf(context),
-    parcels,
-    removedIds,
+    ...page,
     cursor: cursor && reached === position ? cursor : await writeCursor(context, reached),
-    more: reached.lastId !== undefined,
     reset: !!cursor && !position,
   };
 }

@@ -139,7 +139,7 @@ export function writeLog(
     timeAdjusted: false,
     ...{ userName: null, subjectId: null, subjectName: null, parcelId: null, parcelCode: null },
     ...{ fromStatus: null, toStatus: null, reason: null, note: null, aircraftId: null },
-    ...{ count: null, lat: null, lng: null },
+    ...{ count: null, lat: null, lng: null, completedAt: null, parcelAddress: null, subjectDeleted: false },
     ...sentFields(details),
   };
   project.log.push(entry);

@@ -10,6 +10,8 @@ export class MemoryDisk {
   secretsUnreadable = false;
   /** Called before each entry is written or removed, with its key. It may kill the app. */
   beforeWrite = (_key) => {};
+  /** Called with each entry that is removed or emptied. */
+  onRemoved = (_key, _text) => {};
   /** Each open tab's listener for the others' writes. */
   watchers = new Set();
 
@@ -74,11 +76,13 @@ export class MemoryDisk {
     const growth = value.length - (this.entries.get(key)?.length ?? -key.length);
     const isOverQuota = growth > 0 && this.capacity < Infinity && this.used + growth > this.capacity;
     if (isOverQuota || this.refuses === 'everything') throw new Error('The quota has been exceeded.');
+    if (!value) this.onRemoved(key, this.entries.get(key) ?? '');
     this.entries.set(key, value);
   }
 
   remove(key) {
     if (this.refuses && this.entries.has(key)) throw new Error('Failed to write manifest file.');
+    this.onRemoved(key, this.entries.get(key) ?? '');
     this.entries.delete(key);
   }
 }

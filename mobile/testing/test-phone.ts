@@ -14,6 +14,9 @@ export class TestPhone {
   timers = new Set();
   wakeListeners = new Set();
   life = { alive: false };
+  catchUp = () => Promise.resolve();
+  /** Gives services to use in place of some of the phone's own. */
+  replaceServices = (_services) => ({});
 
   /** Phones that are given the same disk are tabs of one browser. */
   constructor(network, sharedDisk) {
@@ -34,13 +37,13 @@ export class TestPhone {
             : new Promise(() => {}),
       });
 
-    this.store = createAppStore({
+    const services = {
       ...this.disk.open(
         () => life.alive,
         () => (this.hasUnheardWrites = true),
       ),
       otherTabs: this.isBrowser
-        ? { watch: (listener) => (this.onOthersWrite = listener), catchUp: () => Promise.resolve() }
+        ? { watch: (listener) => (this.onOthersWrite = listener), catchUp: this.catchUp }
         : null,
       openTransport: () => () => Promise.reject(new Error('This test gave no transport for workbooks.')),
       newId: () => `id-${Date.now().toString(36)}-${(idsMade += 1)}`,
@@ -59,7 +62,8 @@ export class TestPhone {
       steadyNow: () => (this.network.now ?? Date.now)(),
       now: () => (this.network.now ?? Date.now)() + this.clockSkewMs,
       connect: (credentials) => whileAlive(this.network.connect(credentials)),
-    });
+    };
+    this.store = createAppStore({ ...services, ...this.replaceServices(services) });
     return this.store;
   }
 

@@ -1,6 +1,7 @@
 import { join } from 'node:path';
-import { reportEndpoints } from '@pestwork/core';
+import { reportEndpoints, sortByCode } from '@pestwork/core';
 import { selectParcelView } from '@/store/parcels';
+import { selectDecided } from '@/store/queue';
 import { connect } from '../../../scripts/samples/api';
 import { rowsOf } from '../../../server/src/spreadsheets/test-support/workbooks';
 
@@ -13,16 +14,17 @@ export const sampleFiles = (folder) => ({
 
 const asJson = (value) => JSON.parse(JSON.stringify(value));
 
-/** All that the owner can read of the project. */
+/** All that the owner can read of the project, apart from the notice of a restore. */
 export async function readServer(url, token, projectId) {
   const api = connect(url, token);
   const { reports } = await (await api.send(reportEndpoints.listReports, { projectId })).json();
   const file = await api.send(reportEndpoints.readReportFile, { reportId: reports[0].id });
   return asJson({
     profile: await api.readProfile(),
-    project: await api.readProject({ projectId }),
-    parcels: (await api.listParcels({ projectId })).parcels,
-    history: (await api.listHistory({ projectId })).entries,
+    project: { ...(await api.readProject({ projectId })), restore: undefined },
+    parcels: sortByCode((await api.listParcels({ projectId })).parcels),
+    history: (await api.listHistory({ projectId })).entries.filter(({ action }) => action !== 'restore'),
+    decisions: await api.listDecisions({ projectId }),
     refusedCompletions: await api.listRefusedCompletions({ projectId }),
     invitations: await api.listInvitations({ projectId }),
     positions: await api.listPositions({ projectId }),
@@ -47,5 +49,7 @@ export const readPhone = ({ state, lists }, projectId) =>
     withdrawable: lists.waiting.map(({ neverSent }) => neverSent),
     flagged: payloads(lists.flagged),
     stranded: payloads(lists.stranded),
+    decided: payloads(selectDecided(state)),
+    bundles: state.queue.bundles,
     reviews: lists.reviews.map(({ changes }) => payloads(changes)),
   });

@@ -1,213 +1,79 @@
-import { DAY_MS, moveObstacle, sheetPath, statuses } from '@pestwork/core';
-import { pullParcels, selectParcelView } from '@/store/parcels';
-import { refreshProjects, selectProject } from '@/store/projects';
-import {
-  discardChange,
-  recordStatus,
-  retryFlagged,
-  retryReview,
-  selectSyncLists,
-  withdrawChange,
-} from '@/store/queue';
+import { DAY_MS } from '@pestwork/core';
+import { pullParcels } from '@/store/parcels';
+import { refreshProjects } from '@/store/projects';
+import { retryFlagged } from '@/store/queue';
 import { signIn, signOut } from '@/store/session';
-import { withFollowers } from '@/services/sync/chains';
-import { keyOf } from './world';
+import * as acts from './acts';
+import { checkAllSentIsTrue } from './checks';
+import * as faults from './faults';
+import { isSignedIn } from './world';
 
-const isSignedIn = (phone) => phone.state.session.phase === 'signed_in';
-
-/** What a change made now would be made on top of: the phone's own unsent change, or a server version. */
-function basisOf(phone, projectId, parcelId) {
-  const view = selectParcelView(phone.state, projectId);
-  const unsent = view?.unsent.get(parcelId);
-  return unsent ? { after: keyOf(unsent.payload) } : { version: view?.find(parcelId)?.version };
-}
-
-function enter(world, phone, changes, firstBasis, shownAsSaved) {
-  let basis = firstBasis;
-  for (const change of changes) {
-    const key = keyOf(change);
-    world.ledger.set(key, { phone, parcelId: change.parcelId, basis, shownAsSaved });
-    basis = { after: key };
-  }
-}
-
-async function tap(world, phone) {
-  const { projectId, parcelIds } = world.pick(world.projects);
-  const parcel = selectParcelView(phone.state, projectId)?.find(world.pick(parcelIds));
-  const project = selectProject(phone.state, projectId);
-  if (!parcel || !project) return;
-  const actor = { userId: phone.userId, role: project.role };
-  const status = world.pick(
-    statuses.filter((to) => !moveObstacle(parcel, sheetPath(parcel.status, to)[0], actor)),
-  );
-  if (!status) return;
-
-  const position = { lat: 35 + (world.tapsMade += 1) / 1024, lng: 127 };
-  const changes = sheetPath(parcel.status, status).map((step) => ({
-    ...position,
-    status: step,
-    parcelId: parcel.id,
-  }));
-  const basis = basisOf(phone, projectId, parcel.id);
-  enter(world, phone, changes, basis, false);
-
-  const request = { projectId, parcelIds: [parcel.id], status, source: 'sheet', reason: 'wind', position };
-  void phone.dispatch(recordStatus(request)).then(
-    ({ recorded }) => {
-      world.count('taps saved');
-      enter(world, phone, changes, basis, recorded.length > 0);
-    },
-    () => {
-      world.count('taps refused by full storage');
-      for (const change of changes) world.ledger.get(keyOf(change)).mustNotApply = true;
-    },
-  );
-}
-
-/** The user has asked to be rid of these; a kill may still leave them. */
-function release(world, changes) {
-  const lines = changes.map(({ payload }) => world.ledger.get(keyOf(payload)));
-  for (const line of lines) line.released = true;
-  return lines;
-}
-
-function withdraw(world, phone) {
-  const { changes } = phone.state.queue;
-  const chosen = world.pick(changes.filter(({ neverSent }) => neverSent));
-  if (!chosen) return;
-  const lines = release(
-    world,
-    withFollowers(changes, ({ tapId }) => tapId === chosen.tapId),
-  );
-  void world.start(phone, withdrawChange(chosen.payload.actionId)).then((withdrawn) => {
-    if (withdrawn) world.count('withdrawals');
-    for (const line of lines) line.mustNotApply = withdrawn;
-  });
-}
-
-function review(world, phone) {
-  const chosen = world.pick(selectSyncLists(phone.state).reviews);
-  if (!chosen) return;
-  if (world.random() < 0.3) {
-    release(world, chosen.changes);
-    world.count('discards');
-    return void world.start(phone, discardChange(chosen.id));
-  }
-
-  // Retry may leave out the first steps, and starts from the parcel as it is now.
-  const lines = chosen.changes.map(({ payload }) => world.ledger.get(keyOf(payload)));
-  for (const line of lines) line.retried = true;
-  release(world, chosen.changes.slice(0, -1));
-  world.count('retries');
-  void world.start(phone, retryReview(chosen.id));
-}
-
-function killSoon(world, phone) {
-  let writesLeft = world.below(6);
-  phone.disk.beforeWrite = () => {
-    if (writesLeft-- > 0) return;
-    phone.disk.beforeWrite = () => {};
-    phone.kill();
-  };
-}
-
-async function expireToken(world, phone) {
-  const [stored] = phone.disk.secrets.values();
-  if (!stored) return;
-  world.count('expired tokens');
-  await world.server.call(JSON.parse(stored).token, 'signOut', {}).catch(() => {});
-}
-
-async function reassign(world) {
-  const { projectId, parcelIds } = world.pick(world.projects);
-  const assigneeId = world.random() < 0.4 ? null : world.pick(world.phones).userId;
-  world.count('reassignments');
-  // Refused when that member has just been removed.
-  await world
-    .asOwner('assignParcels', { projectId, body: { parcelIds: [world.pick(parcelIds)], assigneeId } })
-    .catch(() => {});
-}
-
-async function changeCrew(world, { userId }) {
-  const { projectId } = world.pick(world.projects);
-  if (world.random() < 0.5) return world.letEveryoneIn(projectId);
-  await world.asOwner('removeMember', { projectId, userId }).then(
-    () => world.count('removals'),
-    () => {},
-  );
-}
-
-async function restartServer(world) {
-  world.count('server restarts');
-  for (const packet of [...world.network.packets]) world.network.lose(packet);
-  await world.server.restart();
-}
-
-const onPacket = (act, event) => async (world) => {
-  const packet = world.pick(world.network.packets);
-  if (!packet) return;
-  if (event) world.count(typeof event === 'string' ? event : event(packet));
-  await world.network[act](packet);
+const byUser = (act) => async (world, phone) => {
+  await world.bringToFront(phone);
+  if (isSignedIn(phone)) await act(world, phone);
 };
+const byOwner = (act) => (world) => byUser(act)(world, world.pick(world.tabsOf(world.pilots[0])));
+const starts = (thunkOf) => (world, phone) => void world.start(phone, thunkOf(world));
 
-/** Sends keep failing while the server's health check passes, which is what flags a change. */
-async function failSends(world, phone) {
-  for (let round = 0; round < 30; round++) {
-    phone.runTimers();
-    await world.rest();
-    for (const packet of [...world.network.packets]) {
-      if (packet.name === 'sendChanges') world.network.lose(packet);
-      else await world.network.advance(packet);
-    }
-  }
-  if (selectSyncLists(phone.state).flagged.length > 0) world.count('phones with flagged changes');
+async function signInAgain(world, phone) {
+  await world.bringToFront(phone);
+  if (!isSignedIn(phone)) void world.start(phone, signIn(phone.pilot.credentials));
 }
-
-function toggleSignal(_world, phone) {
-  phone.hasSignal = !phone.hasSignal;
-  phone.wake(phone.hasSignal ? 'network_found' : 'network_lost');
-}
-
-const whenSignedIn = (event) => (world, phone) => isSignedIn(phone) && event(world, phone);
-const starts = (makeThunk) => whenSignedIn((world, phone) => void world.start(phone, makeThunk(world)));
 
 /** Each with how often it happens. */
-const events = [
-  [400, onPacket('advance')],
-  [25, onPacket('lose', ({ reply }) => (reply ? 'lost replies' : 'lost requests'))],
-  [15, onPacket('delay', 'requests repeated late')],
-  [130, whenSignedIn(tap)],
-  [50, starts((world) => pullParcels(world.pick(world.projects).projectId))],
-  [10, starts(refreshProjects)],
-  [40, (_world, phone) => phone.runTimers()],
-  [20, toggleSignal],
-  [12, whenSignedIn(withdraw)],
-  [30, whenSignedIn(review)],
-  [5, starts(() => retryFlagged())],
-  [3, failSends],
-  [20, killSoon],
-  [8, (_world, phone) => phone.kill()],
-  [8, (world, phone) => phone.disk.fill(world.below(600))],
-  [10, (_world, phone) => (phone.disk.capacity = Infinity)],
-  [6, (world, phone) => (phone.clockSkewMs = (world.below(800) - 400) * DAY_MS)],
-  [5, expireToken],
-  [2, starts(signOut)],
-  [
-    30,
-    (world, phone) =>
-      phone.state.session.phase === 'signed_out' && void world.start(phone, signIn(phone.credentials)),
-  ],
-  [15, reassign],
-  [4, changeCrew],
-  [1.5, restartServer],
-];
+const events = {
+  deliver: [450, faults.onPacket('advance')],
+  lose: [25, faults.onPacket('lose', ({ reply }) => (reply ? 'lost replies' : 'lost requests'))],
+  delay: [15, faults.onPacket('delay', 'requests repeated late')],
+  goodSignal: [20, (world) => world.deliverAll()],
+  toggleSignal: [20, faults.toggleSignal],
+  failSends: [2, faults.failSends],
 
-const totalWeight = events.reduce((sum, [weight]) => sum + weight, 0);
+  tap: [110, byUser(acts.tap)],
+  tapAndUndo: [6, byUser(acts.tapAndUndo)],
+  note: [15, byUser(acts.note)],
+  askForReset: [15, byUser(acts.askForReset)],
+  withdraw: [12, byUser(acts.withdraw)],
+  withdrawInARace: [6, byUser(acts.withdrawInARace)],
+  review: [35, byUser(acts.review)],
+  retryFlagged: [5, byUser(starts(() => retryFlagged()))],
+  lookAtSyncStatus: [30, byUser(checkAllSentIsTrue)],
+  correct: [20, byOwner(acts.correct)],
+  decide: [50, byOwner(acts.decide)],
+  leaveApp: [20, (_world, phone) => phone.wake('background')],
+  signOut: [2, byUser(starts(signOut))],
+  signIn: [30, signInAgain],
 
-export async function playRandomEvent(world) {
-  let roll = world.random() * totalWeight;
-  const [, event] = events.find(([weight]) => (roll -= weight) < 0) ?? events[0];
-  world.server.clock.advance(world.below(3000));
+  poll: [50, starts((world) => pullParcels(world.pick(world.projects).projectId))],
+  listProjects: [10, starts(refreshProjects)],
+  timers: [70, (_world, phone) => phone.runTimers()],
+  storageEvents: [20, (_world, phone) => phone.hearOtherTabs()],
+  tabs: [15, faults.openOrCloseTab],
+  aDayPasses: [4, (world) => world.server.clock.advance(DAY_MS)],
+
+  killSoon: [20, faults.killSoon],
+  kill: [8, (_world, phone) => phone.kill()],
+  fillDisk: [6, faults.fillDisk],
+  refuseWrites: [6, faults.refuseWrites],
+  mendDisk: [20, faults.mendDisk],
+  damage: [5, faults.damage],
+  loseSecretsKey: [1, faults.loseSecretsKey],
+  setClock: [6, faults.setClock],
+  expireToken: [4, faults.expireToken],
+  reassign: [15, faults.reassign],
+  changeCrew: [4, faults.changeCrew],
+  restartServer: [0.5, faults.restartServer],
+  failServerStorage: [1.5, faults.failServerStorage],
+  backUp: [2, (world) => world.server.backUp('backup')],
+  rollBack: [1.5, faults.rollBack],
+};
+
+/** `weights` replaces those of some events. */
+export async function playRandomEvent(world, weights = {}) {
+  const choices = Object.entries(events).map(([name, [weight, event]]) => [weights[name] ?? weight, event]);
+  let roll = world.random() * choices.reduce((sum, [weight]) => sum + weight, 0);
+  const [, event] = choices.find(([weight]) => (roll -= weight) < 0) ?? choices[0];
+  world.server.clock.advance(1 + world.below(1500));
   await event(world, world.pick(world.phones));
   await world.rest();
 }

@@ -4,10 +4,8 @@ import { clientFrom, Unreachable } from '@/services/api/api-client';
 export class Network {
   packets = [];
 
-  /** `tamper` stands between the phones and the server, to show what the checks catch. */
-  constructor(server, tamper = (send, name, call) => send(name, call)) {
-    this.reachServer = ({ token, name, call }) =>
-      tamper((sentName, sentCall) => server.call(token, sentName, sentCall), name, call);
+  constructor(reachServer) {
+    this.reachServer = reachServer;
   }
 
   connect(hasSignal, { token }) {
@@ -31,6 +29,10 @@ export class Network {
 
   lose(packet) {
     this.take(packet).reject(new Unreachable());
+  }
+
+  loseAll() {
+    for (const packet of [...this.packets]) this.lose(packet);
   }
 
   /** The phone gives up, but a copy of the request is still on its way. */

@@ -1,56 +1,82 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { pullParcels } from '@/store/parcels';
-import { savePreferences } from '@/store/preferences';
 import { refreshProjects } from '@/store/projects';
 import { flushQueue, retryFlagged } from '@/store/queue';
 import { signIn } from '@/store/session';
+import { MemoryDisk } from '@/testing/memory-storage';
 import { TestPhone } from '@/testing/test-phone';
 import { seededRandom } from '../../../scripts/samples/random';
 import { sampleProject, TEST_PASSWORD } from '../../../server/src/testing/test-server';
+import { keyOf, Ledger } from './ledger';
 import { Network } from './network';
 
 let worldsMade = 0;
 
-/** One seed's crew, projects and phones, with a ledger of everything that was shown as saved. */
+export const isSignedIn = (phone) => phone.state.session.phase === 'signed_in';
+
+/** One seed's crew and projects. Each pilot has a phone, or a browser whose tabs count as phones on one disk. */
 export class World {
+  pilots = [];
   phones = [];
   projects = [];
-  /** By `keyOf`: what the phone showed when the change was made, and what its author did with it. */
-  ledger = new Map();
-  tapsMade = 0;
+  ledger = new Ledger();
+  /** Tabs that wait for the others' writes to reach them. */
+  catchingUp = [];
+  actsMade = 0;
+  isRolledBack = false;
 
-  constructor(server, seed, tamper, tally) {
+  /** `tamper` and `weaken` switch a defence off, on the wire or in a phone's services. */
+  constructor(server, seed, tally, { tamper = (send, name, call) => send(name, call), weaken }) {
     this.server = server;
+    this.weaken = weaken;
     this.random = seededRandom(seed);
-    this.network = new Network(server, tamper);
     this.count = (event) => (tally[event] = (tally[event] ?? 0) + 1);
+    this.network = new Network(async ({ token, name, call }) => {
+      const reply = await tamper((sentName, sentCall) => server.call(token, sentName, sentCall), name, call);
+      if (reply?.outcomes?.length)
+        for (const change of call.body.changes) this.ledger.arrived.add(keyOf(change));
+      return reply;
+    });
   }
 
   below = (limit) => Math.floor(this.random() * limit);
   pick = (items) => items[this.below(items.length)];
-  asOwner = (name, call) => this.server.call(this.ownerToken, name, call);
+  asOwner = (name, call) => this.server.call(this.pilots[0].spareToken, name, call);
+  tabsOf = (pilot) => this.phones.filter((phone) => phone.pilot === pilot);
 
   async populate() {
     worldsMade += 1;
-    for (let left = 3 + this.below(4); left > 0; left--)
-      await this.addPhone(`pilot${left}.${worldsMade}@example.com`);
-    this.ownerToken = this.phones[0].spareToken;
+    await this.server.rollBack('empty', true);
+    for (let left = 3 + this.below(3); left > 0; left--)
+      await this.addPilot(`pilot${left}.${worldsMade}@example.com`);
     for (const parcelCount of [5, 2]) await this.addProject(parcelCount);
-    for (const phone of this.phones) await phone.launch();
     await this.calm();
-    for (const phone of this.phones) await phone.dispatch(savePreferences({ locationExplained: true }));
+    await this.server.backUp('backup');
   }
 
-  async addPhone(email) {
+  async addPilot(email) {
     const credentials = { email, password: TEST_PASSWORD, createAccount: true };
     const { token, user } = await this.server.call(undefined, 'signIn', { body: credentials });
-    const phone = new TestPhone({
+    const browserDisk = this.random() < 0.5 ? new MemoryDisk() : undefined;
+    const pilot = { credentials, userId: user.id, spareToken: token, hasSignal: true, browserDisk };
+    this.pilots.push(pilot);
+    await this.openTab(pilot);
+  }
+
+  async openTab(pilot) {
+    const network = {
       now: this.server.clock.now,
-      connect: (given) => this.network.connect(() => phone.hasSignal, given),
+      connect: (given) => this.network.connect(() => pilot.hasSignal, given),
+    };
+    const phone = Object.assign(new TestPhone(network, pilot.browserDisk), {
+      pilot,
+      clockSkewMs: this.tabsOf(pilot)[0]?.clockSkewMs ?? 0,
+      catchUp: () => new Promise((resolve) => this.catchingUp.push(resolve)),
+      ...(this.weaken && { replaceServices: this.weaken }),
     });
-    this.phones.push(
-      Object.assign(phone, { credentials, userId: user.id, spareToken: token, hasSignal: true }),
-    );
+    this.phones.push(phone);
+    this.launch(phone);
+    await this.rest();
   }
 
   async addProject(parcelCount) {
@@ -65,9 +91,12 @@ export class World {
   }
 
   async letEveryoneIn(projectId) {
-    const { code } = (await this.asOwner('invite', { projectId, body: {} })).invitation;
-    for (const { spareToken } of this.phones)
+    const { members } = await this.asOwner('readProject', { projectId });
+    for (const { userId, spareToken } of this.pilots) {
+      if (members.some((member) => member.userId === userId)) continue;
+      const { code } = (await this.asOwner('invite', { projectId, body: {} })).invitation;
       await this.server.call(spareToken, 'joinProject', { body: { code } });
+    }
   }
 
   /** Starts something on a phone without waiting: the network decides when, and whether, it ends. */
@@ -77,54 +106,69 @@ export class World {
     });
   }
 
+  launch(phone) {
+    phone.launch().catch((error) => (this.crash ??= error));
+  }
+
   /** Lets the phones run until each waits for the network or a timer. */
   async rest() {
     await nextTurn();
-    for (const phone of this.phones.filter(({ life }) => !life.alive)) {
+    const dead = this.phones.filter(({ life }) => !life.alive);
+    const waiting = this.catchingUp.splice(0);
+    for (const phone of dead) {
       this.count('app kills');
-      void phone.launch();
-      await this.rest();
+      this.launch(phone);
     }
+    for (const resume of waiting) resume();
+    if (dead.length + waiting.length > 0) await this.rest();
+  }
+
+  /** A tab hears of the others' writes at the latest when its user turns to it. */
+  async bringToFront(...phones) {
+    while (phones.filter((phone) => phone.hearOtherTabs()).length > 0) await this.rest();
   }
 
   async deliverAll() {
     await this.rest();
     for (let left = 5000; this.network.packets.length > 0; left--) {
       if (left === 0) throw new Error('The phones never stop sending.');
-      await this.network.advance(this.network.packets[0]);
+      await this.network.advance(this.pick(this.network.packets));
       await this.rest();
     }
   }
 
   /** Ends every fault and lets every phone catch up. */
   async calm() {
-    for (const phone of this.phones) {
-      phone.hasSignal = true;
-      Object.assign(phone.disk, { capacity: Infinity, beforeWrite() {} });
+    for (const { pilot, disk } of this.phones) {
+      pilot.hasSignal = true;
+      Object.assign(disk, { capacity: Infinity, refuses: null, beforeWrite() {} });
     }
     await this.deliverAll();
     for (const { projectId } of this.projects) await this.letEveryoneIn(projectId);
 
+    const isFirstTab = (phone) => phone === this.tabsOf(phone.pilot)[0];
+    const pulls = this.projects.map(
+      ({ projectId }) =>
+        () =>
+          pullParcels(projectId),
+    );
     const steps = [
       refreshProjects,
-      (phone) => phone.state.session.phase === 'signed_out' && signIn(phone.credentials),
-      (phone) => phone.state.session.phase === 'signed_in' && retryFlagged(),
+      (phone) => !isSignedIn(phone) && isFirstTab(phone) && signIn(phone.pilot.credentials),
+      () => retryFlagged(),
       flushQueue,
-      ...this.projects.map(
-        ({ projectId }) =>
-          () =>
-            pullParcels(projectId),
-      ),
+      ...pulls,
+      // A poll may be the first to show that the database has gone back.
+      ...(this.isRolledBack ? [refreshProjects, ...pulls] : []),
     ];
     for (const step of steps) {
+      await this.bringToFront(...this.phones);
       for (const phone of this.phones) {
         const thunk = step(phone);
         if (thunk) void this.start(phone, thunk);
       }
       await this.deliverAll();
     }
+    await this.bringToFront(...this.phones);
   }
 }
-
-/** Each tap carries a latitude of its own, which follows it into the server's log and through a retry. */
-export const keyOf = ({ lat, status, toStatus }) => `${lat} ${status ?? toStatus}`;

@@ -1,10 +1,18 @@
 import { expect, test, vi } from 'vitest';
-import { refreshProjects, selectListedProjects } from '@/store/projects';
-import { deleteAccount, saveProfile, signOut } from '@/store/session';
+import { savePreferences } from '@/store/preferences';
+import { refreshProjects, selectListedProjects, selectProjectExit } from '@/store/projects';
+import { callServer } from '@/store/server';
+import {
+  deleteAccount,
+  saveProfile,
+  selectSharesLocation,
+  setLocationSharing,
+  signOut,
+} from '@/store/session';
 import { nothingListed, openCrew, SENDS } from './crew';
 
 const storedKeys = (phone) => [...phone.disk.entries.keys()];
-const storedToken = (phone) => JSON.parse([...phone.disk.secrets.values()][0]).token;
+const position = { lat: 35.123456, lng: 126.9 };
 
 test('after a sign-out, another account sees and sends nothing of the queue, and its owner’s return sends it', async () => {
   const { phone, parcels, pilot, signUp, admit, logOf, onServer } = await openCrew();
@@ -27,7 +35,7 @@ test('after a sign-out, another account sees and sends nothing of the queue, and
 
 test('signing out revokes the token and drops the cached parcels', async () => {
   const { phone, direct } = await openCrew();
-  const api = direct(storedToken(phone));
+  const api = direct(phone.storedToken);
   await phone.dispatch(signOut());
 
   expect(phone.disk.secrets.size).toBe(0);
@@ -40,7 +48,7 @@ test('when the token expires in mid-queue, each change applies once after sign-i
   phone.gateway.fail('loseReply', SENDS, 1);
   await phone.mark(parcels[0], 'in_progress');
   await phone.flush();
-  await direct(storedToken(phone)).signOut({});
+  await direct(phone.storedToken).signOut({});
   await phone.mark(parcels[0], 'completed');
   await phone.flush();
   expect(phone.state.session).toEqual({ phase: 'signed_out', user: null, expiredEmail: pilot.email });
@@ -72,9 +80,10 @@ test('losing access closes the project and keeps unsent changes readable, until 
 
 test('with sharing off, no coordinates are stored or sent', async () => {
   const { phone, parcels } = await openCrew();
+  await phone.dispatch(savePreferences({ locationExplained: true }));
   await phone.dispatch(saveProfile({ sharesLocation: false }));
   phone.loseSignal();
-  await phone.mark(parcels[0], 'completed', { position: { lat: 35.123456, lng: 126.9 } });
+  await phone.mark(parcels[0], 'completed', { position });
   expect([...phone.disk.entries.values()].join()).not.toContain('35.123456');
   expect(phone.lists.waiting).toHaveLength(1);
 });
@@ -85,4 +94,74 @@ test('a deleted account leaves nothing on the phone', async () => {
   await phone.flush();
   await phone.dispatch(deleteAccount());
   expect([...storedKeys(phone), ...phone.disk.secrets.keys()]).toEqual([]);
+});
+
+test.each(['a repeat', 'the next poll'])(
+  'after a deletion whose reply was lost, %s clears the phone',
+  async (how) => {
+    const { phone, parcels } = await openCrew();
+    await phone.mark(parcels[0], 'completed');
+    phone.gateway.fail('loseReply', /^\/me$/, 1);
+    await expect(phone.dispatch(deleteAccount())).rejects.toThrow();
+    await (how === 'a repeat' ? phone.dispatch(deleteAccount()) : phone.pull());
+
+    expect([...storedKeys(phone), ...phone.disk.secrets.keys()]).toEqual([]);
+    expect(phone.state.session).toEqual({ phase: 'signed_out', user: null, expiredEmail: null });
+  },
+);
+
+test('sharing turned off with no signal is off at once, and reaches the server ahead of the queue', async () => {
+  const { phone, parcels, pilot, owner, projectId } = await openCrew();
+  await phone.dispatch(savePreferences({ locationExplained: true }));
+  phone.loseSignal();
+  await phone.mark(parcels[0], 'completed', { position });
+  await phone.dispatch(setLocationSharing(false));
+  await phone.launch();
+  await expect(phone.dispatch(setLocationSharing(true))).rejects.toThrow();
+  expect(selectSharesLocation(phone.state)).toBe(false);
+
+  await phone.findSignal();
+  expect((await pilot.api.readProfile({})).user.sharesLocation).toBe(false);
+  expect((await owner.api.listHistory({ projectId })).entries[0]).toMatchObject({
+    toStatus: 'completed',
+    lat: null,
+  });
+  await phone.dispatch(setLocationSharing(true));
+  expect(selectSharesLocation(phone.state)).toBe(true);
+});
+
+test('a tap carries its position only once the user has been told who sees it', async () => {
+  const { phone, parcels } = await openCrew();
+  await phone.mark(parcels[0], 'completed', { position });
+  await phone.dispatch(savePreferences({ locationExplained: true }));
+  await phone.mark(parcels[1], 'completed', { position });
+  expect(phone.lists.waiting.map(({ payload }) => payload.lat)).toEqual([undefined, position.lat]);
+});
+
+test.each([
+  ['leaves', 'left', ({ leave }) => leave()],
+  [
+    'leaves, and repeats it after a lost reply',
+    'left',
+    ({ phone, leave }) => {
+      phone.gateway.fail('loseReply', /members/, 1);
+      return leave().catch(leave);
+    },
+  ],
+  [
+    'is removed',
+    'lost',
+    ({ owner, pilot, projectId }) => owner.api.removeMember({ projectId, userId: pilot.id }),
+  ],
+  ['finds it deleted', null, ({ owner, projectId }) => owner.api.deleteProject({ projectId })],
+])('a member who %s is without the project as %s', async (_, exit, part) => {
+  const crew = await openCrew();
+  const { phone, pilot, projectId } = crew;
+  await part({
+    ...crew,
+    leave: () => phone.dispatch(callServer('removeMember', { projectId, userId: pilot.id })),
+  });
+  await phone.pull();
+  expect([selectListedProjects(phone.state), selectProjectExit(phone.state, projectId)]).toEqual([[], exit]);
+  expect(phone.state.projects.deletedProjects).toHaveLength(exit ? 0 : 1);
 });

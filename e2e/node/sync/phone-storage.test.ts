@@ -101,3 +101,32 @@ test('acknowledged changes are kept for 30 days', async () => {
   };
   expect([await keptAfter(0), await keptAfter(29), await keptAfter(2)]).toEqual([1, 1, 0]);
 });
+
+test('on a full phone, old acknowledged work gives way before a cache, and a hopeless tap costs nothing', async () => {
+  const { phone, parcels, projectId, clock } = await openCrew(40);
+  const kept = () => [phone.disk.keysWith('/acknowledged/').length, isCached(phone, projectId)];
+  await phone.mark(parcels.slice(0, 3), 'completed');
+  await phone.flush();
+  clock.advance(8 * DAY_MS);
+  await phone.pull();
+  phone.disk.fill();
+
+  await expect(phone.mark(parcels.slice(3), 'completed')).rejects.toThrow('The phone could not save this.');
+  expect(kept()).toEqual([1, true]);
+  await phone.mark(parcels[3], 'completed');
+  expect(kept()).toEqual([0, true]);
+});
+
+test('a kill between a chunk and its header leaves a cache that opens with no signal', async () => {
+  const { phone, parcels, ownerMarks } = await openCrew();
+  await ownerMarks(parcels[0], 'completed');
+  await new Promise((killed) => {
+    phone.disk.beforeWrite = (key) => key.endsWith('/header') && killed(phone.kill());
+    void phone.pull();
+  });
+  phone.disk.beforeWrite = () => {};
+  phone.loseSignal();
+  await phone.launch();
+  await phone.pull();
+  expect(parcels.map((parcel) => phone.shown(parcel).status)).toEqual(['completed', 'pending', 'pending']);
+});

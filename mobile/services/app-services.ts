@@ -1,7 +1,6 @@
 import type { KeyValueStore } from '@/storage/key-value';
 import type { SecretStore } from '@/storage/session-vault';
 import type { ApiClient, Credentials } from './api/api-client';
-import type { HttpTransport } from './api/http-transport';
 
 export type Wake = 'foreground' | 'background' | 'network_found' | 'network_lost';
 
@@ -15,8 +14,6 @@ export interface OtherTabs {
 /** Everything that the store and the sync code take from the phone. Tests and the simulation pass their own. */
 export interface AppServices {
   connect(credentials: Credentials): ApiClient;
-  /** For workbooks, which are not part of `ApiClient`. */
-  openTransport(credentials: Credentials): HttpTransport;
   keyValue: KeyValueStore;
   secrets: SecretStore;
   /** Null where the app has its storage to itself. */

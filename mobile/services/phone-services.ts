@@ -21,7 +21,6 @@ export function createPhoneServices(): AppServices {
 
   return {
     connect: (credentials) => createHttpClient(createHttpTransport(serverAddress, credentials)),
-    openTransport: (credentials) => createHttpTransport(serverAddress, credentials),
     keyValue: AsyncStorage,
     secrets,
     otherTabs: findOtherTabs(),

@@ -64,7 +64,6 @@ export function createAccount({ token, user }: Session, host: Host): Account {
         throw error;
       }),
     ),
-    transport: (...request) => watchRequest(account, () => services.openTransport({ token })(...request)),
     clock: new ServerClock(services, (memory) => void (isOpen && account.storage.link.write(memory))),
     storage: openAccountStorage(room, services.secrets),
     sender: new RetryLoop(() => drainQueue(account), services),

@@ -2,7 +2,6 @@ import { Refusal } from '@pestwork/core';
 import type { ThunkAction, UnknownAction, WithSlice } from '@reduxjs/toolkit';
 import type { LimitFunction } from 'p-limit';
 import type { ApiClient } from '@/services/api/api-client';
-import type { HttpTransport } from '@/services/api/http-transport';
 import type { AppServices } from '@/services/app-services';
 import type { RetryLoop } from '@/services/sync/retry-loop';
 import type { ServerClock } from '@/services/sync/server-clock';
@@ -29,7 +28,6 @@ export interface Account {
   readonly token: string;
   readonly services: AppServices;
   readonly api: ApiClient;
-  readonly transport: HttpTransport;
   readonly clock: ServerClock;
   readonly storage: AccountStorage;
   /** Empties the queue. */

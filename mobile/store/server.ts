@@ -45,8 +45,13 @@ export const refreshAfterWrite =
 const hasProject = (reply: unknown): reply is { project: Project } =>
   reply instanceof Object && 'project' in reply;
 
-/** These change nothing that we keep. */
 const quietWrites: EndpointName[] = ['sendPosition', 'withdrawPosition', 'previewJoin'];
+
+/** It changes nothing that we keep. */
+const isQuiet = (name: EndpointName, call: AnyCall) =>
+  endpoints[name].method === 'GET' ||
+  quietWrites.includes(name) ||
+  (name === 'importParcels' && !(call as ApiCall<typeof name>).form?.commit);
 
 function exitBy(account: Account, name: EndpointName, { userId }: AnyCall): ChosenExit | undefined {
   if (name === 'deleteProject') return 'deleted';
@@ -59,7 +64,7 @@ export const callServer =
   async (dispatch, _getState, context) => {
     const account = signedInAccount(context);
     const send = () => callByName(account.api, name, call) as Promise<ApiReply<Name>>;
-    if (endpoints[name].method === 'GET' || quietWrites.includes(name)) return send();
+    if (isQuiet(name, call)) return send();
 
     // What the user did a moment earlier must arrive earlier.
     if (account.holdTimers.size > 0) await sendNow(account);
@@ -84,6 +89,3 @@ export const callServer =
     await (exit ? closeProject(account, projectId) : dispatch(refreshAfterWrite(projectId)));
     return reply;
   };
-
-export const openTransport = (): AppThunk<Account['transport']> => (_dispatch, _getState, context) =>
-  signedInAccount(context).transport;

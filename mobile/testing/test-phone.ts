@@ -45,7 +45,6 @@ export class TestPhone {
       otherTabs: this.isBrowser
         ? { watch: (listener) => (this.onOthersWrite = listener), catchUp: this.catchUp }
         : null,
-      openTransport: () => () => Promise.reject(new Error('This test gave no transport for workbooks.')),
       newId: () => `id-${Date.now().toString(36)}-${(idsMade += 1)}`,
       random: () => 0.5,
       schedule: (task, delayMs) => {

@@ -1,5 +1,5 @@
 import { createJob, expect, loadParcels, test } from './support';
-import { expectColour, openTab, tapParcel } from './support/work-mode';
+import { expectColour, openTab, statusChanges, tapParcel, titleOf } from './support/work-mode';
 
 const CONFLICT = 'Updated by another member – review and retry';
 
@@ -73,18 +73,21 @@ test('a reload with the API unreachable keeps the map and the waiting changes', 
   await openTab(page, job.name, 'Work');
   await expectColour(page, 'A-001', 'pending');
 
-  await page.route(/\/(health|me|projects|parcels)\b/, (route) => route.abort());
+  await page.route(
+    ({ pathname }) => /^\/(health|me|projects|parcels)\b/.test(pathname),
+    (route) => route.abort(),
+  );
   await expect(page.getByTestId('sync-banner')).toContainText('Offline');
   await complete(page, 'A-001');
   await complete(page, 'A-002');
-  await page.reload();
+  await page.goto('/');
   await openTab(page, job.name, 'Work');
   await expectColour(page, 'A-001', 'completed');
 
   await page.getByRole('button', { name: 'Offline – 2 changes pending' }).click();
   await page
     .getByTestId('change-card')
-    .filter({ hasText: 'A-002' })
+    .filter({ hasText: titleOf('A-002') })
     .getByRole('button', { name: 'Withdraw' })
     .click();
   await page.getByRole('dialog').getByRole('button', { name: 'Withdraw' }).click();
@@ -92,6 +95,17 @@ test('a reload with the API unreachable keeps the map and the waiting changes', 
 
   await page.unrouteAll();
   await expect(page.getByText('Everything is sent')).toBeVisible({ timeout: 45_000 });
-  const { entries } = await owner.api.listHistory({ projectId: job.id, query: { action: 'status_change' } });
-  expect(entries).toMatchObject([{ parcelCode: 'A-001', toStatus: 'completed' }]);
+  expect(await statusChanges(owner, job)).toMatchObject([{ parcelCode: 'A-001', toStatus: 'completed' }]);
+});
+
+test('leaving the page sends a change that is still held', async ({ signUp, openPhone }) => {
+  const owner = await signUp('Kim');
+  const job = await createJob(owner, { parcels: 4 });
+  const page = await openPhone(owner);
+  await openTab(page, job.name, 'Work');
+  const sheet = await tapParcel(page, 'A-001');
+  await sheet.getByRole('button', { name: 'Complete' }).click();
+  await sheet.getByRole('button', { name: /^Undo/ }).waitFor();
+  await page.goto('about:blank');
+  await expect.poll(() => stored(owner, job, 'A-001')).toMatchObject({ status: 'completed' });
 });

@@ -80,8 +80,8 @@ export class Room {
     });
     for (const key of await keysUnder(this.store, BUNDLE_ROOT)) {
       const changedMs = readBundleKey(key).answeredMs;
-      const isRecent = this.now() - changedMs < RECENT_MS;
-      spares.push({ keys: [key], changedMs, worth: isRecent ? worth.recentWork : worth.oldWork });
+      const isOld = this.now() - changedMs > RECENT_MS;
+      spares.push({ keys: [key], changedMs, worth: isOld ? worth.oldWork : worth.recentWork });
     }
     return spares.sort((a, b) => a.worth - b.worth || a.changedMs - b.changedMs);
   }

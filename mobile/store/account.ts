@@ -43,7 +43,7 @@ export function createAccount({ token, user }: Session, host: Host): Account {
   const room = new Room(
     services.keyValue,
     user.id,
-    () => account.clock.now(),
+    () => Date.parse(host.getState().link.lastSyncedAt ?? ''),
     (projectId) => account.dispatch(cacheChanged({ projectId, availableOffline: false })),
   );
 

@@ -1,5 +1,5 @@
 import { DAY_MS, lastReceiptOf } from '@pestwork/core';
-import { outcomeOf, sendActions } from '@/services/sync/batches';
+import { sendActions } from '@/services/sync/batches';
 import { isAction, isAnswered, refusedGroups, wentToOwner } from '@/services/sync/chains';
 import type { Bundle } from '@/storage/keys';
 import { idOf, type SavedChange } from '@/storage/saved-change';
@@ -12,6 +12,11 @@ import { bundlesListed } from './slices/queue';
 const KEEP_MS = 30 * DAY_MS;
 const BUNDLE_SIZE = 50;
 const SHOW_RECEIPTS_EVERY_MS = 60 * 60_000;
+
+/** By the server's last word. A phone's clock that has just been set must not make work look old. */
+const ageAt = (account: Account, answeredMs: number) =>
+  Date.parse(account.getState().link.lastSyncedAt ?? '') - answeredMs;
+const ageOf = (account: Account, { outcome }: SavedChange) => ageAt(account, Date.parse(outcome?.at ?? ''));
 
 type Origin = Pick<Bundle, 'projectId' | 'databaseId'>;
 
@@ -90,9 +95,6 @@ export async function packApplied(account: Account, projectId: string, polled: r
   });
 }
 
-const ageOf = (account: Account, { outcome }: SavedChange) =>
-  account.clock.now() - Date.parse(outcome?.at ?? '');
-
 /** Forgets what needs nothing more of its author, once it is 30 days old or its project has been deleted. */
 export const forgetSettled = (account: Account) =>
   queueStep(account, async (changes) => {
@@ -112,7 +114,7 @@ export const forgetSettled = (account: Account) =>
     ]);
 
     const bundles = queue.bundles.filter(
-      ({ projectId, answeredMs }) => isDeleted(projectId) || account.clock.now() - answeredMs > KEEP_MS,
+      ({ projectId, answeredMs }) => isDeleted(projectId) || ageAt(account, answeredMs) > KEEP_MS,
     );
     if (bundles.length === 0) return;
     await account.storage.acknowledged.remove(bundles);

@@ -111,8 +111,7 @@ export async function drainQueue(account: Account) {
 
   const { databaseId } = account.getState().link;
   if (databaseId === null) return;
-  // Only the server's clock may say that something is 30 days old.
-  if (hasFreshContact(account)) await succeeds(forgetSettled(account));
+  await succeeds(forgetSettled(account));
   await showReceipts(account, databaseId);
   await learnDecisions(account);
 }

@@ -78,7 +78,7 @@ const sabotages = {
   'the server cannot recognise a resend': {
     tamper: disguiseResends(),
     weights: { ...quiet, lose: 80 },
-    found: /applied too often|applied, yet shown as refused|must hear once/,
+    found: /applied too often|applied, yet shown as refused|must hear once|refused with no rival/,
   },
   'a follower does not name its predecessor': {
     tamper: rewriteChanges((change) => ({ ...change, afterActionId: undefined })),

@@ -102,6 +102,19 @@ test('acknowledged changes are kept for 30 days', async () => {
   expect([await keptAfter(0), await keptAfter(29), await keptAfter(2)]).toEqual([1, 1, 0]);
 });
 
+test('a clock that is set a year ahead during a request makes the phone forget nothing', async () => {
+  const { phone, parcels } = await openCrew();
+  await phone.mark(parcels[0], 'completed');
+  await phone.flush();
+  await phone.pull();
+  const listing = phone.dispatch(refreshProjects());
+  phone.clockSkewMs = 365 * DAY_MS;
+  await listing;
+  phone.gateway.fail('slowDown');
+  await phone.flush();
+  expect(phone.state.queue.changes).toHaveLength(1);
+});
+
 test('on a full phone, old acknowledged work gives way before a cache, and a hopeless tap costs nothing', async () => {
   const { phone, parcels, projectId, clock } = await openCrew(40);
   const kept = () => [phone.disk.keysWith('/acknowledged/').length, isCached(phone, projectId)];

@@ -1,8 +1,11 @@
+import { POLL_INTERVAL_MS } from '@pestwork/core';
 import { act, screen } from '@testing-library/react-native';
-import { flushQueue, recordStatus } from '@/store/queue';
+import { addNote, flushQueue, recordStatus, requestReset } from '@/store/queue';
 import { openJob } from '@/testing/open-job';
 import { press, settle } from '@/testing/render-app';
-import { loggedChanges, steady } from '@/testing/work-screens';
+import { endHold, loggedChanges, moveTheClock, pass, steady } from '@/testing/work-screens';
+
+moveTheClock();
 
 async function record({ projectId, park }, { id }, status, text = {}) {
   await act(() =>
@@ -76,10 +79,7 @@ test('a change that failed five times is flagged, and Retry all sends it', async
   await job.show(job.park);
   job.backend.faults.fail('server_fault', { only: 'sendChanges', times: 5 });
   await record(job, job.parcels[0], 'completed');
-  for (let attempt = 1; attempt < 5; attempt++) {
-    act(() => job.park.phone.runTimers());
-    await settle();
-  }
+  for (let attempt = 0; attempt < 5; attempt++) await endHold(job);
 
   await press(/1 change needs your attention/);
   expect(screen.getByTestId('change-card')).toHaveTextContent(/A-1.*failed 5 times/);
@@ -102,4 +102,79 @@ test('changes to a project that is closed to the user stay readable', async () =
   expect(screen.getByTestId('change-card')).toHaveTextContent(
     /A-1.*Rice field spray.*not sent.*Excluded.*power lines/,
   );
+});
+
+test('Discard says so when a change may have arrived', async () => {
+  const job = await openJob(1);
+  await job.show(job.park);
+  job.backend.faults.fail('lost_reply', { only: 'sendChanges', times: 5 });
+  await record(job, job.parcels[0], 'completed');
+  for (let attempt = 0; attempt < 5; attempt++) await endHold(job);
+
+  await press(/1 change needs your attention/);
+  await steady();
+  await press('Discard');
+  expect(screen.getByText(/It may have reached the server already/)).toBeTruthy();
+});
+
+test('while the server cannot write, the banner counts every kind that waits, and Sync status names them', async () => {
+  const job = await openJob([{ address: '가온군 새들면 들녘리 214-3' }]);
+  const target = { projectId: job.projectId, parcelIds: [job.parcels[0].id] };
+  await job.show(job.park);
+  job.backend.faults.fail('storage_unavailable', { only: 'sendChanges', times: Infinity });
+  await record(job, job.parcels[0], 'completed');
+  await act(() => job.park.phone.dispatch(addNote({ ...target, note: 'gate locked' })));
+  await act(() => job.park.phone.dispatch(requestReset(target)));
+  for (let attempt = 0; attempt < 6; attempt++) await endHold(job);
+
+  await press('Server problem – 3 changes pending');
+  await steady();
+  await press('Send now');
+  expect(screen.getByText(/cannot take changes right now/)).toBeTruthy();
+  const [completion, note, request] = screen.getAllByTestId('change-card');
+  expect(completion).toHaveTextContent(/^들녘리 214-3.*Completed/);
+  expect(note).toHaveTextContent(/^들녘리 214-3.*gate locked/);
+  expect(request).toHaveTextContent(/^들녘리 214-3.*Marked by mistake/);
+
+  job.backend.faults.clear();
+  await endHold(job);
+  expect(screen.getByText('Everything is sent')).toBeTruthy();
+});
+
+test('an open Sync status follows the owner: Retry returns with the parcel, and a decision closes the cards', async () => {
+  const job = await openJob(2);
+  const { kim, projectId } = job;
+  await job.show(job.park);
+  for (const parcel of job.parcels) await record(job, parcel, 'completed');
+  await job.assign(job.parcels, job.lee);
+  await endHold(job);
+  await press(/assigned to another member/);
+  expect(screen.getAllByRole('button', { name: 'Retry' })[0]).toBeDisabled();
+
+  await job.assign(job.parcels, job.park);
+  await pass(POLL_INTERVAL_MS);
+  expect(screen.getAllByRole('button', { name: 'Retry' })[0]).toBeEnabled();
+
+  const entryIds = (await kim.api.listDecisions({ projectId })).waiting.map(({ id }) => id);
+  await kim.api.decide({ projectId, body: { decision: 'accept', entryIds } });
+  await pass(POLL_INTERVAL_MS);
+  expect(screen.getByText('2 parcels · The owner accepted your completion.')).toBeTruthy();
+  expect(screen.getAllByTestId('decided-card')).toHaveLength(2);
+  expect(screen.getByText('Everything is sent')).toBeTruthy();
+});
+
+test('a damaged change is announced at launch, by its parcel, until it is discarded', async () => {
+  const job = await openJob(1);
+  const { disk } = job.park.phone;
+  await goOffline(job);
+  await record(job, job.parcels[0], 'completed');
+  screen.unmount();
+  disk.cutShort(disk.keysWith('/change/')[0]);
+  await job.show(job.park);
+
+  await press(/1 change needs your attention/);
+  expect(screen.getByTestId('unreadable-card')).toHaveTextContent(/A-1.*damaged on the phone/);
+  expect(screen.queryByText('Everything is sent')).toBeNull();
+  await confirm('Discard');
+  expect(screen.getByText('Everything is sent')).toBeTruthy();
 });

@@ -1,5 +1,6 @@
-import { givenRows } from '../database/bulk';
-import { inGivenOrder } from '../database/batched';
+import type { Role } from '@pestwork/core';
+import { sql } from 'kysely';
+import { lookUp } from '../database/look-up';
 import type { Sql } from '../database/sql';
 
 export interface MemberKey {
@@ -7,20 +8,16 @@ export interface MemberKey {
   userId: string;
 }
 
-/** In the order asked, with a gap for someone who is not a member. */
-export const selectRoles = (db: Sql, members: readonly MemberKey[]) =>
-  db
-    .selectFrom(givenRows(db, ['projectId', 'userId'], members))
-    .innerJoin('memberships', (join) =>
-      join
-        .onRef('memberships.projectId', '=', 'given.projectId')
-        .onRef('memberships.userId', '=', 'given.userId'),
-    )
-    .select(['given.at', 'role'])
-    .execute()
-    .then(inGivenOrder);
+export const roleOfGiven = sql<Role | null>`(
+  select role from memberships where "projectId" = given."projectId" and "userId" = given."userId"
+)`;
 
-export const findRole = async (db: Sql, member: MemberKey) => (await selectRoles(db, [member]))[0]?.role;
+const selectRoles = lookUp(['projectId', 'userId'], (db, given) =>
+  db.selectFrom(given).select(['at', roleOfGiven.as('role')]),
+);
+
+export const findRole = async (db: Sql, member: MemberKey) =>
+  (await selectRoles(db, [member]))[0]?.role ?? undefined;
 
 /** Gives nothing for someone who is not a member. */
 export const markSeen = (tx: Sql, { projectId, userId, now }: MemberKey & { now: string }) =>

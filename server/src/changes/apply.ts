@@ -4,7 +4,7 @@ import { batched } from '../database/batched';
 import type { Sql } from '../database/sql';
 import { holdOffOrganisers } from '../ledger/queries';
 import { Draft } from './draft';
-import { lockAndRead, type Submission } from './queries';
+import { lockAndRead, type Submission } from './record';
 
 interface Answers {
   outcomes: ChangeOutcome[];
@@ -17,10 +17,9 @@ async function applyTogether(tx: Sql, submissions: Submission[], awaitedProject?
   const record = await lockAndRead(tx, submissions, !awaitedProject);
   const draft = new Draft(record);
 
-  const answers = submissions.map(({ context, actions }, at): Answers | null => {
-    const role = record.roles[at];
-    if (!role) return null;
-    const outcomes = actions.map((action) => draft.decide(context, role, action));
+  const answers = submissions.map((submission): Answers | null => {
+    const outcomes = record.targets.get(submission)?.map((target) => draft.decide(target));
+    if (!outcomes) return null;
     const receipts: Answers['receipts'] = {};
     for (const { actionId, refusal } of outcomes) {
       const receipt = record.answers.get(actionId)?.receipt;

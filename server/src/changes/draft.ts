@@ -6,7 +6,6 @@ import {
   type ActionVerdict,
   type FirstAnswer,
   type QueuedAction,
-  type Role,
 } from '@pestwork/core';
 import type { ProjectContext } from '../access/context';
 import { digest } from '../access/secrets';
@@ -20,7 +19,8 @@ import type { LogRow } from '../ledger/queries';
 import { lostAnswerOf, readClaim, witnessOf, writeClaim } from '../ledger/receipts';
 import { trailAfter } from '../ledger/trail';
 import { saveWorkRows, workRowOf, type WorkRow } from '../ledger/work';
-import type { OutcomeRow, WorkRecord } from './queries';
+import type { OutcomeRow } from './queries';
+import type { Target, WorkRecord } from './record';
 
 type Waiting = NonNullable<ReturnType<WorkRecord['waiting']['get']>>[number];
 
@@ -41,13 +41,10 @@ export class Draft {
 
   constructor(private readonly record: WorkRecord) {}
 
-  decide(context: ProjectContext, role: Role, action: QueuedAction) {
+  decide({ context, action, role, parcelId, removedCode }: Target) {
     const { projectId, user, now } = context;
-    const { answers, parcels, traces } = this.record;
-    // A code names the parcel only if its id was lost. Once removed, the code may have gone to another paddy.
-    const trace = traces.get(action);
-    const parcelId = (!trace?.removedCode && trace?.namesakeId) || action.parcelId;
-    const held = trace && parcelId === action.parcelId ? undefined : parcels.get(parcelId);
+    const { answers, parcels, waiting } = this.record;
+    const held = parcels.get(parcelId);
     const parcel = held?.parcel ?? null;
     const before = { version: parcel?.version ?? 0, trail: held?.trail ?? '' };
 
@@ -61,9 +58,10 @@ export class Draft {
       now,
       contentHash,
       parcel,
-      removedCode: trace?.removedCode,
+      removedCode,
       answers,
-      waiting: this.record.waiting.get(parcelId)?.filter((entry) => entry.projectId === projectId) ?? [],
+      waiting:
+        waiting.get(parcelId ?? action.parcelId)?.filter((entry) => entry.projectId === projectId) ?? [],
       lost: claim && lostStep && lostAnswerOf(claim, lostStep, before),
     });
     const { outcome, answer, entry, parcel: after } = verdict;
@@ -81,12 +79,8 @@ export class Draft {
       this.work.set(after.id, workRowOf({ before, after, trail }, write.changeNumber));
     }
     const told = { answeredAt: claim?.answeredAt ?? now, refusal: outcome.refusal, steps: [step] };
-    this.keep(
-      projectId,
-      action,
-      answer,
-      `${witnessOf(context, write)}~${writeClaim(context, request, told)}`,
-    );
+    const receipt = `${witnessOf(context, write)}~${writeClaim(context, request, told)}`;
+    this.keep(projectId, action, answer, receipt);
     return outcome;
   }
 
@@ -125,9 +119,8 @@ export class Draft {
 
   private keep(projectId: string, { actionId }: QueuedAction, answer: FirstAnswer, receipt: string) {
     const { userId, parcelId, contentHash, refusal, work } = answer;
-    this.record.answers.set(actionId, { ...answer, receipt });
+    this.record.answers.set(actionId, { receipt, ...answer });
     this.outcomes.push({
-      ...(work ?? noWork),
       actionId,
       projectId,
       parcelId,
@@ -135,6 +128,7 @@ export class Draft {
       contentHash,
       refusal,
       receipt,
+      ...(work ?? noWork),
     });
   }
 }

@@ -1,10 +1,8 @@
 import { DAY_MS, lastReceiptOf } from '@pestwork/core';
-import { describe, expect, it, onTestFinished } from 'vitest';
-import { copyRows } from '../cli/backups/copy-rows';
+import { describe, expect, it } from 'vitest';
 import { recordRestore } from '../ledger/restores';
-import { pull, serverForSuite, setUpCrew } from '../testing/crew';
+import { backUp, pull, serverForSuite, setUpCrew } from '../testing/crew';
 import { databaseKinds } from '../testing/databases';
-import { openTestServer } from '../testing/test-server';
 
 const orders = (items) =>
   items.length < 2
@@ -14,17 +12,7 @@ const orders = (items) =>
 describe.each(databaseKinds)('a restored database on %s', (kind) => {
   const server = serverForSuite(kind);
 
-  /** Gives a function that puts the rows back, as a copied file or a snapshot would. */
-  async function backUp() {
-    const spare = await openTestServer('sqlite');
-    onTestFinished(spare.close);
-    await copyRows(server.database, spare.database);
-    server.clock.advance(8 * DAY_MS);
-    return async () => {
-      await copyRows(spare.database, server.database);
-      server.clock.advance(1000);
-    };
-  }
+  const backUpAndWait = () => backUp(server).finally(() => server.clock.advance(8 * DAY_MS));
 
   async function setUp(parcels) {
     const crew = await setUpCrew(server, parcels);
@@ -49,7 +37,7 @@ describe.each(databaseKinds)('a restored database on %s', (kind) => {
     const { pilot, mate, projectId, parcels, move, log } = await setUp(3);
     const other = await setUpCrew(server);
     const backupAt = server.clock.iso();
-    const putBack = await backUp();
+    const putBack = await backUpAndWait();
     await move(pilot, parcels[0], 'completed');
     const before = await pull(pilot, projectId);
     await putBack();
@@ -74,7 +62,7 @@ describe.each(databaseKinds)('a restored database on %s', (kind) => {
 
   it('is noticed from the receipt of a phone that never polled after its change, which then applies nothing', async () => {
     const { pilot, mate, parcels, change, mark, move, send } = await setUp(3);
-    const putBack = await backUp();
+    const putBack = await backUpAndWait();
     const { databaseId, lastReceipt } = await mark(pilot, parcels[0], 'completed');
     expect((await send(pilot, { lastReceipt })).databaseId).toBe(databaseId);
     await putBack();
@@ -87,7 +75,7 @@ describe.each(databaseKinds)('a restored database on %s', (kind) => {
 
   it('is noticed again when the same copy is put back a second time', async () => {
     const { pilot, parcel, mark, send, log, current } = await setUp();
-    const putBack = await backUp();
+    const putBack = await backUpAndWait();
     let completion = await mark(pilot, parcel, 'completed');
     for (let time = 0; time < 2; time++) {
       await putBack();
@@ -101,7 +89,7 @@ describe.each(databaseKinds)('a restored database on %s', (kind) => {
   it('is not announced again for a receipt from before a restore on record, nor for an altered one', async () => {
     const { pilot, projectId, parcel, mark, log } = await setUp();
     const poll = (lastReceipt) => pilot.call('listParcels', { projectId, query: { lastReceipt } });
-    const putBack = await backUp();
+    const putBack = await backUpAndWait();
     const { lastReceipt, databaseId } = await mark(pilot, parcel, 'completed');
     for (const altered of [`z${lastReceipt.slice(1)}`, '-1.x', '.']) {
       expect((await poll(altered)).databaseId).toBe(databaseId);
@@ -116,7 +104,7 @@ describe.each(databaseKinds)('a restored database on %s', (kind) => {
 
   it('ends as it was, in whatever order the phones bring their work back', async () => {
     const { owner, pilot, mate, parcel, mark, current, log, waiting } = await setUp();
-    const putBack = await backUp();
+    const putBack = await backUpAndWait();
     const completed = await mark(pilot, parcel, 'completed', { note: '동쪽부터' });
     const refused = await mark(mate, parcel, 'completed');
     const reset = await mark(owner, completed.parcel, 'pending');
@@ -143,7 +131,7 @@ describe.each(databaseKinds)('a restored database on %s', (kind) => {
 
   it('lets nothing that comes back overwrite work done since, even at the same version', async () => {
     const { owner, pilot, mate, parcel, mark, current, waiting } = await setUp();
-    const putBack = await backUp();
+    const putBack = await backUpAndWait();
     const completed = await mark(pilot, parcel, 'completed');
     const reset = await mark(owner, completed.parcel, 'pending');
     await putBack();
@@ -157,7 +145,7 @@ describe.each(databaseKinds)('a restored database on %s', (kind) => {
   it('takes back work on a parcel that was assigned after the backup, and what follows it', async () => {
     const { owner, pilot, mate, parcels, assign, mark, current } = await setUp(2);
     await assign(mate, parcels[0]);
-    const putBack = await backUp();
+    const putBack = await backUpAndWait();
     await assign(pilot, parcels[0]);
     const completed = await mark(pilot, parcels[0], 'completed');
     const started = await mark(owner, parcels[1], 'in_progress');
@@ -173,7 +161,7 @@ describe.each(databaseKinds)('a restored database on %s', (kind) => {
 
   it('finds a parcel that was added again by its code, and tells the owner of one that was not', async () => {
     const { owner, pilot, projectId, mark, current, waiting } = await setUp();
-    const putBack = await backUp();
+    const putBack = await backUpAndWait();
     const [first, second] = await server.addParcels(owner, projectId, 2);
     const started = await mark(pilot, first, 'in_progress');
     const taps = [
@@ -194,7 +182,7 @@ describe.each(databaseKinds)('a restored database on %s', (kind) => {
   it('honours a receipt only for its own action and author', async () => {
     const { owner, pilot, mate, parcel, assign, mark, tap } = await setUp();
     await assign(owner, parcel);
-    const putBack = await backUp();
+    const putBack = await backUpAndWait();
     await assign(pilot, parcel);
     const { kept } = await mark(pilot, parcel, 'in_progress');
 

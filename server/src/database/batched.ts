@@ -61,10 +61,3 @@ export function batched<Item, Result>(
       void drain(database, waiting, lane);
     });
 }
-
-/** The rows that a join with `givenRows` found, each at the index of the row that it answers. */
-export function inGivenOrder<Found extends { at: number }>(rows: readonly Found[]) {
-  const ordered: (Found | undefined)[] = [];
-  for (const row of rows) ordered[row.at] = row;
-  return ordered;
-}

@@ -17,27 +17,8 @@ export const among = (db: Sql, column: string, texts: readonly string[]) =>
     ? sql<SqlBool>`${sql.ref(column)} = any(${texts})`
     : sql<SqlBool>`${sql.ref(column)} in (select value from json_each(${JSON.stringify(texts)}))`;
 
-/** A table `given` to join with: these texts of each row, and the row's index as `at`. */
-export function givenRows<Column extends string>(
-  db: Sql,
-  columns: readonly Column[],
-  rows: readonly Record<NoInfer<Column>, string>[],
-) {
-  type Given = Record<Column, string> & { at: number };
-  if (db.kind === 'sqlite') {
-    const values = sql.join(columns.map((column, at) => sql`value ->> ${sql.lit(at)} as ${sql.id(column)}`));
-    const json = JSON.stringify(rows.map((row) => columns.map((column) => row[column])));
-    return sql<Given>`(select key as at, ${values} from json_each(${json}))`.as('given');
-  }
-  const names = sql.join(columns.map((column) => sql.id(column)));
-  const arrays = sql.join(columns.map((column) => sql`${rows.map((row) => row[column])}::text[]`));
-  return sql<Given>`(
-    select place - 1 as at, ${names} from unnest(${arrays}) with ordinality as listed (${names}, place)
-  )`.as('given');
-}
-
 /**
- * Runs statements that need nothing of each other, in one round trip on PostgreSQL. On SQLite they take
+ * Runs statements that need no result of each other, in one round trip on PostgreSQL. On SQLite they take
  * turns, since a failure there can end the transaction and leave the rest to run outside it.
  */
 export async function together<const Steps extends readonly (() => Promise<unknown>)[]>(

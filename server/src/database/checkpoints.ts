@@ -14,6 +14,10 @@ export class Checkpoints {
     this.emptyLog();
   }
 
+  hasten() {
+    this.dueAt = 0;
+  }
+
   /** Waits until the answers have left. */
   async copyBackIfDue() {
     if (performance.now() < this.dueAt) return;

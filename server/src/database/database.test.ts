@@ -5,7 +5,8 @@ import { sql } from 'kysely';
 import { describe, expect, it, vi } from 'vitest';
 import { serverForSuite } from '../testing/crew';
 import { databaseKinds } from '../testing/databases';
-import { among, givenRows, together } from './bulk';
+import { among, together } from './bulk';
+import { lookUp } from './look-up';
 import { sqliteFile } from './sqlite';
 import { tableNames } from './tables';
 
@@ -78,12 +79,9 @@ describe.each(databaseKinds)('transactions on %s', (kind) => {
       .where(among(read, 'id', ids))
       .execute();
     expect(found.map(({ id }) => id).sort()).toEqual(odd.toSorted());
-    expect(
-      await read
-        .selectFrom(givenRows(read, ['id'], found))
-        .selectAll()
-        .execute(),
-    ).toEqual(found.map(({ id }, at) => ({ id, at })));
+    const echo = lookUp(['id'], (db, given) => db.selectFrom(given).selectAll());
+    expect(await echo(read, found)).toEqual(found.map(({ id }, at) => ({ id, at })));
+    expect(await echo(read, [])).toEqual([]);
   });
 
   it.runIf(kind === 'sqlite')('empties the log after an erasure, as soon as no backup reads it', async () => {

@@ -6,6 +6,8 @@ export interface WriteOptions {
   durable?: boolean;
   /** For thousands of rows. The writes that are already waiting are answered first. */
   long?: boolean;
+  /** For one of the many steps of a bulk job. SQLite's log is copied back after it, and so stays short. */
+  slice?: boolean;
   /** For a deletion that must leave no copy of its data in the live files. */
   erases?: boolean;
 }

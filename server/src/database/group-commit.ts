@@ -7,7 +7,7 @@ import type { SqliteConnection } from './sqlite-connection';
 /** After this long a group commits and lets the server answer, and the writes left over form the next one. */
 const MOST_GROUP_MS = 20;
 
-interface Job extends Required<WriteOptions> {
+interface Job extends WriteOptions {
   work: (tx: Sql) => Promise<unknown>;
   resolve: (result: unknown) => void;
   reject: (error: unknown) => void;
@@ -35,9 +35,8 @@ export class GroupCommit {
   }
 
   write<Result>(work: (tx: Sql) => Promise<Result>, options: WriteOptions = {}) {
-    const { durable = true, long = false, erases = false } = options;
     return new Promise<Result>((resolve, reject) => {
-      this.waiting.push({ work, durable, long, erases, resolve: resolve as Job['resolve'], reject });
+      this.waiting.push({ ...options, work, resolve: resolve as Job['resolve'], reject });
       this.draining ??= this.drain();
     });
   }
@@ -57,6 +56,7 @@ export class GroupCommit {
         if (jobs.length > 1) await nextTurn();
         await this.commitGroup([job]);
       }
+      if (jobs.some((job) => job.slice)) this.checkpoints.hasten();
       // After a long write, those who waited for it come first.
       if (long.length === 0) await this.checkpoints.copyBackIfDue();
     }
@@ -67,7 +67,7 @@ export class GroupCommit {
     const answers: (() => void)[] = [];
     const deadline = performance.now() + MOST_GROUP_MS;
     try {
-      this.begin(group.some((job) => job.durable));
+      this.begin(group.some(({ durable = true }) => durable));
       for (const job of group) {
         answers.push(await this.runUnderSavepoint(job));
         if (performance.now() > deadline) break;

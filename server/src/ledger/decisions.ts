@@ -5,7 +5,12 @@ import type { ProjectWrite } from './project-write';
 
 /** What waits for the owner on each of these parcels, oldest first. */
 export async function selectWaitingEntries(db: Sql, parcelIds: readonly string[]) {
-  const entries = await db
+  const entries = parcelIds.length > 0 ? await selectWaiting(db, parcelIds) : [];
+  return groupBy(entries, ({ parcelId }) => parcelId);
+}
+
+const selectWaiting = (db: Sql, parcelIds: readonly string[]) =>
+  db
     .selectFrom('decisions')
     .innerJoin('logEntries as entry', (join) =>
       join.onRef('entry.projectId', '=', 'decisions.projectId').onRef('entry.number', '=', 'entryNumber'),
@@ -23,8 +28,6 @@ export async function selectWaitingEntries(db: Sql, parcelIds: readonly string[]
     .where('state', '=', 'waiting')
     .orderBy('entryNumber')
     .execute();
-  return groupBy(entries, ({ parcelId }) => parcelId);
-}
 
 export async function markSuperseded(tx: Sql, entries: readonly { projectId: string; number: number }[]) {
   for (const [projectId, ofProject] of groupBy(entries, (entry) => entry.projectId)) {
@@ -50,14 +53,14 @@ export async function reviewDecisions(
   const waiting = await selectWaitingEntries(tx, parcelIds);
   const parcels = await tx
     .selectFrom('parcels')
-    .select(['id', 'status', 'completedBy', 'reportedBy', 'reportedAt'])
+    .select(['id', 'projectId', 'status', 'completedBy', 'reportedBy', 'reportedAt'])
     .where(among(tx, 'id', parcelIds))
-    .where('projectId', '=', projectId)
+    .where((eb) => eb.or([eb('reportedAt', 'is not', null), among(tx, 'id', [...waiting.keys()])]))
     .execute();
 
   const moot = [];
   const marks = [];
-  for (const parcel of parcels) {
+  for (const parcel of parcels.filter((each) => each.projectId === projectId)) {
     const entries = waiting.get(parcel.id)?.filter((entry) => entry.projectId === projectId) ?? [];
     moot.push(...entries.filter((entry) => isMoot(entry, parcel)));
     const marked = withReport(

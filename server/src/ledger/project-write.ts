@@ -47,10 +47,8 @@ export const recordWrites = (tx: Sql, writes: readonly MarkedWrite[]) => {
  * happen one at a time and commit in the order of their numbers. Gives nothing for a deleted project.
  */
 export async function lockProject(tx: Sql, projectId: string) {
-  const [, [project]] = await together(tx, [
-    () => holdOffOrganisers(tx, projectId),
-    () => lockProjectRows(tx, [projectId]),
-  ]);
+  await holdOffOrganisers(tx, projectId);
+  const [project] = await lockProjectRows(tx, [projectId]);
   if (!project) return undefined;
   await recordWrites(tx, [markWrite(projectId, project.changeNumber + 1)]);
   return project.changeNumber + 1;

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { among, givenRows } from '../database/bulk';
+import { lookUp } from '../database/look-up';
 import type { Sql } from '../database/sql';
 import type { Tables } from '../database/tables';
 
@@ -32,31 +32,35 @@ export async function holdOffOrganisers(tx: Sql, projectId: string) {
 export const findChangeNumber = (db: Sql, projectId: string) =>
   db.selectFrom('projects').select('changeNumber').where('id', '=', projectId).executeTakeFirst();
 
+const projectLock = (skipBusy: boolean) =>
+  lookUp(['id'], (tx, given) =>
+    tx
+      .selectFrom(given)
+      .innerJoin('projects', 'projects.id', 'given.id')
+      .select(['at', 'projects.id', 'changeNumber'])
+      .$if(tx.kind === 'postgres', (query) => query.orderBy('projects.id').forNoKeyUpdate('projects'))
+      .$if(tx.kind === 'postgres' && skipBusy, (query) => query.skipLocked()),
+  );
+
+const [lockAll, lockFree] = [projectLock(false), projectLock(true)];
+
 /** Locks the rows of those projects that exist. With `skipBusy`, one that is locked already is left out too. */
-export const lockProjectRows = (tx: Sql, ids: readonly string[], { skipBusy = false } = {}) =>
-  tx
-    .selectFrom('projects')
-    .select(['id', 'changeNumber'])
-    .where(among(tx, 'id', ids))
-    .$if(tx.kind === 'postgres', (query) => query.orderBy('id').forNoKeyUpdate())
-    .$if(tx.kind === 'postgres' && skipBusy, (query) => query.skipLocked())
-    .execute();
+export async function lockProjectRows(tx: Sql, ids: readonly string[], { skipBusy = false } = {}) {
+  const projects = [...new Set(ids)].map((id) => ({ id }));
+  return (await (skipBusy ? lockFree : lockAll)(tx, projects)).filter((project) => project !== undefined);
+}
+
+export const lastEntryOfGiven = sql<number>`coalesce(
+  (select number from "logEntries" where "projectId" = given."projectId" order by number desc limit 1), 0
+)`;
+
+const selectLastEntries = lookUp(['projectId'], (db, given) =>
+  db.selectFrom(given).select(['at', lastEntryOfGiven.as('last')]),
+);
 
 /** By project id. */
 export async function selectLastEntryNumbers(db: Sql, projectIds: readonly string[]) {
-  const projects = projectIds.map((id) => ({ id }));
-  const rows = await db
-    .selectFrom(givenRows(db, ['id'], projects))
-    .select((eb) => [
-      'given.id',
-      eb
-        .selectFrom('logEntries')
-        .select('number')
-        .whereRef('projectId', '=', 'given.id')
-        .orderBy('number', 'desc')
-        .limit(1)
-        .as('last'),
-    ])
-    .execute();
-  return new Map(rows.map(({ id, last }) => [id, last ?? 0]));
+  const projects = projectIds.map((projectId) => ({ projectId }));
+  const rows = await selectLastEntries(db, projects);
+  return new Map(projectIds.map((id, at) => [id, rows[at]?.last ?? 0]));
 }

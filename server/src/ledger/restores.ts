@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import type { ProjectContext } from '../access/context';
-import { batched, inGivenOrder } from '../database/batched';
-import { givenRows, insertRows } from '../database/bulk';
+import { batched } from '../database/batched';
+import { insertRows } from '../database/bulk';
 import { readDatabaseId } from '../database/database';
+import { lookUp } from '../database/look-up';
 import type { Sql } from '../database/sql';
 import { nextEntryRow } from './log';
 import { lockProjectRows, selectLastEntryNumbers } from './queries';
@@ -11,17 +12,16 @@ import { databaseTagOf, readWitness, witnessOf, type Witness } from './receipts'
 
 type WriteKey = Record<'projectId' | 'changeNumber', string>;
 
-const selectMarks = (db: Sql, writes: readonly WriteKey[]) =>
+const selectMarks = lookUp(['projectId', 'changeNumber'], (db, given) =>
   db
-    .selectFrom(givenRows(db, ['projectId', 'changeNumber'], writes))
+    .selectFrom(given)
     .innerJoin('projectWrites as write', (join) =>
       join
         .onRef('write.projectId', '=', 'given.projectId')
         .on('write.changeNumber', '=', sql<number>`cast(given."changeNumber" as bigint)`),
     )
-    .select(['given.at', 'mark'])
-    .execute()
-    .then(inGivenOrder);
+    .select(['given.at', 'mark']),
+);
 
 const findCommittedMark = batched(({ read }, writes: WriteKey[]) => selectMarks(read, writes));
 

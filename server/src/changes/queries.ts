@@ -23,7 +23,7 @@ export async function selectAnswers(db: Sql, actionIds: readonly string[]) {
 
 /** A code names the parcel only if its id was lost. Once removed, the code may have gone to another paddy. */
 const targetId = sql<string>`coalesce(
-  (select id from parcels same where same.id = given."parcelId" and same."projectId" = given."projectId"),
+  (select case when "projectId" = given."projectId" then id end from parcels same where id = given."parcelId"),
   (select id from parcels namesake where namesake."projectId" = given."projectId" and namesake.code = given.code
     and not exists (select 1 from "goneParcels" gone where gone.id = given."parcelId"))
 )`;

@@ -3,6 +3,9 @@ import type { DatabaseKind, Sql } from './sql';
 
 type Given<Column extends string> = AliasedRawBuilder<Record<Column, string> & { at: number }, 'given'>;
 
+/** Always true. PostgreSQL expects it to leave one row, and so probes indexes instead of scanning tables. */
+const SEEMS_SELECTIVE = sql`place + 0 = place`;
+
 /** Its parameters are the rows as JSON on SQLite, and one array for each column on PostgreSQL. */
 function givenTable<Column extends string>(kind: DatabaseKind, columns: readonly Column[]) {
   const each = (part: (column: Column, at: number) => unknown) => sql.join(columns.map(part));
@@ -12,7 +15,8 @@ function givenTable<Column extends string>(kind: DatabaseKind, columns: readonly
       ? sql`select key as at, ${each((column, at) => sql`value ->> ${sql.lit(at)} as ${sql.id(column)}`)}
           from json_each(${null})`
       : sql`select place - 1 as at, ${names}
-          from unnest(${each(() => sql`${null}::text[]`)}) with ordinality as listed (${names}, place)`;
+          from unnest(${each(() => sql`${null}::text[]`)}) with ordinality as listed (${names}, place)
+          where ${SEEMS_SELECTIVE}`;
   return sql`(${rows})`.as('given') as Given<Column>;
 }
 

@@ -51,9 +51,8 @@ describe.runIf(databaseKinds.includes('postgres'))('two servers on one PostgreSQ
     const guesses = Array.from({ length: 30 }, (_, at) =>
       refusalOf(onEither({}, at).call('signIn', { body })),
     );
-    expect((await Promise.all(guesses)).filter((code) => code !== 'too_many_tries')).toHaveLength(
-      tryLimits.perGuesser,
-    );
+    const answers = (await Promise.all(guesses)).filter((code) => code !== 'too_many_tries');
+    expect(answers).toEqual(Array(tryLimits.perGuesser).fill('wrong_password'));
   });
 
   it('refuses on one a member removed, or a token revoked, on the other', async () => {

@@ -5,24 +5,6 @@ import type { Tables } from '../database/tables';
 
 export type LogRow = Tables['logEntries'];
 
-export const shownColumns = [
-  'action',
-  'parcelCode',
-  'fromStatus',
-  'toStatus',
-  'reason',
-  'note',
-  'aircraftId',
-  'completedAt',
-  'count',
-  'lat',
-  'lng',
-  'clientTime',
-  'serverTime',
-  'timeAdjusted',
-] as const;
-export const idColumns = ['id', 'projectId', 'userId', 'parcelId', 'subjectId'] as const;
-
 /** Makes the project's other writers wait, all but queued actions. On SQLite there are no others. */
 export async function holdOffOrganisers(tx: Sql, projectId: string) {
   if (tx.kind === 'postgres')

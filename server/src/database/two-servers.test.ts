@@ -1,7 +1,7 @@
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { buildApp } from '../app';
 import { tryLimits } from '../limits/failed-tries';
-import { clientOf } from '../testing/client';
+import { clientOf, newAddress } from '../testing/client';
 import { pull, refusalOf, serverForSuite, setUpCrew } from '../testing/crew';
 import { databaseKinds } from '../testing/databases';
 import { openDatabase } from './open';
@@ -17,7 +17,8 @@ describe.runIf(databaseKinds.includes('postgres'))('two servers on one PostgreSQ
     await second.close();
     await database.close();
   });
-  const onEither = ({ token }, turn) => clientOf(turn % 2 ? second : first.app, token);
+  const address = newAddress();
+  const onEither = ({ token }, turn) => clientOf(turn % 2 ? second : first.app, token, address);
 
   it('lets exactly one of 20 simultaneous writes win', async () => {
     const { pilot, parcel, move } = await setUpCrew(first);

@@ -5,6 +5,7 @@ import type { ProjectWrite } from '../ledger/project-write';
 import type { ClaimedStep } from '../ledger/receipts';
 import { placeBeside, trailAfter } from '../ledger/trail';
 import { saveWork, type WorkStep } from '../ledger/work';
+import { claimStorage, recordBytes } from '../limits/quota';
 import type { TrailedParcel } from '../parcels/rows';
 import { voidResetRequests } from './queries';
 
@@ -48,6 +49,7 @@ export class Amendments {
   }
 
   async save(write: ProjectWrite) {
+    await claimStorage(write, recordBytes(this.entries.length));
     await saveWork(write, [...this.work.values()]);
     await logActions(write, this.entries);
     await voidResetRequests(write, this.withNewPilot);

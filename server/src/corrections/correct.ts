@@ -12,7 +12,6 @@ import { stampOf, type ProjectContext } from '../access/context';
 import { selectFormerMembers, selectMembers } from '../access/member-queries';
 import { digest } from '../access/secrets';
 import { writeProject, type ProjectWrite } from '../ledger/project-write';
-import { claimStorage, recordBytes } from '../limits/quota';
 import { findWork, findWorkByCode } from '../parcels/queries';
 import { Amendments } from './amendments';
 import { findRequest, insertRequest } from './queries';
@@ -47,13 +46,13 @@ async function carryOut(write: ProjectWrite, correction: Correction, lost: Deed 
     const step = lost?.steps[at];
     return step && amendments.hasGoneElsewhere(row, step);
   });
-  await claimStorage(write, recordBytes(rows.length));
 
   const deed: Required<Deed> = { answeredAt, steps: [], completions: [] };
   for (const [at, row] of rows.entries()) {
     const before = amendments.parcelOf(row);
     const corrected = afterCorrection(before, correction, write.userId, answeredAt);
     const after = Object.assign(corrected, lost?.completions?.[at]);
+    // The pilot of a lost completion may have deleted their account since.
     if (!crewIds.includes(after.completedBy ?? '')) after.completedBy = null;
     const entry = correctionEntry(before, after, correction.reason, answeredAt);
     const step = amendments.amend(row, after, entry, lost?.steps[at]);

@@ -11,12 +11,12 @@ export const decide = (context: ProjectContext, { decision, entryIds }: BodyOf<E
     const { settled, missingCodes } = await settle(
       write,
       decision,
-      await findCases(write, entryIds),
+      await findCases(write, 'entryId', entryIds),
       write.now,
     );
     const ruling = { requestId: randomUUID(), decision, actionIds: settled.map(({ actionId }) => actionId) };
     const deed = { answeredAt: write.now, steps: settled.map(({ step }) => step) };
-    const receipt = await recordRuling(context, write, ruling, deed);
+    const receipt = settled.length > 0 ? await recordRuling(context, write, ruling, deed) : null;
     return { ...stampOf(context), decided: settled.length, missingCodes, ruling: { ...ruling, receipt } };
   });
 

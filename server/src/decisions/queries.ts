@@ -5,11 +5,6 @@ import type { Tables } from '../database/tables';
 import { namedEntries, toHistoryEntry } from '../history/queries';
 import type { ProjectWrite } from '../ledger/project-write';
 
-const filedEntries = (db: Sql, projectId: string) =>
-  namedEntries(db, projectId).innerJoin('decisions', (join) =>
-    join.onRef('decisions.projectId', '=', 'entry.projectId').onRef('entryNumber', '=', 'entry.number'),
-  );
-
 /** Newest first. */
 export async function selectLatest(
   db: Sql,
@@ -27,12 +22,17 @@ export async function selectLatest(
   );
 }
 
-/** By the id of the entry or of its action. An entry from 0.1.0 has no action, and goes by its own id. */
-export async function findCases({ tx, projectId }: ProjectWrite, ids: readonly string[]) {
-  const rows = await filedEntries(tx, projectId)
-    .clearOrderBy()
+/** An entry from 0.1.0 has no action, and goes by its own id. */
+const caseKeys = { entryId: ['entry.id'], actionId: ['actionId', 'entry.id'] };
+
+export async function findCases({ tx, projectId }: ProjectWrite, by: keyof typeof caseKeys, ids: string[]) {
+  const rows = await namedEntries(tx, projectId)
+    .innerJoin('decisions', (join) =>
+      join.onRef('decisions.projectId', '=', 'entry.projectId').onRef('entryNumber', '=', 'entry.number'),
+    )
     .select(['actionId', 'state'])
-    .where((eb) => eb.or([among(tx, 'entry.id', ids), among(tx, 'actionId', ids)]))
+    .where((eb) => eb.or(caseKeys[by].map((column) => among(tx, column, ids))))
+    .clearOrderBy()
     .orderBy('entryNumber')
     .execute();
   return rows.map(({ actionId, state, ...row }) => ({

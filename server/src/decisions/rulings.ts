@@ -41,7 +41,7 @@ async function settleAgain(
   steps: Map<string, ClaimedStep | undefined>,
   decidedAt: string,
 ) {
-  const found = await findCases(write, [...steps.keys()]);
+  const found = await findCases(write, 'actionId', [...steps.keys()]);
   const cases = found.map((each) => ({ ...each, lost: steps.get(each.actionId) }));
   await settle(write, verdict, cases, decidedAt);
   return cases;

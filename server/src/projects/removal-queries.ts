@@ -6,6 +6,7 @@ import type { Tables } from '../database/tables';
 
 const PARCELS_PER_SLICE = 250;
 const ROWS_PER_SLICE = 500;
+const MOST_NOTICES_LISTED = 100;
 const LONG_AGO = new Date(0).toISOString();
 
 export const insertNotices = (tx: Sql, projectId: string, now: string) =>
@@ -28,6 +29,7 @@ export const selectNotices = (db: Sql, userId: string) =>
     .select(['projectId as id', 'name', 'deletedAt'])
     .where('userId', '=', userId)
     .orderBy('deletedAt', 'desc')
+    .limit(MOST_NOTICES_LISTED)
     .execute();
 
 export const deleteNotice = (tx: Sql, { projectId, userId }: MemberKey) =>

@@ -25,6 +25,7 @@ async function startDay({ signUp, openPhone }, tab) {
 }
 
 async function findOnMap(page, parcel) {
+  await press(page, 'Not now');
   await press(page, 'Search');
   await searchBox(page).fill(titleOf(parcel));
   await searchBox(page).press('Enter');

@@ -18,6 +18,7 @@ test('a parcel is completed in two taps from the map, and a double tap records o
   const job = await createJob(owner, { parcels: 4 });
   const page = await openPhone(owner, { at: PLAIN });
   await openTab(page, job.name, 'Work');
+  await page.getByRole('button', { name: 'Got it' }).click();
   await page.getByRole('button', { name: 'Set aircraft' }).click();
   await page.getByRole('textbox', { name: 'Aircraft ID' }).fill('T40-0012');
   await page.getByRole('button', { name: 'Save' }).click();
@@ -139,7 +140,7 @@ test('the Parcels tab puts the nearest first, filters by text and changes severa
   await page.getByRole('button', { name: 'Save' }).click();
 
   await expect(page.getByRole('dialog', { name: 'Saved for 4 parcels' })).toContainText(
-    'Already completed가온리 101-1',
+    'Already completed가온리101-1',
   );
   await expect
     .poll(async () =>

@@ -14,8 +14,11 @@ const shareOf = (parcel: Parcel) => creditedTo(parcel) ?? 'unassigned';
 export const countsFor = (assignee: string) => (parcel: Parcel) =>
   assignee === 'all' || shareOf(parcel) === assignee;
 
+/** Mine only for someone who was given parcels: completing an unassigned one must not hide the rest. */
 export const defaultAssignee = (type: ProjectType | undefined, parcels: readonly Parcel[], userId: string) =>
-  type === 'joint' && parcels.some(countsFor(userId)) ? userId : 'all';
+  type === 'joint' && parcels.some((parcel) => parcel.assigneeId === userId && shareOf(parcel) === userId)
+    ? userId
+    : 'all';
 
 /** The parcels that pass, and for each choice of assignee or status how many would pass with it. */
 export function filterParcels(parcels: readonly Parcel[], filter: ParcelFilter) {

@@ -63,7 +63,9 @@ test('Mine and the rows count work for whoever did it', async () => {
   await job.mark(job.park, job.parcels[1], 'completed');
   await job.assign(job.parcels.slice(1), job.lee);
   await openTab(job, job.park, 'Parcels');
-  expect(screen.getByRole('radio', { name: 'Mine 2' })).toBeChecked();
+  expect(screen.getByRole('radio', { name: 'All 3' })).toBeChecked();
+  await press('Mine 2', 'radio');
+  expect(listedCodes()).toEqual(['A-1', 'A-2']);
   expect(screen.getAllByTestId('parcel-row')[1]).toHaveTextContent(/A-2.*Completed.* · Park$/);
 });
 

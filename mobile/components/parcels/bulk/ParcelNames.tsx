@@ -5,7 +5,7 @@ import { SectionTitle, Text } from '@/components/common';
 import type { SkippedParcel } from '@/hooks/use-record';
 import { CautionBox } from '../CautionBox';
 
-const MOST_LOTS = 30;
+const MOST_LOTS = 20;
 const MOST_GROUPS = 30;
 
 type Parcels = { parcels: readonly Parcel[] };
@@ -28,11 +28,20 @@ export function VillageLines({ parcels }: Parcels) {
           .map((parcel) => (name && placeOf(parcel).lot) ?? parcelTitle(parcel));
         const count = within.length - lots.length;
         return (
-          <Text key={name} variant="detail">
-            {!!name && <Text variant="detail" bold>{`${name} `}</Text>}
-            {lots.join(', ')}
-            {count > 0 && ` ${t('bulkChange.more', { count })}`}
-          </Text>
+          // A text for each lot, so that no line breaks at a lot's hyphen.
+          <View key={name} accessible className="flex-row flex-wrap gap-x-1">
+            {!!name && (
+              <Text variant="detail" bold>
+                {name}
+              </Text>
+            )}
+            {lots.map((lot, at) => (
+              <Text key={at} variant="detail" className="max-w-full">
+                {at < lots.length - 1 ? `${lot},` : lot}
+              </Text>
+            ))}
+            {count > 0 && <Text variant="detail">{t('bulkChange.more', { count })}</Text>}
+          </View>
         );
       })}
       <Unnamed groups={villages.map((village) => village.parcels)} />

@@ -38,7 +38,7 @@ test('only the ticked parcels that the filter shows are changed, and they are na
   expect(screen.getByText(/^9 more hidden by the filter/)).toBeTruthy();
 
   await press('Complete');
-  expect(screen.getByLabelText('Complete 6 parcels')).toHaveTextContent(/여울리 1, 2, 3, 4, 5, 6/);
+  expect(screen.getByLabelText('Complete 6 parcels')).toHaveTextContent(/여울리1,2,3,4,5,6/);
   expect(screen.getByTestId('aircraft-reminder')).toBeTruthy();
   await steady();
   await press('Save');
@@ -57,7 +57,7 @@ test('searching a village and lot, Select all and Complete change that lot alone
 test('cautions are named before a change, and Undo takes the whole change back', async () => {
   const job = await openList([...village('신리', 2), { address: '신리 7', caution: '벌통 20통' }]);
   await changeAll('Complete');
-  expect(screen.getByTestId('caution')).toHaveTextContent(/벌통 20통신리 7$/);
+  expect(screen.getByTestId('caution')).toHaveTextContent(/벌통 20통신리7$/);
   await press('Save');
   expect(screen.getByText('Saved for 3 parcels')).toBeTruthy();
   await press(/^Undo/);

@@ -1,7 +1,9 @@
 import { untouchedWork, type Parcel } from '@pestwork/core';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Text } from '@/components/common';
+import { ParcelTimeline } from '@/components/history/ParcelTimeline';
 import { useProject } from '@/hooks/use-projects';
 import { dotted } from '@/i18n/format';
 import { useFormat } from '@/i18n/use-format';
@@ -21,6 +23,7 @@ export function WorkRecord({ parcel, isUnsent, onShowOnMap }: Props) {
   const format = useFormat();
   const { actor } = useProject(parcel.projectId);
   const nameOf = useAuthorName(parcel.projectId);
+  const [isTimelineOpen, setTimelineOpen] = useState(false);
 
   const { status, note, noteAt, updatedAt } = parcel;
   const isNoteUnsent = isUnsent && parcel.noteBy === actor.userId && !!noteAt && noteAt >= updatedAt;
@@ -45,27 +48,24 @@ export function WorkRecord({ parcel, isUnsent, onShowOnMap }: Props) {
     return isNoteUnsent ? t('parcelSheet.notSent', { change }) : change;
   }
 
+  const link = (label: string, onPress: () => void) => (
+    <Button variant="link" size="small" label={label} onPress={onPress} className="-mx-2" />
+  );
+  const timelineLink = hasTimeline && link(t('parcelSheet.timeline'), () => setTimelineOpen(true));
+
   return (
     <View>
-      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-        {hasTimeline && (
-          <View className={onShowOnMap ? 'w-full pt-1' : 'flex-1'}>
+      {hasTimeline && (
+        <View className="flex-row items-center gap-3">
+          <View className="flex-1 py-1">
             <Text variant="label" tone="secondary">
               {wasChanged ? lastChange() : !parcel.reportedAt && t('parcelSheet.untouched')}
             </Text>
             <ChangeTexts reason={parcel.statusReason} />
           </View>
-        )}
-        {onShowOnMap && (
-          <Button
-            variant="link"
-            size="small"
-            label={t('parcelSheet.showOnMap')}
-            onPress={onShowOnMap}
-            className="-ml-2"
-          />
-        )}
-      </View>
+          {!onShowOnMap && timelineLink}
+        </View>
+      )}
       {!!note && (
         <View testID="sheet-note" className="border-l-2 border-muted pl-2.5">
           <Text variant="detail" selectable>
@@ -78,6 +78,13 @@ export function WorkRecord({ parcel, isUnsent, onShowOnMap }: Props) {
           )}
         </View>
       )}
+      {onShowOnMap && (
+        <View className="flex-row flex-wrap justify-between">
+          {link(t('parcelSheet.showOnMap'), onShowOnMap)}
+          {timelineLink}
+        </View>
+      )}
+      {isTimelineOpen && <ParcelTimeline parcel={parcel} onClose={() => setTimelineOpen(false)} />}
     </View>
   );
 }

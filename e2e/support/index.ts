@@ -14,8 +14,8 @@ interface Fixtures {
   server: LiveServer;
   /** Makes an account with its profile set up. */
   signUp: (name: string, profile?: Parameters<typeof signUp>[2]) => Promise<Person>;
-  /** Opens the app on a new phone: at Projects for a person, or at Sign-in for nobody. */
-  openPhone: (person?: Credentials, options?: PhoneOptions) => Promise<Page>;
+  /** Opens the app on a new phone, signed in as a person or as nobody, at Projects or another address. */
+  openPhone: (person?: Credentials, options?: PhoneOptions & { address?: string }) => Promise<Page>;
 }
 
 export const test = base.extend<Fixtures>({
@@ -31,10 +31,10 @@ export const test = base.extend<Fixtures>({
   openPhone: async ({ browser, server }, use) => {
     const faults: string[] = [];
     const pages: Page[] = [];
-    await use(async (person, options) => {
+    await use(async (person, { address = '/', ...options } = {}) => {
       const page = await newPhone(browser, server.url, faults, options);
       pages.push(page);
-      await page.goto('/');
+      await page.goto(address);
       if (person) await signIn(page, person);
       return page;
     });

@@ -1,30 +1,28 @@
 import { useFonts } from 'expo-font';
 import { useLocales } from 'expo-localization';
 import { StatusBar } from 'expo-status-bar';
-import { useCallback, useEffect, useLayoutEffect, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ErrorState } from '@/components/common';
 import { useAttempt } from '@/hooks/use-attempt';
-import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
+import { useLanguage } from '@/hooks/use-preferences';
+import { useLaunch } from '@/hooks/use-session';
 import { applyLanguage } from '@/i18n';
-import { launch } from '@/store/session';
 import { fontFiles } from '@/theme/font-files';
 
 /** Holds its children back until the fonts and the phone's stored session have been read. */
 export function Launcher({ children }: { children: ReactNode }) {
-  const dispatch = useAppDispatch();
   const { top, left, right } = useSafeAreaInsets();
   const [fontsLoaded, fontError] = useFonts(fontFiles);
-  const isStarting = useAppSelector((state) => state.session.phase === 'starting');
-  const language = useAppSelector((state) => state.preferences.language);
+  const { isStarting, start } = useLaunch();
+  const [language] = useLanguage();
   const deviceLanguage = useLocales()[0].languageCode;
   const { attempt, failure } = useAttempt();
-  const start = useCallback(() => attempt(() => dispatch(launch())), [attempt, dispatch]);
 
   useEffect(() => {
-    if (isStarting) void start();
-  }, [isStarting, start]);
+    if (isStarting) void attempt(start);
+  }, [isStarting, attempt, start]);
   useLayoutEffect(() => void applyLanguage(language), [language, deviceLanguage]);
 
   return (
@@ -33,7 +31,7 @@ export function Launcher({ children }: { children: ReactNode }) {
       style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}
     >
       <StatusBar style="dark" />
-      {isStarting && failure && <ErrorState failure={failure} onRetry={start} />}
+      {isStarting && failure && <ErrorState failure={failure} onRetry={() => attempt(start)} />}
       {!isStarting && (fontsLoaded || fontError) && children}
     </View>
   );

@@ -1,40 +1,51 @@
-import { NavigationContainer } from '@react-navigation/native';
-import type { ComponentProps, ReactNode } from 'react';
+import {
+  NavigationContainer,
+  type InitialState,
+  type NavigationContainerRef,
+} from '@react-navigation/native';
+import type { ReactNode, Ref } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ThemeProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
-import { OverlayHost, ToastHost } from '@/components/common';
+import { ErrorBoundary, OverlayHost, ToastHost } from '@/components/common';
+import type { RootStack } from '@/components/common/routes';
 import { i18n } from '@/i18n';
 import type { AppStore } from '@/store';
 import { navigationTheme, paperTheme } from '@/theme/library-themes';
+import { GestureRoot } from './GestureRoot';
 
-interface Props extends Pick<ComponentProps<typeof NavigationContainer>, 'initialState'> {
+interface Props {
   store: AppStore;
+  navigation?: Ref<NavigationContainerRef<RootStack>>;
+  initialState?: InitialState;
   children: ReactNode;
 }
 
-export function Providers({ store, initialState, children }: Props) {
+export function Providers({ store, navigation, initialState, children }: Props) {
   return (
-    <GestureHandlerRootView style={{ flex: 1 }}>
+    <GestureRoot style={{ flex: 1 }}>
       <SafeAreaProvider>
         <StoreProvider store={store}>
           <I18nextProvider i18n={i18n}>
             <ThemeProvider theme={paperTheme}>
               <NavigationContainer
+                ref={navigation}
                 theme={navigationTheme}
                 initialState={initialState}
                 documentTitle={{ enabled: false }}
               >
                 <ToastHost>
-                  <OverlayHost>{children}</OverlayHost>
+                  {/* For what is drawn outside the screens, which have their own: sheets and the banner. */}
+                  <ErrorBoundary>
+                    <OverlayHost>{children}</OverlayHost>
+                  </ErrorBoundary>
                 </ToastHost>
               </NavigationContainer>
             </ThemeProvider>
           </I18nextProvider>
         </StoreProvider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

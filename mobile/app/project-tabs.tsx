@@ -1,13 +1,14 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
-import { Icon, TabBar, TabPage, type IconName } from '@/components/common';
+import { Icon, TabBar, type IconName } from '@/components/common';
 import { HistoryScreen } from '@/components/history/HistoryScreen';
 import { ParcelsScreen } from '@/components/parcels/ParcelsScreen';
 import { WorkScreen } from '@/components/work-mode/WorkScreen';
 import { ProjectHomeScreen } from '@/components/project-home/ProjectHomeScreen';
 import { useProjectPolling } from '@/hooks/use-parcels';
+import { useFreshWorkView } from '@/hooks/use-work-view';
 import type { ProjectTabs as Tabs, RootScreenProps } from '@/components/common/routes';
-import { WhileInFront } from './WhileInFront';
+import { TabLayout } from './screen-layouts';
 
 const Tab = createBottomTabNavigator<Tabs>();
 
@@ -22,15 +23,12 @@ export function ProjectTabs({ route }: RootScreenProps<'Project'>) {
   const { t } = useTranslation();
   const { projectId } = route.params;
   useProjectPolling(projectId);
+  useFreshWorkView(projectId);
   return (
     <Tab.Navigator
       key={projectId}
       tabBar={(props) => <TabBar {...props} />}
-      screenLayout={({ children }) => (
-        <TabPage>
-          <WhileInFront>{children}</WhileInFront>
-        </TabPage>
-      )}
+      screenLayout={(screen) => <TabLayout {...screen} />}
       screenOptions={({ route: { name } }) => ({
         headerShown: false,
         title: t(`tabs.${name}`),

@@ -1,62 +1,75 @@
 import { createStackNavigator } from '@react-navigation/stack';
-import { SplitScreen } from '@/components/assignment/SplitScreen';
 import { ProfileSetupScreen } from '@/components/auth/ProfileSetupScreen';
 import { SignInScreen } from '@/components/auth/SignInScreen';
-import { ImportScreen } from '@/components/import/ImportScreen';
-import { MembersScreen } from '@/components/members/MembersScreen';
-import { ParcelFormScreen } from '@/components/parcel-form/ParcelFormScreen';
-import { NextRoundScreen } from '@/components/project-form/NextRoundScreen';
-import { ProjectFormScreen } from '@/components/project-form/ProjectFormScreen';
+import { OwnBrowserOffer } from '@/components/browser/OwnBrowserOffer';
+import type { RootScreenProps, RootStack } from '@/components/common/routes';
+import { JoinOffer } from '@/components/projects/JoinOffer';
 import { ProjectsScreen } from '@/components/projects/ProjectsScreen';
-import { ReportScreen } from '@/components/report/ReportScreen';
 import { SettingsScreen } from '@/components/settings/SettingsScreen';
 import { OfflineBanner } from '@/components/sync-status/OfflineBanner';
 import { SyncStatusScreen } from '@/components/sync-status/SyncStatusScreen';
 import { useUser } from '@/hooks/use-user';
-import { ProjectTabs } from './project-tabs';
-import { ProjectGate } from './ProjectGate';
-import type { RootStack } from '@/components/common/routes';
-import { WhileInFront } from './WhileInFront';
+import { projectScreen, usePrefetchedScreens } from './project-screen';
+import { StackLayout } from './screen-layouts';
+import { useRestingScreens } from './use-resting-screens';
 
 const Stack = createStackNavigator<RootStack>();
 
 // Without a bounded card, a list in the browser grows to its full length and draws every row.
 const screenOptions = { headerShown: false, cardStyle: { flex: 1 } };
 
-export function RootNavigator() {
-  const user = useUser();
+function Projects({ route, navigation }: RootScreenProps<'Projects'>) {
+  const code = route.params?.join;
   return (
     <>
-      {!!user?.displayName && <OfflineBanner />}
+      <ProjectsScreen />
+      {!!code && <JoinOffer code={code} onClose={() => navigation.setParams({ join: undefined })} />}
+    </>
+  );
+}
+
+const screens = (
+  <>
+    <Stack.Screen name="Projects" component={Projects} />
+    <Stack.Screen name="Settings" component={SettingsScreen} />
+    <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
+    <Stack.Screen name="Project" component={projectScreen('Project')} />
+    <Stack.Screen name="Import" component={projectScreen('Import')} />
+    <Stack.Screen name="Report" component={projectScreen('Report')} />
+    <Stack.Screen name="ProjectForm" component={projectScreen('ProjectForm')} />
+    <Stack.Screen name="NextRound" component={projectScreen('NextRound')} />
+    <Stack.Screen name="ParcelForm" component={projectScreen('ParcelForm')} />
+    <Stack.Screen name="Split" component={projectScreen('Split')} />
+    <Stack.Screen name="Members" component={projectScreen('Members')} />
+  </>
+);
+
+function SignedIn() {
+  const { resting, listeners } = useRestingScreens();
+  return (
+    <>
+      <OfflineBanner />
       <Stack.Navigator
         screenOptions={screenOptions}
-        screenLayout={({ route: { params }, children }) => {
-          const screen = <WhileInFront>{children}</WhileInFront>;
-          return params && 'projectId' in params && params.projectId ? (
-            <ProjectGate projectId={params.projectId}>{screen}</ProjectGate>
-          ) : (
-            screen
-          );
-        }}
+        screenListeners={listeners}
+        screenLayout={(screen) => <StackLayout {...screen} resting={resting} />}
       >
-        {!user && <Stack.Screen name="SignIn" component={SignInScreen} />}
-        {user?.displayName === '' && <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />}
-        {!!user?.displayName && (
-          <>
-            <Stack.Screen name="Projects" component={ProjectsScreen} />
-            <Stack.Screen name="Project" component={ProjectTabs} />
-            <Stack.Screen name="Import" component={ImportScreen} />
-            <Stack.Screen name="Report" component={ReportScreen} />
-            <Stack.Screen name="ProjectForm" component={ProjectFormScreen} />
-            <Stack.Screen name="NextRound" component={NextRoundScreen} />
-            <Stack.Screen name="ParcelForm" component={ParcelFormScreen} />
-            <Stack.Screen name="Split" component={SplitScreen} />
-            <Stack.Screen name="Members" component={MembersScreen} />
-            <Stack.Screen name="Settings" component={SettingsScreen} />
-            <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
-          </>
-        )}
+        {screens}
       </Stack.Navigator>
+    </>
+  );
+}
+
+/** The stack mounts only for a user with a profile. Until then, the address that was opened waits for it. */
+export function RootNavigator() {
+  const user = useUser();
+  usePrefetchedScreens();
+  return (
+    <>
+      {!user && <SignInScreen />}
+      {user?.displayName === '' && <ProfileSetupScreen />}
+      {!!user?.displayName && <SignedIn key={user.id} />}
+      <OwnBrowserOffer />
     </>
   );
 }

@@ -15,6 +15,14 @@ export const PASSWORD = 'paddy-field-7';
 // The default second is too short on a busy machine.
 configure({ asyncUtilTimeout: 10_000 });
 
+// Screens slide in, and Paper shows placeholders, on timers that also end between a test's steps.
+const startTimer = setTimeout;
+globalThis.setTimeout = (task, ...rest) =>
+  startTimer(
+    (...args) => (globalThis.IS_REACT_ACT_ENVIRONMENT ? act(() => void task(...args)) : task(...args)),
+    ...rest,
+  );
+
 let shownPhone;
 
 // Cached replies are otherwise kept on a one-minute timer, which holds Jest open.
@@ -59,7 +67,7 @@ export async function renderApp(phone, ...routes) {
   render(
     <Providers
       store={phone.store}
-      initialState={routes.length ? { routes: [{ name: 'Projects' }, ...routes] } : undefined}
+      initialState={{ routes: routes[0]?.name === 'Projects' ? routes : [{ name: 'Projects' }, ...routes] }}
     >
       <Launcher>
         <RootNavigator />

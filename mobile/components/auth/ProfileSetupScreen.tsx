@@ -2,13 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Emblem, FailureNotice, Screen, Text } from '@/components/common';
 import { useAttempt } from '@/hooks/use-attempt';
-import { useAppDispatch } from '@/hooks/use-store';
-import { signOut } from '@/store/session';
+import { useSessionActions } from '@/hooks/use-session';
 import { useProfileForm } from './use-profile-form';
 
 export function ProfileSetupScreen() {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
+  const { signOut } = useSessionActions();
   const { fields, save } = useProfileForm();
   const { attempt, failure } = useAttempt();
   return (
@@ -28,7 +27,7 @@ export function ProfileSetupScreen() {
           variant="link"
           size="small"
           label={t('profile.otherAccount')}
-          onPress={() => attempt(() => dispatch(signOut()))}
+          onPress={() => attempt(signOut)}
         />
       </View>
     </Screen>

@@ -16,16 +16,15 @@ import {
   Text,
 } from '@/components/common';
 import { useAttempt } from '@/hooks/use-attempt';
-import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
-import { signIn } from '@/store/session';
+import { useExpiredEmail, useSessionActions } from '@/hooks/use-session';
 import { FieldPicture } from './FieldPicture';
 
 type Credentials = z.output<typeof signInSchema>;
 
 export function SignInScreen() {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const expiredEmail = useAppSelector((state) => state.session.expiredEmail);
+  const { signIn } = useSessionActions();
+  const expiredEmail = useExpiredEmail();
   const { attempt, isBusy, failure } = useAttempt();
   const [newcomer, setNewcomer] = useState<Credentials | null>(null);
   const { control, handleSubmit, setError, setFocus } = useForm({
@@ -34,7 +33,7 @@ export function SignInScreen() {
   });
 
   async function send(credentials: Credentials) {
-    const result = await attempt(() => dispatch(signIn(credentials)));
+    const result = await attempt(() => signIn(credentials));
     const isUnknown = !result.ok && result.failure.code === 'unknown_account';
     const canCreate = isUnknown && newAccountSchema.safeParse(credentials).success;
     setNewcomer(canCreate ? credentials : null);

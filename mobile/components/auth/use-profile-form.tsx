@@ -4,14 +4,13 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FailureNotice, FormTextField } from '@/components/common';
 import { useAttempt } from '@/hooks/use-attempt';
-import { useAppDispatch } from '@/hooks/use-store';
+import { useSessionActions } from '@/hooks/use-session';
 import { useUser } from '@/hooks/use-user';
-import { saveProfile } from '@/store/session';
 
 /** The profile's fields and their saving, for first set-up and for Settings. */
 export function useProfileForm(onSaved?: () => void) {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
+  const { saveProfile } = useSessionActions();
   const user = useUser();
   const { attempt, failure } = useAttempt();
   const { control, handleSubmit, formState } = useForm({
@@ -24,7 +23,7 @@ export function useProfileForm(onSaved?: () => void) {
   });
 
   const save = handleSubmit(async (profile) => {
-    const result = await attempt(() => dispatch(saveProfile(profile)));
+    const result = await attempt(() => saveProfile(profile));
     if (result.ok) onSaved?.();
   });
 

@@ -4,6 +4,7 @@ import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View, type ViewP
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { unreachable } from './unreachable';
+import { useBack } from './use-back';
 import { useOverlayKeys } from './use-overlay-keys';
 
 type OpenLayer = { id: string; modal: boolean };
@@ -52,6 +53,7 @@ function Layer({ label, onClose, place, modal = true, onLayout, children }: Prop
     setLayers((others) => [...others, { id, modal }]);
     return () => setLayers((all) => all.filter((layer) => layer.id !== id));
   }, [setLayers, id, modal]);
+  useBack(true, onClose);
   useOverlayKeys(panel, !isCovered, onClose);
 
   return (

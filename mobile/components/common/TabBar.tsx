@@ -1,19 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { useIsFocused } from '@react-navigation/native';
-import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { colors, shadows } from '@/theme/tokens';
 import { Text } from './Text';
-import { unreachable } from './unreachable';
-
-/** A browser keeps the other tabs behind the open one, where the keyboard could still reach them. */
-export function TabPage({ children }: { children: ReactNode }) {
-  return (
-    <View collapsable={false} className="flex-1" {...unreachable(!useIsFocused())}>
-      {children}
-    </View>
-  );
-}
 
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
   return (

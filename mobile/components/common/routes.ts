@@ -14,8 +14,6 @@ export type ProjectTabs = {
 };
 
 export type RootStack = {
-  SignIn: undefined;
-  ProfileSetup: undefined;
   /** `join` is the code of the link that the app was opened with. */
   Projects: { join?: string } | undefined;
   ProjectForm: { projectId?: string } | undefined;

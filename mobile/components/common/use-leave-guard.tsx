@@ -2,6 +2,7 @@ import { useNavigation, usePreventRemove, type NavigationAction } from '@react-n
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from './ConfirmDialog';
+import { useUnloadQuestion } from './use-unload-question';
 
 function DiscardDialog(props: { visible: boolean; onConfirm: () => void; onCancel: () => void }) {
   const { t } = useTranslation();
@@ -24,6 +25,7 @@ export function useLeaveGuard(isDirty: boolean) {
   const allowed = useRef(false);
   const [heldAction, setHeldAction] = useState<NavigationAction | null>(null);
 
+  useUnloadQuestion(isDirty);
   usePreventRemove(isDirty, ({ data: { action } }) => {
     if (allowed.current) navigation.dispatch(action);
     else setHeldAction(action);
@@ -49,6 +51,7 @@ export function useLeaveGuard(isDirty: boolean) {
 /** The same question for a form in a sheet: give the sheet `requestClose`, and render `closeDialog`. */
 export function useCloseGuard(isDirty: boolean, onClose: () => void) {
   const [asking, setAsking] = useState(false);
+  useUnloadQuestion(isDirty);
   return {
     requestClose: () => (isDirty ? setAsking(true) : onClose()),
     closeDialog: (

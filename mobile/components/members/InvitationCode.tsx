@@ -1,10 +1,11 @@
-import type { Invitation } from '@pestwork/core';
+import { joinLink, type Invitation } from '@pestwork/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, FailureNotice, Text, useToast } from '@/components/common';
 import { useProject } from '@/hooks/use-projects';
 import { useServerCall } from '@/hooks/use-server';
 import { useFormat } from '@/i18n/use-format';
+import { serverAddress } from '@/services/api/server-address';
 import { shareText } from '@/services/share-text';
 
 /** The inside of a sheet: a code to read out, send or revoke. */
@@ -15,9 +16,10 @@ export function InvitationCode({ invitation, onRevoked }: { invitation: Invitati
   const toast = useToast();
   const { project } = useProject(projectId);
   const { send, failure } = useServerCall('revokeInvitation');
+  const link = joinLink(serverAddress, code);
 
   const share = () =>
-    shareText(t('members.codeMessage', { project: project?.name, code })).then(
+    shareText(t('members.codeMessage', { project: project?.name, code, link })).then(
       (outcome) => outcome === 'copied' && toast({ message: t('members.copied') }),
       () => toast({ kind: 'problem', message: t('members.notSent') }),
     );
@@ -39,6 +41,9 @@ export function InvitationCode({ invitation, onRevoked }: { invitation: Invitati
           style={{ fontSize: 36, lineHeight: 46, letterSpacing: 6 }}
         >
           {code}
+        </Text>
+        <Text variant="detail" tone="secondary" selectable className="max-w-full px-3 text-center">
+          {link}
         </Text>
       </View>
       <Text tone="secondary" className="text-center">

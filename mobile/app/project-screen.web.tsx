@@ -1,0 +1,39 @@
+import { useEffect, type ComponentType } from 'react';
+import { ErrorState, Screen, Skeleton } from '@/components/common';
+import { useAttempt } from '@/hooks/use-attempt';
+import type * as Screens from './project-screens';
+
+let screens: typeof Screens | undefined;
+
+async function fetchScreens() {
+  screens = await import('./project-screens');
+}
+
+/**
+ * A project's screens come in a second script, which Sign-in and the projects list do not wait for.
+ * `React.lazy` would keep a failed download for good, and show its fallback even for a script that is here.
+ */
+export const projectScreen = (name: keyof typeof Screens) =>
+  function ProjectScreen(props: object) {
+    const { attempt, failure } = useAttempt();
+    const Fetched = screens?.[name] as ComponentType | undefined;
+    useEffect(() => {
+      if (!Fetched) void attempt(fetchScreens);
+    }, [Fetched, attempt]);
+
+    if (Fetched) return <Fetched {...props} />;
+    return (
+      <Screen>
+        {failure ? (
+          <ErrorState failure={{ code: 'offline' }} onRetry={() => attempt(fetchScreens)} />
+        ) : (
+          <Skeleton />
+        )}
+      </Screen>
+    );
+  };
+
+/** Fetches them once the first screen is up. A failure shows when one of them is opened. */
+export function usePrefetchedScreens() {
+  useEffect(() => void fetchScreens().catch(() => null), []);
+}

@@ -19,7 +19,7 @@ export default {
     spacing: { ...spacing, target: `${sizes.target}px`, field: `${sizes.field}px` },
     extend: {
       colors: { ...colors, status: statusColors },
-      fontFamily: { regular: [fonts.regular], strong: [fonts.bold] },
+      fontFamily: { regular: [fonts.regular, 'sans-serif'], strong: [fonts.bold, 'sans-serif'] },
       maxWidth: { readable: `${sizes.readable}px` },
     },
   },

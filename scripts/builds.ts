@@ -46,7 +46,12 @@ export function exportApp(platforms: string[], outputDir: string, ...flags: stri
 /** The folder of the browser app: WEB_DIR as it is, or else a current build. */
 export async function buildWeb() {
   const output = inRoot('dist', 'web');
-  return process.env.WEB_DIR ?? buildIfStale('web', output, ['mobile'], () => exportApp(['web'], output));
+  async function make() {
+    exportApp(['web'], output);
+    const { finishSite } = await import('./web/finish-site');
+    await finishSite(output, sourceFiles('mobile'));
+  }
+  return process.env.WEB_DIR ?? buildIfStale('web', output, ['mobile', 'scripts/web'], make);
 }
 
 /** Bundles the `pestwork` command with all that it needs but SQLite's native module, and gives its path. */

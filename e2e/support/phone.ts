@@ -49,3 +49,7 @@ export async function signIn(page: Page, { email, password }: Credentials) {
 
 export const moveTo = (page: Page, { lat, lng }: Point) =>
   page.context().setGeolocation({ latitude: lat, longitude: lng, accuracy: 5 });
+
+/** Waits until the service worker holds every file, and answers for this page. */
+export const appIsKept = (page: Page) =>
+  page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');

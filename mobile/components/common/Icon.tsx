@@ -1,8 +1,9 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { View } from 'react-native';
 import { colors, type ColorName } from '@/theme/tokens';
+import { Glyph, type GlyphProps } from './Glyph';
 
-export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
+/** Write each one whole: the browser build keeps only the icons whose names it finds in the source. */
+export type IconName = GlyphProps['name'];
 
 interface Props {
   name: IconName;
@@ -12,7 +13,7 @@ interface Props {
 
 /** Always decoration: the control or text beside it carries the meaning. */
 export function Icon({ name, size = 22, tone = 'ink' }: Props) {
-  return <MaterialCommunityIcons name={name} size={size} color={colors[tone]} aria-hidden />;
+  return <Glyph name={name} size={size} color={colors[tone]} />;
 }
 
 /** The large round icon that heads a dialog or an empty state. */

@@ -1,17 +1,17 @@
-import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import staticFiles from '@fastify/static';
+import { SCREENS_PATH } from '@pestwork/core';
 import type { FastifyInstance } from 'fastify';
 import type { Settings } from '../settings';
 
-const HASHED_NAME = /[.-][0-9a-f]{32}(@\dx)?\.\w+$/;
+const HASHED_NAME = /[.-][0-9a-f]{32}(@\dx)?\.\w+(\.br|\.gz)?$/;
 
 /** Leaflet fills `{s}` with a subdomain. */
 const tileSource = (mapTileUrl: string) => mapTileUrl.split('/', 3).join('/').replace('{s}', '*');
 
 export async function serveWebApp(
   app: FastifyInstance,
-  { webDir, mapTileUrl }: Pick<Settings, 'webDir' | 'mapTileUrl'>,
+  { webDir, mapTileUrl, mapAttribution }: Pick<Settings, 'webDir' | 'mapTileUrl' | 'mapAttribution'>,
 ) {
   await app.register(helmet, {
     contentSecurityPolicy: {
@@ -35,17 +35,21 @@ export async function serveWebApp(
   });
 
   app.get('/web-settings.json', (_request, reply) =>
-    reply.header('cache-control', 'no-cache').send({ mapTileUrl: mapTileUrl ?? null }),
+    reply
+      .header('cache-control', 'no-cache')
+      .send({ mapTileUrl: mapTileUrl ?? null, tileAttribution: mapAttribution ?? null }),
   );
   if (!webDir) return;
 
-  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
   await app.register(staticFiles, {
     root: webDir,
+    preCompressed: true,
     cacheControl: false,
     setHeaders(response, path) {
       const caching = HASHED_NAME.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache';
       void response.setHeader('cache-control', caching);
+      void response.setHeader('vary', 'accept-encoding');
     },
   });
+  app.get(`/${SCREENS_PATH}/*`, (_request, reply) => reply.sendFile('index.html'));
 }

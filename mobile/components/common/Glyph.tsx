@@ -1,0 +1,9 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+
+export interface GlyphProps {
+  name: keyof typeof MaterialCommunityIcons.glyphMap;
+  size: number;
+  color: string;
+}
+
+export const Glyph = (props: GlyphProps) => <MaterialCommunityIcons {...props} aria-hidden />;

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
-import { HEADINGS, listRows } from '../server/src/import/test-support/lists';
-import { workbookOf } from '../server/src/spreadsheets/test-support/workbooks';
+import { HEADINGS, listRows } from '../server/src/testing/lists';
+import { workbookOf } from '../server/src/testing/workbooks';
 import { createJob, expect, loadParcels, test, uploadWorkbook } from './support';
 import { chooseFile, downloadWorkbook } from './support/files';
 

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { WORKBOOK_TYPE } from '@pestwork/core';
 import type { Locator } from '@playwright/test';
-import { rowsOf } from '../../server/src/spreadsheets/test-support/workbooks';
+import { rowsOf } from '../../server/src/testing/workbooks';
 
 /** Presses a button that opens the file chooser, and chooses a file with this content. */
 export async function chooseFile(button: Locator, buffer: Buffer, name = '필지 목록.xlsx') {

@@ -1,6 +1,8 @@
 import {
+  downloadName,
   endpoints,
   fillPath,
+  formParts,
   Refusal,
   type CallOf,
   type Endpoint,
@@ -13,6 +15,8 @@ import {
 export interface AnyCall {
   body?: unknown;
   query?: Record<string, string>;
+  file?: Uint8Array;
+  form?: object;
   [param: string]: unknown;
 }
 
@@ -31,11 +35,18 @@ export function requestFor(endpoint: Pick<Endpoint, 'method' | 'path'>, call: An
   };
 }
 
+function uploadOf(file: Uint8Array, form?: object) {
+  const body = new FormData();
+  for (const [name, text] of formParts(form)) body.set(name, text);
+  body.set('file', new Blob([new Uint8Array(file)]), 'parcels.xlsx');
+  return body;
+}
+
 type Calls = {
   [Name in EndpointName]: (call?: CallOf<Endpoints[Name]>) => Promise<ReplyOf<Endpoints[Name]>>;
 };
 
-/** Every endpoint as a method, and `send` for uploads and downloads. A refusal is thrown. */
+/** Every endpoint as a method, and `send` for the raw response. A refusal is thrown. */
 export function connect(url: string, token?: string) {
   async function send(endpoint: Pick<Endpoint, 'method' | 'path'>, call: AnyCall = {}) {
     const { path, body, ...request } = requestFor(endpoint, call, token);
@@ -45,10 +56,17 @@ export function connect(url: string, token?: string) {
     throw new Refusal(error.code, { ...error, beside });
   }
 
-  const calls = Object.entries(endpoints).map(([name, endpoint]) => [
+  const calls = Object.entries<Endpoint>(endpoints).map(([name, endpoint]) => [
     name,
     async (call?: AnyCall): Promise<unknown> => {
-      const response = await send(endpoint, call);
+      const response = await send(
+        endpoint,
+        call?.file ? { ...call, body: uploadOf(call.file, call.form) } : call,
+      );
+      if (endpoint.download) {
+        const fileName = downloadName(response.headers.get('content-disposition') ?? '');
+        return { name: fileName, bytes: new Uint8Array(await response.arrayBuffer()) };
+      }
       return response.status === 204 ? undefined : response.json();
     },
   ]);

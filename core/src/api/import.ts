@@ -1,16 +1,38 @@
 import { z } from 'zod';
 import { areaUnits } from '../rules/area';
 import type { Endpoint } from './endpoint';
-import { parcelTexts } from './parcel-details';
+import { parcelTexts, perParcelText } from './parcel-details';
 import { fieldProblems } from './problems';
 
-export const importFields = ['code', ...parcelTexts, 'area', 'lat', 'lng', 'polygon', 'assignee'] as const;
+/** The columns over which an address may be spread, in the order that it is written. */
+export const addressParts = ['province', 'county', 'town', 'village', 'mountain', 'lot', 'subLot'] as const;
+export type AddressPart = (typeof addressParts)[number];
+
+/** `lat` and `lng` may share a column, which then holds both numbers. */
+export const importFields = [
+  'code',
+  ...parcelTexts,
+  ...addressParts,
+  'area',
+  'unit',
+  'lat',
+  'lng',
+  'polygon',
+  'assignee',
+] as const;
 export type ImportField = (typeof importFields)[number];
 
 /** Why a row is refused. Each text follows the name of the field at fault. */
 export const rowProblems = {
   ...fieldProblems,
   duplicate_code: 'is also in row {{otherRow}}, and either row may be the right one',
+  code_moved:
+    'belongs to the parcel at {{other}}, and this row is another place; give each parcel the code that it had',
+  place_taken: 'is new, but its place is that of parcel {{other}}; give each parcel the code that it had',
+  other_table:
+    'is in another table, whose columns differ; import that one with row {{otherRow}} as the header',
+  lot_conflict: 'differs from the lot in the address',
+  mountain_unclear: 'does not say whether the lot is a 산 lot; write 산, or leave it blank',
   new_parcel_incomplete: 'is new to this project, so it needs columns for its area and position',
   digits_lost: 'was stored as a number, so Excel dropped its last digits; enter it again as text',
   became_date: 'was turned into a date by Excel; format the column as text and enter it again',
@@ -20,9 +42,12 @@ export const rowProblems = {
   hidden_row: 'is in a hidden row; show the row to import it',
   ambiguous_number: 'can be read in two ways; use a point for decimals and commas for thousands',
   unknown_unit: 'is not a number in m², pyeong or hectares',
+  unit_in_doubt: 'could be in more than one unit; write its unit after the number or in its heading',
+  position_unreadable: `is not a position such as 35.8035 or 35°48'12.5"N`,
+  outside_korea: 'is outside latitude 33 to 39 and longitude 124 to 132',
   swapped_position: 'has latitude and longitude swapped',
   projected_position: 'is in projected metres or another coordinate system, not in WGS 84 degrees',
-  polygon_unreadable: 'is not a whole WKT POLYGON or MULTIPOLYGON',
+  polygon_unreadable: 'is not a whole WKT POINT, POLYGON or MULTIPOLYGON',
   polygon_open: 'is not closed: each ring must end at its first corner',
   polygon_crosses: 'crosses itself',
   polygon_invalid: 'encloses no area, or has a misplaced hole or part',
@@ -33,11 +58,21 @@ export type RowProblem = keyof typeof rowProblems;
 export const mappingProblems = {
   missing: 'has no column',
   ambiguous: 'could be in column {{columns}}',
-  unit_unknown: 'is in an unknown unit; choose m², pyeong or hectares',
+  unit_unknown: 'has no unit that the file makes clear: areaUnit can be m2, pyeong or ha',
 } as const;
 
 /** What saving would change that the owner may not expect. */
-export const importNotices = ['assignee_changes', 'completed_area_changes', 'position_kept'] as const;
+export const importNotices = [
+  'unit_changes',
+  'area_disagrees',
+  'similar_code',
+  'same_place',
+  'assignee_changes',
+  'completed_area_changes',
+  'position_kept',
+] as const;
+
+export const MOST_CHANGES_LISTED = 1000;
 
 const keysOf = <Key extends string>(record: Record<Key, unknown>) => Object.keys(record) as Key[];
 
@@ -70,6 +105,7 @@ const rowErrorSchema = z.object({
   value: z.string().describe('The start of the cell at fault'),
   limit: z.number().optional(),
   otherRow: z.number().optional(),
+  other: z.string().optional().describe('The saved parcel that the row clashes with'),
 });
 export type RowError = z.infer<typeof rowErrorSchema>;
 
@@ -94,7 +130,7 @@ const previewSchema = z.object({
       z.object({
         row: z.number(),
         code: z.string(),
-        address: z.string().optional(),
+        ...perParcelText(() => z.string().optional()),
         areaM2: z.number().optional(),
       }),
     )
@@ -102,23 +138,36 @@ const previewSchema = z.object({
 });
 export type ImportPreview = z.infer<typeof previewSchema>;
 
+const aboutRow = z.object({ row: z.number(), parcelCode: z.string(), title: z.string() });
+const shownValue = z.union([z.string(), z.number()]).nullable();
+
 export const importResultSchema = z.object({
   preview: previewSchema,
   mapping: importMappingSchema,
   mappingProblems: z.array(mappingProblemSchema).describe('While there are any, no row is checked or saved'),
   errors: z.array(rowErrorSchema).describe('One for each refused row'),
-  notices: z.array(z.object({ kind: z.enum(importNotices), row: z.number(), parcelCode: z.string() })),
+  notices: z.array(aboutRow.extend({ kind: z.enum(importNotices), otherCode: z.string().optional() })),
+  changes: z
+    .array(
+      aboutRow.extend({ values: z.array(z.object({ field: fieldName, from: shownValue, to: shownValue })) }),
+    )
+    .describe(`Old and new values of the first ${MOST_CHANGES_LISTED} parcels that change`),
   created: z.number(),
-  updated: z.number(),
+  updated: z.number().describe('Valid rows whose code is already in the project'),
+  changed: z.number().describe('Those of them that differ from their parcel'),
+  totalAreaM2: z.number().describe('Of the valid rows'),
   skipped: z.number().describe('Title, blank, note and total rows'),
 });
 export type ImportResult = z.infer<typeof importResultSchema>;
+export type ImportChange = ImportResult['changes'][number];
 export type ImportNotice = ImportResult['notices'][number];
 
-/** Fields that still need a column. A list that only updates known parcels needs just their codes. */
+/** Fields that still need a column. A list that only updates known parcels needs just their codes or addresses. */
 export function unmappedFields(columns: ImportMapping['columns'], addsParcels: boolean): ImportField[] {
   const needsPoint = columns.lat ?? columns.lng ?? (addsParcels && !columns.polygon);
-  const needed: ImportField[] = ['code'];
+  const hasAddress = columns.address ?? (columns.lot && (columns.village ?? columns.town));
+  const needed: ImportField[] = hasAddress ? [] : ['code'];
+  if (columns.subLot) needed.push('lot');
   if (addsParcels) needed.push('area');
   if (needsPoint) needed.push('lat', 'lng');
   return needed.filter((field) => !columns[field]);

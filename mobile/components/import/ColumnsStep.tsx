@@ -1,15 +1,44 @@
-import { areaUnits, importFields, unmappedFields, type ImportField } from '@pestwork/core';
+import { addressParts, areaUnits, importFields, unmappedFields, type ImportField } from '@pestwork/core';
 import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FieldFrame, Notice, PillChoice, SelectField, Text } from '@/components/common';
+import { Button, FieldFrame, Notice, PillChoice, SelectField, Text } from '@/components/common';
 import { StepFrame } from './StepFrame';
 import type { StepProps } from './use-import';
+
+/** Few lists have these, so they are offered only when found or asked for. */
+const rareFields: readonly ImportField[] = [...addressParts, 'unit'];
+
+/** A list can be keyed by its addresses, and can have both numbers of a position in one cell. */
+const mayShareColumn: readonly (readonly ImportField[])[] = [
+  ['code', 'address'],
+  ['lat', 'lng'],
+];
+
+/** The area leads, so that its unit is in view. An address's parts follow the address. */
+const shownOrder = [
+  ...new Set<ImportField>([
+    'area',
+    'unit',
+    'code',
+    'address',
+    ...addressParts,
+    'lat',
+    'lng',
+    'polygon',
+    ...importFields,
+  ]),
+];
 
 export function ColumnsStep({ flow, result, mapping, isFirstList }: StepProps & { isFirstList: boolean }) {
   const { t } = useTranslation();
   const { preview, mappingProblems } = result;
   const [showsErrors, setShowsErrors] = useState(false);
   const { columns, areaUnit } = mapping;
+  const [hidden, setHidden] = useState(() =>
+    rareFields.filter(
+      (field) => !columns[field] && !mappingProblems.some((problem) => problem.field === field),
+    ),
+  );
 
   const options = [
     { value: undefined, label: t('import.unmapped') },
@@ -27,17 +56,15 @@ export function ColumnsStep({ flow, result, mapping, isFirstList }: StepProps & 
 
   function errorOf(field: ImportField) {
     if (unmappedFields(columns, isFirstList).includes(field)) return t('import.columnNeeded');
+    const sharers = mayShareColumn.find((pair) => pair.includes(field)) ?? [field];
     const twin = importFields.find(
-      (other) => other !== field && columns[field] && columns[other] === columns[field],
+      (other) => !sharers.includes(other) && columns[field] && columns[other] === columns[field],
     );
-    // A list with no codes can be keyed by its addresses.
-    const isKeyedByAddress = [field, twin].includes('code') && [field, twin].includes('address');
-    return twin && !isKeyedByAddress
-      ? t('import.columnTaken', { field: t(`import.fields.${twin}`) })
-      : undefined;
+    return twin && t('import.columnTaken', { field: t(`import.fields.${twin}`) });
   }
 
   function hintOf(field: ImportField) {
+    if (field === 'code' && !columns.code) return t('import.addressIsCode');
     const index = preview.columns.findIndex(({ letter }) => letter === columns[field]);
     const example = preview.rows.map(({ cells }) => cells[index]).find(Boolean);
     return example && t('import.example', { example });
@@ -62,28 +89,33 @@ export function ColumnsStep({ flow, result, mapping, isFirstList }: StepProps & 
           message={t('import.ambiguous', { field: t(`import.fields.${field}`), columns: letters.join(', ') })}
         />
       ))}
-      {importFields.map((field) => (
-        <Fragment key={field}>
-          <SelectField
-            label={t(`import.fields.${field}`)}
-            options={options}
-            value={columns[field]}
-            onChange={(letter) => choose(field, letter)}
-            hint={hintOf(field)}
-            error={showsErrors ? errorOf(field) : undefined}
-          />
-          {field === 'area' && !!columns.area && (
-            <FieldFrame label={t('import.unit')} error={needsUnit ? t('import.unitNeeded') : undefined}>
-              <PillChoice
-                label={t('import.unit')}
-                options={areaUnits.map((unit) => ({ value: unit, label: t(`import.units.${unit}`) }))}
-                value={areaUnit}
-                onChange={(unit) => flow.choose({ ...mapping, areaUnit: unit })}
-              />
-            </FieldFrame>
-          )}
-        </Fragment>
-      ))}
+      {shownOrder
+        .filter((field) => !hidden.includes(field))
+        .map((field) => (
+          <Fragment key={field}>
+            <SelectField
+              label={t(`import.fields.${field}`)}
+              options={options}
+              value={columns[field]}
+              onChange={(letter) => choose(field, letter)}
+              hint={hintOf(field)}
+              error={showsErrors ? errorOf(field) : undefined}
+            />
+            {field === 'area' && !!columns.area && (
+              <FieldFrame label={t('import.unit')} error={needsUnit ? t('import.unitNeeded') : undefined}>
+                <PillChoice
+                  label={t('import.unit')}
+                  options={areaUnits.map((unit) => ({ value: unit, label: t(`import.units.${unit}`) }))}
+                  value={areaUnit}
+                  onChange={(unit) => flow.choose({ ...mapping, areaUnit: unit })}
+                />
+              </FieldFrame>
+            )}
+          </Fragment>
+        ))}
+      {hidden.length > 0 && (
+        <Button variant="link" label={t('import.moreColumns')} onPress={() => setHidden([])} />
+      )}
     </StepFrame>
   );
 }

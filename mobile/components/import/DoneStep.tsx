@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button, EmptyState } from '@/components/common';
-import { Counts, RefusedRows } from './Findings';
+import { Counts, RowFindings } from './Findings';
 import { StepFrame } from './StepFrame';
 import type { StepProps } from './use-import';
 
@@ -15,7 +15,7 @@ export function DoneStep({ flow, result }: StepProps) {
       next={{ label: t('common.done'), onPress: () => navigation.goBack() }}
       layout="fill"
     >
-      <RefusedRows
+      <RowFindings
         errors={result.errors}
         above={
           <>

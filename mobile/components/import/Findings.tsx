@@ -1,10 +1,11 @@
-import { groupBy, importNotices, type ImportResult, type RowError } from '@pestwork/core';
+import { groupBy, importNotices, type ImportChange, type ImportResult, type RowError } from '@pestwork/core';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, Notice, SectionTitle, Text } from '@/components/common';
 import { useFormat } from '@/i18n/use-format';
+import { ChangedRow } from './ChangedRow';
 
 const MOST_NAMED = 10;
 
@@ -38,6 +39,11 @@ export function Counts({ result }: { result: ImportResult }) {
           );
         })}
       </View>
+      {result.totalAreaM2 > 0 && (
+        <Text bold className="text-center">
+          {t('import.totalArea', { area: format.areaWithPyeong(result.totalAreaM2) })}
+        </Text>
+      )}
       {result.skipped > 0 && (
         <Text variant="label" tone="secondary" className="text-center">
           {t('import.skipped', { count: result.skipped })}
@@ -51,7 +57,9 @@ export function Warnings({ result }: { result: ImportResult }) {
   const { t } = useTranslation();
   const byKind = groupBy(result.notices, ({ kind }) => kind);
   return importNotices.map((kind) => {
-    const codes = byKind.get(kind)?.map(({ parcelCode }) => parcelCode);
+    const codes = byKind
+      .get(kind)
+      ?.map(({ title, parcelCode, otherCode }) => (otherCode ? `${parcelCode} (${otherCode})` : title));
     if (!codes) return null;
     const parcels = t('common.parcels', { count: codes.length });
     return (
@@ -64,9 +72,14 @@ export function Warnings({ result }: { result: ImportResult }) {
   });
 }
 
-function RefusedRow({ error: { row, field, value, code, limit, otherRow } }: { error: RowError }) {
+function RefusedRow({ error: { row, field, value, code, limit, otherRow, other } }: { error: RowError }) {
   const { t } = useTranslation();
-  const cause = t([`import.problems.${code}`, `problems.${code}`], { limit, otherRow, defaultValue: code });
+  const cause = t([`import.problems.${code}`, `problems.${code}`], {
+    limit,
+    otherRow,
+    other,
+    defaultValue: code,
+  });
   return (
     <View className="mt-2 gap-0.5 rounded-xl bg-danger-tint p-3">
       <Text bold numberOfLines={2}>
@@ -82,26 +95,41 @@ function RefusedRow({ error: { row, field, value, code, limit, otherRow } }: { e
 
 interface Props {
   errors: RowError[];
+  changes?: ImportChange[];
+  /** How many parcels change, which may be more than are listed. */
+  changed?: number;
   above: ReactElement;
   below?: ReactElement;
 }
 
-/** Every refused row, which may be thousands, between a step's other content. */
-export function RefusedRows({ errors, above, below }: Props) {
+/** Every refused row and every change, which may be thousands, between a step's other content. */
+export function RowFindings({ errors, changes = [], changed = 0, above, below }: Props) {
   const { t } = useTranslation();
+  const changesTitle =
+    changed > changes.length ? t('import.firstChanges', { listed: changes.length }) : t('import.changes');
+  const items = [
+    ...(errors.length > 0 ? [{ heading: t('import.refusedRows'), count: errors.length }, ...errors] : []),
+    ...(changed > 0 ? [{ heading: changesTitle, count: changed }, ...changes] : []),
+  ];
+
+  function renderItem({ item }: { item: (typeof items)[number] }) {
+    if ('values' in item) return <ChangedRow change={item} />;
+    if ('row' in item) return <RefusedRow error={item} />;
+    return (
+      <View className="pt-4">
+        <SectionTitle title={item.heading} count={item.count} />
+      </View>
+    );
+  }
+
   return (
     <FlashList
       tabIndex={0}
-      data={errors}
-      keyExtractor={({ row }) => String(row)}
-      renderItem={({ item }) => <RefusedRow error={item} />}
+      data={items}
+      keyExtractor={(item) => ('row' in item ? String(item.row) : item.heading)}
+      renderItem={renderItem}
       contentContainerStyle={{ padding: 16, paddingTop: 8 }}
-      ListHeaderComponent={
-        <View className="gap-4">
-          {above}
-          {errors.length > 0 && <SectionTitle title={t('import.refusedRows')} count={errors.length} />}
-        </View>
-      }
+      ListHeaderComponent={<View className="gap-4">{above}</View>}
       ListFooterComponent={below}
     />
   );

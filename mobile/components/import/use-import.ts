@@ -5,6 +5,7 @@ import { useServerCall } from '@/hooks/use-server';
 import { useShareWorkbook } from '@/hooks/use-workbooks';
 import type { PickedFile } from '@/services/api/api-client';
 import { pickFile } from '@/services/files/pick-file';
+import { useRememberedChoice } from './use-remembered-choice';
 
 export const importSteps = ['file', 'preview', 'columns', 'check', 'done'] as const;
 export type ImportStep = (typeof importSteps)[number];
@@ -17,6 +18,7 @@ export function useImport(projectId: string) {
   const attempts = [picking, upload, template];
   const isBusy = attempts.some((attempt) => attempt.isBusy);
 
+  const { remember, recall } = useRememberedChoice();
   const [step, setStep] = useState<ImportStep>('file');
   // `mapping` holds the user's choices, which outlive going back a step.
   const [list, setList] = useState<{ file: PickedFile; result: ImportResult; mapping: ImportMapping }>();
@@ -30,7 +32,9 @@ export function useImport(projectId: string) {
     clearFailures();
     const sent = await upload.send({ projectId, file, form: { mapping, commit: next === 'done' } });
     if (!sent.ok) return;
-    setList({ file, result: sent.value, mapping: sent.value.mapping });
+    const result = sent.value;
+    if (next === 'check') void remember(result, result.mapping);
+    setList({ file, result, mapping: { ...result.mapping, ...(next === 'preview' && recall(result)) } });
     setStep(next);
   }
 

@@ -1,7 +1,7 @@
 import { limits } from '@pestwork/core';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { insertRows } from '../database/bulk';
-import { firstSheetOf, rowsOf } from '../spreadsheets/test-support/workbooks';
+import { firstSheetOf, rowsOf } from '../testing/workbooks';
 import { databaseKinds } from '../testing/databases';
 import { openTestServer } from '../testing/test-server';
 

@@ -6,10 +6,11 @@ import { takeTurn } from '../http/take-turn';
 import { findProject } from '../projects/queries';
 import { writeProject } from '../ledger/project-write';
 import { sendWorkbook, type WorkbookFile } from '../spreadsheets/send-workbook';
-import { ROWS_PER_BATCH, writeTable } from '../spreadsheets/write-table';
+import { ROWS_PER_BATCH, tableSheet, writeWorkbook } from '../spreadsheets/write-table';
 import { historyColumns } from './export-columns';
 import { logAction } from '../ledger/log';
 import { findEntrySpan, readShownEntries } from './queries';
+import { readTeamNames } from './team-names';
 
 async function exportHistory(context: ProjectContext, filter: HistoryFilter): Promise<WorkbookFile> {
   const { database, projectId } = context;
@@ -17,11 +18,13 @@ async function exportHistory(context: ProjectContext, filter: HistoryFilter): Pr
   if (count > limits.exportRows) throw new Refusal('export_too_large');
 
   const span = { first: first ?? 1, last: last ?? 0, batchSize: ROWS_PER_BATCH };
-  const content = await writeTable({
-    sheetName: '작업 이력 History',
-    columns: historyColumns,
-    batches: readShownEntries(database.read, projectId, filter, span),
-  });
+  const content = await writeWorkbook(
+    tableSheet({
+      name: '작업 이력 History',
+      columns: historyColumns(await readTeamNames(database.read, projectId)),
+      batches: () => readShownEntries(database.read, projectId, filter, span),
+    }),
+  );
 
   const project = await writeProject(context, async (write) => {
     await logAction(write, 'export', { count });

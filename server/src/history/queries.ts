@@ -5,6 +5,7 @@ import type { LogRow } from '../ledger/queries';
 
 const shownColumns = [
   'action',
+  'userId',
   'parcelCode',
   'fromStatus',
   'toStatus',
@@ -20,7 +21,7 @@ const shownColumns = [
   'serverTime',
   'timeAdjusted',
 ] as const;
-const idColumns = ['id', 'projectId', 'userId', 'parcelId'] as const;
+const idColumns = ['id', 'projectId', 'parcelId'] as const;
 
 const ofEntry = <Column extends keyof LogRow>(columns: readonly Column[]) =>
   columns.map((column) => `entry.${column}` as const);

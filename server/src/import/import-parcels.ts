@@ -1,16 +1,25 @@
-import { limits, mappingProblems, Refusal, type ImportResult, type MappingProblem } from '@pestwork/core';
-import { insertRows, updateParcelRows } from '../database/bulk';
+import {
+  fromHundredths,
+  limits,
+  mappingProblems,
+  Refusal,
+  type ImportResult,
+  type MappingProblem,
+} from '@pestwork/core';
+import type { ProjectContext } from '../access/context';
+import { selectMembers } from '../access/member-queries';
+import { insertRows, updateRows } from '../database/bulk';
 import type { Sql } from '../database/sql';
 import { logAction } from '../ledger/log';
-import type { ProjectContext } from '../access/context';
+import { addToProject, type ProjectWrite } from '../ledger/project-write';
+import { claimStorage, parcelBytes, requireStorage } from '../limits/quota';
 import { countParcels } from '../parcels/queries';
-import { ownFields, pendingFields, type ParcelRow } from '../parcels/rows';
-import { writeProject, type ProjectWrite } from '../ledger/project-write';
-import { selectMembers } from '../access/member-queries';
-import { planImport, type ImportPlan } from './plan';
-import { selectByCodes, selectChangesSince } from './queries';
+import { ownFields, pendingFields } from '../parcels/rows';
+import { ImportPlan, type ProjectState } from './plan';
+import { indexPaddies, selectByCodes, selectChangesSince } from './queries';
 import type { ParcelList } from './reading/read-list';
 import { fieldLabels } from './reading/row-fault';
+import { importedColumns } from './revise';
 
 function incompleteMapping(problems: MappingProblem[]) {
   const causes = problems.map(
@@ -20,34 +29,42 @@ function incompleteMapping(problems: MappingProblem[]) {
   return new Refusal('mapping_incomplete', { message: `${causes.join(' ')} Say which in the mapping.` });
 }
 
-/** A plan, with the rows and members that it rests on. */
-interface Draft {
-  plan: ImportPlan;
-  known: ParcelRow[];
-  members: Parameters<typeof planImport>[2];
-}
-
-async function draftPlan({ database, projectId }: ProjectContext, { parcels }: ParcelList): Promise<Draft> {
-  const known = await selectByCodes(
-    database.read,
+async function readProjectState(db: Sql, projectId: string, { parcels }: ParcelList): Promise<ProjectState> {
+  const rows = await selectByCodes(
+    db,
     projectId,
     parcels.map(({ code }) => code),
   );
-  const members = await selectMembers(database.read, { projectId });
-  return { known, members, plan: planImport(parcels, known, members) };
+  return {
+    known: new Map(rows.map((row) => [row.code, row])),
+    paddies: await indexPaddies(db, projectId),
+    members: await selectMembers(db, { projectId }),
+  };
 }
 
-/** Plans again only if the team, or a parcel of the list, has changed since change `since`. */
-async function confirmPlan({ tx, projectId }: ProjectWrite, list: ParcelList, draft: Draft, since: number) {
+/** The state as it is now, if the team or the details of a listed parcel have changed since change `since`. */
+async function stateIfMoved(
+  { tx, projectId }: ProjectWrite,
+  list: ParcelList,
+  state: ProjectState,
+  since: number,
+) {
   const { changed, ids } = await selectChangesSince(tx, projectId, since);
   const members = await selectMembers(tx, { projectId });
-  const codes = new Set(changed.map(({ code }) => code));
-  const unchanged = draft.known.filter(({ id }) => !ids.has(id));
-  const stillHolds =
-    unchanged.length === draft.known.length &&
-    !list.parcels.some(({ code }) => codes.has(code)) &&
-    String(members.map(({ userId }) => userId)) === String(draft.members.map(({ userId }) => userId));
-  return stillHolds ? draft.plan : planImport(list.parcels, unchanged.concat(changed), members);
+  const known = new Map([...state.known].filter(([, { id }]) => !ids.has(id)));
+  for (const row of changed) known.set(row.code, row);
+
+  const holds = ({ code }: { code: string }) => {
+    const [before, now] = [state.known.get(code), known.get(code)];
+    return (
+      before === now ||
+      (['id', ...importedColumns] as const).every((column) => before?.[column] === now?.[column])
+    );
+  };
+  const [teamBefore, teamNow] = [state.members, members].map((team) =>
+    team.map(({ userId }) => userId).join(),
+  );
+  return teamBefore === teamNow && list.parcels.every(holds) ? undefined : { ...state, known, members };
 }
 
 async function requireRoom(db: Sql, projectId: string, { additions }: ImportPlan) {
@@ -55,54 +72,62 @@ async function requireRoom(db: Sql, projectId: string, { additions }: ImportPlan
   if (parcelCount > limits.parcelsPerProject) throw new Refusal('project_full');
 }
 
-async function save(write: ProjectWrite, { additions, revisions, revisedColumns, updated }: ImportPlan) {
-  const { tx, changeNumber } = write;
-  await insertRows(tx, 'parcels', ownFields(additions), pendingFields(write));
-  await updateParcelRows(
-    tx,
-    [...revisedColumns, 'changeNumber'],
-    revisions.map((row) => ({ ...row, changeNumber })),
-  );
-  const count = additions.length + updated;
-  if (count > 0) await logAction(write, 'import', { count });
+const addedBytes = ({ additions, revisions }: ImportPlan) =>
+  parcelBytes([...additions, ...revisions.map(({ after }) => after)]) -
+  parcelBytes(revisions.map(({ before }) => before));
+
+async function save(write: ProjectWrite, plan: ImportPlan, newRows: ReturnType<typeof ownFields>) {
+  const { tx, projectId, changeNumber } = write;
+  await requireRoom(tx, projectId, plan);
+  await claimStorage(write, addedBytes(plan));
+  await insertRows(tx, 'parcels', newRows, pendingFields(write));
+  const revised = plan.revisions.map(({ after }) => Object.assign(after, { changeNumber }));
+  await updateRows(tx, 'parcels', [...plan.revisedColumns, 'changeNumber'], revised);
 }
 
 function resultOf({ parcels, preview, errors, ...list }: ParcelList, plan: ImportPlan): ImportResult {
-  const refusedRows = new Set(plan.errors.map(({ row }) => row));
+  const refusedRows = new Set(plan.findings.errors.map(({ row }) => row));
   const shown = parcels.filter(({ row }) => !refusedRows.has(row)).slice(0, limits.importPreviewRows);
   return {
     ...list,
-    preview: {
-      ...preview,
-      parcels: shown.map(({ row, code, address, areaM2 }) => ({ row, code, address, areaM2 })),
-    },
-    errors: [...errors, ...plan.errors].sort((a, b) => a.row - b.row),
-    notices: plan.notices,
+    ...plan.findings,
+    preview: { ...preview, parcels: shown.map(({ position, assigneeEmail, ...details }) => details) },
+    errors: [...errors, ...plan.findings.errors].sort((a, b) => a.row - b.row),
     created: plan.additions.length,
     updated: plan.updated,
+    changed: plan.revisions.length,
+    totalAreaM2: fromHundredths(plan.totalHundredths),
   };
 }
 
 /** Says what the list would do, and with `commit` does it, in one transaction. */
 export async function importParcels(context: ProjectContext, list: ParcelList, commit: boolean) {
-  const { database, projectId, latestChange } = context;
+  const { database, projectId, latestChange, user } = context;
   if (commit && list.mappingProblems.length > 0) throw incompleteMapping(list.mappingProblems);
   // Planned before the lock is taken, so that the crew's status changes wait only for the writing.
-  const draft = await draftPlan(context, list);
+  const state = await readProjectState(database.read, projectId, list);
+  const draft = await ImportPlan.of(list.parcels, state);
   if (!commit) {
-    await requireRoom(database.read, projectId, draft.plan);
-    return resultOf(list, draft.plan);
+    await requireRoom(database.read, projectId, draft);
+    await requireStorage(database.read, user.id, addedBytes(draft));
+    return resultOf(list, draft);
   }
 
-  const saved = await writeProject(
+  const draftRows = ownFields(draft.additions);
+  const saved = await addToProject(
     context,
     async (write) => {
-      const plan = await confirmPlan(write, list, draft, latestChange);
-      await requireRoom(write.tx, projectId, plan);
-      await save(write, plan);
+      const moved = await stateIfMoved(write, list, state, latestChange);
+      const plan = moved ? await ImportPlan.of(list.parcels, moved) : draft;
+      await save(write, plan, moved ? ownFields(plan.additions) : draftRows);
       return plan;
     },
-    { long: true },
+    async (write, plan) => {
+      const { additions, revisions, updated } = plan;
+      if (additions.length + revisions.length > 0)
+        await logAction(write, 'import', { count: additions.length + updated });
+      return plan;
+    },
   );
   return resultOf(list, saved);
 }

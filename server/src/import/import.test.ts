@@ -1,12 +1,12 @@
 import { limits } from '@pestwork/core';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
-import { firstSheetOf, workbookOf } from '../spreadsheets/test-support/workbooks';
+import { firstSheetOf, workbookOf } from '../testing/workbooks';
 import { databaseKinds } from '../testing/databases';
 import { openTestServer } from '../testing/test-server';
 import { importParcels } from './import-parcels';
 import { readList } from './reading/read-list';
-import { HEADINGS, listRows, polygonList } from './test-support/lists';
-import { upload } from './test-support/upload';
+import { HEADINGS, listRows, polygonList } from '../testing/lists';
+import { upload } from '../testing/upload';
 
 describe.each(databaseKinds)('import on %s', { timeout: 60_000 }, (kind) => {
   let server, owner, pilot, projectId;
@@ -172,9 +172,9 @@ describe.each(databaseKinds)('import on %s', { timeout: 60_000 }, (kind) => {
     expect(sheet.getColumn(1).numFmt).toBe('@');
     sheet.addRow([...rows[0], null, pilot.email]);
     const { mapping, created } = await send(Buffer.from(await sheet.workbook.xlsx.writeBuffer()));
-    expect([created, Object.values(mapping.columns).join(''), mapping.areaUnit]).toEqual([
+    expect([created, Object.values(mapping.columns).sort().join(''), mapping.areaUnit]).toEqual([
       1,
-      'ABCDEFG',
+      'ABCDEFGHIJ',
       'm2',
     ]);
   });
@@ -185,7 +185,9 @@ describe.each(databaseKinds)('import on %s', { timeout: 60_000 }, (kind) => {
       code: 'file_too_large',
     });
     await expect(send(Buffer.from('code,area\n'))).rejects.toMatchObject({ code: 'file_is_csv' });
-    await expect(send([HEADINGS.with(0, '지번'), ...rows])).rejects.toThrow('Parcel code has no column');
+    await expect(send([HEADINGS.with(0, '지번').with(1, '작물'), ...rows])).rejects.toThrow(
+      'Parcel code has no column',
+    );
     await expect(send(list, { mapping: { columns: { code: 1 } } })).rejects.toThrow('mapping.columns.code');
     await expect(send(list, { mapping: { sheet: '없음' } })).rejects.toThrow('no filled sheet "없음"');
     const cutOff = {

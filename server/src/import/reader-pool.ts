@@ -1,7 +1,6 @@
 import { fork, type ChildProcess } from 'node:child_process';
 import { extname } from 'node:path';
 import { Refusal, type MappingChoice, type RefusalCode } from '@pestwork/core';
-import pLimit from 'p-limit';
 import type { ParcelList } from './reading/read-list';
 
 export interface ReaderRequest {
@@ -11,7 +10,7 @@ export interface ReaderRequest {
 export type ReaderReply =
   { list: ParcelList } | { refusal: RefusalCode; message: string } | { error: unknown };
 
-const defaultCaps = { readers: 2, waiting: 20, seconds: 20, heapMb: 512 };
+const defaultCaps = { seconds: 20, heapMb: 512 };
 
 /** One import sends its file three times (preview, check, save), so a reader is kept for a while. */
 const IDLE_MS = 60_000;
@@ -42,10 +41,9 @@ function ask(reader: ChildProcess, request: ReaderRequest, seconds: number) {
   });
 }
 
-/** Reads lists in child processes, a few at a time, so that no file can stall or end the server. */
+/** Reads lists in child processes, so that no file can stall or end the server. */
 export function createReaderPool(overrides: Partial<typeof defaultCaps> = {}) {
   const caps = { ...defaultCaps, ...overrides };
-  const inTurn = pLimit(caps.readers);
   const running = new Set<ChildProcess>();
   const idle = new Map<ChildProcess, NodeJS.Timeout>();
 
@@ -65,20 +63,17 @@ export function createReaderPool(overrides: Partial<typeof defaultCaps> = {}) {
     return reader.on('exit', () => running.delete(wake(reader)));
   }
 
-  async function readInTurn(request: ReaderRequest) {
+  async function read(file: Buffer, choice: MappingChoice): Promise<ParcelList> {
     const [waiting] = idle.keys();
     const reader = waiting ? wake(waiting) : start();
-    const reply = await ask(reader, request, caps.seconds);
+    const reply = await ask(reader, { file, choice }, caps.seconds);
     idle.set(reader, setTimeout(() => wake(reader).kill(), IDLE_MS).unref());
     if ('list' in reply) return reply.list;
     throw 'refusal' in reply ? new Refusal(reply.refusal, { message: reply.message }) : reply.error;
   }
 
   return {
-    async read(file: Buffer, choice: MappingChoice): Promise<ParcelList> {
-      if (inTurn.pendingCount >= caps.waiting) throw new Refusal('too_many_tries');
-      return inTurn(readInTurn, { file, choice });
-    },
+    read,
     close() {
       for (const reader of running) wake(reader).kill();
     },

@@ -1,7 +1,8 @@
 import multipart from '@fastify/multipart';
-import { importEndpoints, limits } from '@pestwork/core';
+import { endpoints, limits } from '@pestwork/core';
 import type { FastifyInstance } from 'fastify';
 import { route } from '../http/route';
+import { takeTurn } from '../http/take-turn';
 import { sendWorkbook } from '../spreadsheets/send-workbook';
 import { importParcels } from './import-parcels';
 import { createReaderPool } from './reader-pool';
@@ -15,11 +16,15 @@ export async function importRoutes(app: FastifyInstance) {
   const readers = createReaderPool();
   app.addHook('onClose', () => readers.close());
 
-  route(app, importEndpoints.importParcels, async (context, { request }) => {
-    const { file, mapping, commit } = await readUpload(request);
-    return importParcels(context, await readers.read(file, mapping), commit);
-  });
-  route(app, importEndpoints.readImportTemplate, async (_, { reply }) =>
+  route(app, endpoints.importParcels, (context, { request }) =>
+    takeTurn(
+      context,
+      request,
+      async ({ file, mapping, commit }) => importParcels(context, await readers.read(file, mapping), commit),
+      () => readUpload(request),
+    ),
+  );
+  route(app, endpoints.readImportTemplate, async (_, { reply }) =>
     sendWorkbook(reply, await importTemplate()),
   );
 }

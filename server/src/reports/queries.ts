@@ -1,5 +1,5 @@
-import { dayEnd, dayStart, type ReportPeriod } from '@pestwork/core';
-import { sql } from 'kysely';
+import { dayEnd, dayStart, toHundredths, type ReportLine, type ReportPeriod } from '@pestwork/core';
+import { insertRows } from '../database/bulk';
 import type { Sql } from '../database/sql';
 import type { Tables } from '../database/tables';
 import { areaInM2 } from '../parcels/rows';
@@ -26,8 +26,7 @@ export const findWorkSpan = (db: Sql, projectId: string) =>
 
 export const selectLines = (db: Sql, projectId: string, period: ReportPeriod) =>
   completedIn(db, projectId, period)
-    .leftJoin('users', 'users.id', 'parcels.completedBy')
-    .select(['code', 'address', areaInM2, 'completedAt', 'aircraftId', 'displayName as workerName'])
+    .select(['code', 'address', areaInM2, 'completedAt', 'aircraftId', 'completedBy'])
     .orderBy('completedAt')
     .orderBy('code')
     .$narrowType<{ completedAt: string }>()
@@ -45,22 +44,23 @@ export async function countUndecided(db: Sql, projectId: string) {
 }
 
 /** Copies the rows, so that later changes to the parcels leave the report as it was filed. */
-export async function insertReport(tx: Sql, report: ReportRecord) {
+export async function insertReport(
+  tx: Sql,
+  report: ReportRecord,
+  lines: readonly (ReportLine & { completedBy: string | null })[],
+) {
   await tx.insertInto('reports').values(report).execute();
-  const copied = ['completedAt', 'code', 'address', 'areaHundredths'] as const;
-  const rows = completedIn(tx, report.projectId, report)
-    .leftJoin('users', 'users.id', 'parcels.completedBy')
-    .select((eb) => [
-      eb.val(report.id).as('reportId'),
-      sql`row_number() over (order by "completedAt", code)`.as('position'),
-      eb.fn.coalesce('aircraftId', eb.val(report.aircraftId)).as('aircraftId'),
-    ])
-    .select([...copied, 'completedBy', 'displayName']);
-  await tx
-    .insertInto('reportRows')
-    .columns(['reportId', 'position', 'aircraftId', ...copied, 'sprayerId', 'sprayerName'])
-    .expression(rows)
-    .execute();
+  const rows = lines.map(({ code, address, completedAt, ...line }, index) => ({
+    position: index + 1,
+    code,
+    address,
+    completedAt,
+    areaHundredths: toHundredths(line.areaM2),
+    sprayerId: line.completedBy,
+    sprayerName: line.workerName,
+    aircraftId: line.aircraftId ?? report.aircraftId,
+  }));
+  await insertRows(tx, 'reportRows', rows, { reportId: report.id });
 }
 
 export const selectReports = (db: Sql, projectId: string) =>

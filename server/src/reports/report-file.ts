@@ -5,17 +5,17 @@ import type { WorkbookFile } from '../spreadsheets/send-workbook';
 import {
   aligned,
   bodyStyle,
-  DELETED_ACCOUNT,
   headingStyle,
   heightFor,
   literal,
+  numberFormats,
   type CellValue,
 } from '../spreadsheets/cells';
-import { ROWS_PER_BATCH, writeTable, type TableColumn } from '../spreadsheets/write-table';
+import { DELETED_ACCOUNT, TOTAL } from '../spreadsheets/labels';
+import { ROWS_PER_BATCH, tableSheet, writeWorkbook, type TableColumn } from '../spreadsheets/write-table';
 import { findReport, readReportRows, type ReportRecord, type ReportRow } from './queries';
 
-const DAY = 'yyyy-mm-dd';
-const AMOUNT = '#,##0.00';
+const { day: DAY, amount: AMOUNT } = numberFormats;
 
 const dayCell = (instant: string) => new Date(koreanDay(instant));
 
@@ -118,15 +118,15 @@ export async function reportFile({ database }: ProjectContext, reportId: string)
   const report = await findReport(database.read, reportId);
   if (!report) throw new Refusal('not_found');
   const area = report.totalAreaHundredths;
-  const content = await writeTable({
-    sheetName: '방제 실적 Report',
+  const sheet = tableSheet({
+    name: '방제 실적 Report',
     columns: columnsOf(report),
-    batches: readReportRows(database.read, report, ROWS_PER_BATCH),
+    batches: () => readReportRows(database.read, report, ROWS_PER_BATCH),
     above: (sheet) => addHeaderBlock(sheet, report),
-    total: [null, '합계 Total', null, null, null, fromHundredths(area), null, null, litresOn(area, report)],
+    total: [null, TOTAL, null, null, null, fromHundredths(area), null, null, litresOn(area, report)],
   });
   return {
     nameParts: [report.projectName, '방제실적', 'report', report.periodStart, report.periodEnd],
-    content,
+    content: await writeWorkbook(sheet),
   };
 }

@@ -1,5 +1,5 @@
 import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
-import { firstSheetOf, rowsOf } from '../spreadsheets/test-support/workbooks';
+import { firstSheetOf, rowsOf } from '../testing/workbooks';
 import { databaseKinds } from '../testing/databases';
 import { openTestServer } from '../testing/test-server';
 

@@ -16,6 +16,7 @@ import {
 } from '@pestwork/core';
 import type { ProjectContext } from '../access/context';
 import type { Sql } from '../database/sql';
+import { readTeamNames } from '../history/team-names';
 import { logAction } from '../ledger/log';
 import { writeProject } from '../ledger/project-write';
 import { claimStorage, recordBytes } from '../limits/quota';
@@ -38,7 +39,11 @@ export const listReports = async ({ database, projectId }: ProjectContext) =>
 
 /** The summary and the report both come from here, so equal fingerprints mean equal rows. */
 async function readWork(db: Sql, projectId: string, period: ReportPeriod) {
-  const lines = await selectLines(db, projectId, period);
+  const rows = await selectLines(db, projectId, period);
+  const names = await readTeamNames(db, projectId);
+  const lines = rows.map((row) =>
+    Object.assign(row, { workerName: names.get(row.completedBy ?? '') ?? null }),
+  );
   return { lines, fingerprint: createHash('sha256').update(JSON.stringify(lines)).digest('base64url') };
 }
 
@@ -58,7 +63,7 @@ export async function summariseReport(
     totalAreaM2: sumAreaM2(lines),
     outsidePeriod: Math.max(0, count - lines.length),
     undecided: await countUndecided(db, projectId),
-    lines,
+    lines: lines.map(({ completedBy, ...line }) => line),
     prefill: reportPrefill(user, project, lastReport),
   };
 }
@@ -96,7 +101,7 @@ export const createReport = (
         totalAreaHundredths: toHundredths(sumAreaM2(lines)),
         createdAt: now,
       };
-      await insertReport(tx, record);
+      await insertReport(tx, record, lines);
       await logAction(write, 'report', { count: lines.length });
       return toReport(record);
     },

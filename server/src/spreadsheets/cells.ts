@@ -2,7 +2,17 @@ import type ExcelJS from 'exceljs';
 
 export type CellValue = string | number | Date | null;
 
-export const DELETED_ACCOUNT = '탈퇴한 사용자 Deleted account';
+export const numberFormats = {
+  /** Keeps Excel from making a date of 3-1, or rounding a 19-digit land code. */
+  text: '@',
+  count: '#,##0',
+  amount: '#,##0.00',
+  pyeong: '#,##0.0',
+  percent: '0.0%',
+  degrees: '0.00000',
+  day: 'yyyy-mm-dd',
+  time: 'yyyy-mm-dd hh:mm:ss',
+};
 
 const line = { style: 'thin', color: { argb: 'FF9DB2CE' } } as const;
 

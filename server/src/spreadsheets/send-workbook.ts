@@ -1,4 +1,5 @@
 import { WORKBOOK_TYPE } from '@pestwork/core';
+import contentDisposition from 'content-disposition';
 import type { FastifyReply } from 'fastify';
 
 export interface WorkbookFile {
@@ -17,12 +18,6 @@ const safeNamePart = (part: string) =>
 
 export function sendWorkbook(reply: FastifyReply, { nameParts, content }: WorkbookFile) {
   const name = `${nameParts.map(safeNamePart).filter(Boolean).join('_')}.xlsx`;
-  const asciiName = name.replace(/[^ -~]+/g, '_');
-  return reply
-    .type(WORKBOOK_TYPE)
-    .header(
-      'content-disposition',
-      `attachment; filename="${asciiName}"; filename*=UTF-8''${encodeURIComponent(name)}`,
-    )
-    .send(content);
+  const disposition = contentDisposition(name, { fallback: name.replace(/[^ -~]+/g, '_') });
+  return reply.type(WORKBOOK_TYPE).header('content-disposition', disposition).send(content);
 }

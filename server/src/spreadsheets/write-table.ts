@@ -1,86 +1,136 @@
 import { PassThrough } from 'node:stream';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import ExcelJS from 'exceljs';
-import { aligned, bodyStyle, headingStyle, type CellValue } from './cells';
-import { rowWriter } from './row-writer';
+import {
+  aligned,
+  bodyStyle,
+  headingStyle,
+  heightFor,
+  literal,
+  ONE_LINE_HEIGHT,
+  type CellValue,
+} from './cells';
 
-export interface TableColumn<Item> {
+export interface ColumnLook {
   /** Korean, then English. */
   heading: readonly [string, string];
   width: number;
   format?: string;
   /** Centred otherwise. */
   align?: 'left' | 'right';
+  /** Long text is cut off from view, rather than making its row taller. */
+  oneLine?: boolean;
+}
+
+export interface TableColumn<Item> extends ColumnLook {
   value: (item: Item) => CellValue;
 }
 
 export interface Table<Item> {
-  sheetName: string;
+  name: string;
   columns: readonly TableColumn<Item>[];
-  batches: AsyncIterable<readonly Item[]> | Iterable<readonly Item[]>;
-  /** Adds rows before the headings. A table with none gets Excel's filter buttons. */
+  batches: () => AsyncIterable<readonly Item[]> | Iterable<readonly Item[]>;
+  frozenColumns?: number;
+  /** Adds rows before the headings. */
   above?: (sheet: ExcelJS.Worksheet) => void;
+  /** A table with none gets Excel's filter buttons. */
   total?: readonly CellValue[];
 }
+
+type SheetWriter = (workbook: ExcelJS.Workbook) => Promise<void>;
 
 /** exceljs's enum of paper sizes exists only in its types. */
 const ON_A4: object = { paperSize: 9 };
 /** Longer batches outlive the young generation of the heap, and the process swells with their garbage. */
 export const ROWS_PER_BATCH = 100;
 /** exceljs never waits for its zip stream, which takes 64 KB a turn. With fewer turns, the XML piles up. */
-const ROWS_PER_TURN = 20;
+const CHARACTERS_PER_TURN = 10_000;
+const CHARACTERS_AROUND_A_VALUE = 40;
 
-/** Writes a one-sheet workbook that prints on A4, letting other requests in between its rows. */
-export async function writeTable<Item>({ sheetName, columns, batches, above, total }: Table<Item>) {
+/** Gives a function that adds a row, and tells about how much XML that made. */
+function rowAdder(
+  sheet: ExcelJS.Worksheet,
+  looks: readonly (ColumnLook & { style: Partial<ExcelJS.Style> })[],
+) {
+  return (values: readonly CellValue[]) => {
+    const row = sheet.addRow([]);
+    let [height, characters] = [ONE_LINE_HEIGHT, 0];
+    looks.forEach(({ style, width, oneLine }, index) => {
+      const value = values[index] ?? null;
+      // A blank cell is left unwritten, and takes its borders from its column.
+      if (value === null && !style.fill) return;
+      const cell = row.getCell(index + 1);
+      cell.value = literal(value);
+      // exceljs knows a style by its object, and works out each new one afresh.
+      cell.style = style;
+      if (!oneLine) height = Math.max(height, heightFor(value, width));
+      characters += CHARACTERS_AROUND_A_VALUE + (typeof value === 'string' ? value.length : 0);
+    });
+    if (height > ONE_LINE_HEIGHT) row.height = height;
+    row.commit();
+    return characters;
+  };
+}
+
+/** A sheet that prints on A4, and lets other requests in between its rows. */
+export const tableSheet =
+  <Item>({ name, columns, batches, frozenColumns, above, total }: Table<Item>): SheetWriter =>
+  async (workbook) => {
+    const sheet = workbook.addWorksheet(name, {
+      views: above ? [] : [{ state: 'frozen', xSplit: frozenColumns, ySplit: 1 }],
+      headerFooter: { oddFooter: '&C&P / &N' },
+      pageSetup: {
+        ...ON_A4,
+        orientation: 'landscape',
+        fitToPage: true,
+        fitToHeight: 0,
+        margins: { left: 0.5, right: 0.5, top: 0.6, bottom: 0.7, header: 0.3, footer: 0.3 },
+      },
+    });
+    const looks = columns.map((column) => ({
+      ...column,
+      style: {
+        ...bodyStyle,
+        numFmt: column.format,
+        alignment: { ...aligned(column.align), wrapText: !column.oneLine },
+      },
+    }));
+    sheet.columns = looks.map(({ width, style }) => ({ width, style }));
+
+    above?.(sheet);
+    const headings = sheet.addRow(columns.map(({ heading }) => heading.join('\n')));
+    headings.eachCell((cell) => (cell.style = headingStyle));
+    headings.height = 32;
+    sheet.pageSetup.printTitlesRow = `${headings.number}:${headings.number}`;
+    if (!total) sheet.autoFilter = { from: { row: 1, column: 1 }, to: { row: 1, column: columns.length } };
+    headings.commit();
+
+    const addRow = rowAdder(sheet, looks);
+    let unsent = 0;
+    for await (const batch of batches()) {
+      for (const item of batch) {
+        unsent += addRow(columns.map(({ value }) => value(item)));
+        for (; unsent > CHARACTERS_PER_TURN; unsent -= CHARACTERS_PER_TURN) await nextTurn();
+      }
+      await nextTurn();
+    }
+    if (total) {
+      const { font, fill } = headingStyle;
+      const addTotal = rowAdder(
+        sheet,
+        looks.map((look) => ({ ...look, style: { ...look.style, font, fill } })),
+      );
+      addTotal(total);
+    }
+    sheet.commit();
+  };
+
+export async function writeWorkbook(...sheets: SheetWriter[]) {
   const stream = new PassThrough();
   const chunks = stream.toArray();
   const workbook = new ExcelJS.stream.xlsx.WorkbookWriter({ stream, useStyles: true });
   workbook.creator = workbook.lastModifiedBy = 'Pest Control Work Manager';
-  const sheet = workbook.addWorksheet(sheetName, {
-    views: above ? [] : [{ state: 'frozen', ySplit: 1 }],
-    headerFooter: { oddFooter: '&C&P / &N' },
-    pageSetup: {
-      ...ON_A4,
-      orientation: 'landscape',
-      fitToPage: true,
-      fitToHeight: 0,
-      margins: { left: 0.5, right: 0.5, top: 0.6, bottom: 0.7, header: 0.3, footer: 0.3 },
-    },
-  });
-  const styles = columns.map(({ format, align }) => ({
-    ...bodyStyle,
-    numFmt: format,
-    alignment: aligned(align),
-  }));
-  sheet.columns = columns.map(({ width }, index) => ({ width, style: styles[index] }));
-
-  above?.(sheet);
-  const headings = sheet.addRow(columns.map(({ heading }) => heading.join('\n')));
-  headings.eachCell((cell) => (cell.style = headingStyle));
-  headings.height = 32;
-  sheet.pageSetup.printTitlesRow = `${headings.number}:${headings.number}`;
-  if (!above) sheet.autoFilter = { from: { row: 1, column: 1 }, to: { row: 1, column: columns.length } };
-  headings.commit();
-
-  const writeRow = rowWriter(sheet, styles);
-  let rowNumber = headings.number;
-  for await (const batch of batches) {
-    for (const item of batch) {
-      writeRow(
-        ++rowNumber,
-        columns.map(({ value }) => value(item)),
-      );
-      if (rowNumber % ROWS_PER_TURN === 0) await nextTurn();
-    }
-    await nextTurn();
-  }
-  if (total) {
-    const { font, fill } = headingStyle;
-    rowWriter(
-      sheet,
-      styles.map((style) => ({ ...style, font, fill })),
-    )(rowNumber + 1, total);
-  }
+  for (const writeSheet of sheets) await writeSheet(workbook);
   await workbook.commit();
   return Buffer.concat(await chunks);
 }

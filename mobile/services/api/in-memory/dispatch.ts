@@ -30,7 +30,9 @@ function projectOf({ projects }: Records, { projectId, parcelId, reportId }: Any
   if (typeof projectId === 'string') return projects.get(projectId);
   return found(
     [...projects.values()].find(
-      (project) => project.parcels.has(String(parcelId)) || filedAs(project, reportId),
+      (project) =>
+        [project.parcels, project.removed].some((parcels) => parcels.has(String(parcelId))) ||
+        filedAs(project, reportId),
     ),
   );
 }

@@ -2,9 +2,13 @@ import {
   describeProblem,
   importFields,
   Refusal,
+  parcelTexts,
+  parcelTitle,
+  sumAreaM2,
   toM2,
   type importEndpoints,
   type ImportForm,
+  type Parcel,
   type ImportResult,
 } from '@pestwork/core';
 import type { PickedFile } from '../api-client';
@@ -25,6 +29,12 @@ function layoutOf({ rows, unit }: ParcelSheet) {
     fields.map((field) => String(row[field] ?? ''));
   return { columns, rows: rows.map((row, at) => ({ row: at + FIRST_ROW, cells: cellsOf(row) })) };
 }
+
+const differences = (before: Parcel, after: Parcel) =>
+  [
+    ...parcelTexts.map((field) => ({ field, from: before[field], to: after[field] })),
+    { field: 'area' as const, from: before.areaM2, to: after.areaM2 },
+  ].filter(({ from, to }) => from !== to);
 
 /** Knows the steps of an import, and none of the server's reading of a real workbook. */
 function importParcels(
@@ -49,13 +59,19 @@ function importParcels(
   );
   const valid = listed.filter(({ details }) => details.areaM2 > 0);
   const updated = valid.filter(({ known }) => known).length;
+  const changes = valid.flatMap(({ row, known, details }) => {
+    const values = known ? differences(known, { ...known, ...details }) : [];
+    return known && values.length > 0
+      ? { row, parcelCode: known.code, title: parcelTitle(known), values }
+      : [];
+  });
 
   if (form.commit) {
     for (const { known, details } of valid) {
       if (known) saveParcel(scope.project, { ...known, ...details });
       else insertParcel(scope, details);
     }
-    if (valid.length > 0) writeLog(scope, 'import', { count: valid.length });
+    if (valid.length > updated || changes.length > 0) writeLog(scope, 'import', { count: valid.length });
   }
   return {
     preview: {
@@ -76,6 +92,9 @@ function importParcels(
         message: describeProblem('Area', 'not_positive'),
       })),
     notices: [],
+    changes,
+    changed: changes.length,
+    totalAreaM2: sumAreaM2(valid.map(({ details }) => details)),
     created: valid.length - updated,
     updated,
     skipped: 0,

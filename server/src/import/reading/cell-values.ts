@@ -1,6 +1,16 @@
-import { areaField, parcelFieldsSchema, toM2, type AreaUnit, type ImportField } from '@pestwork/core';
+import {
+  areaField,
+  parcelFieldsSchema,
+  phoneDigits,
+  readNumber,
+  splitAmount,
+  toM2,
+  unitNamed,
+  type AreaUnit,
+  type ImportField,
+  type ParcelText,
+} from '@pestwork/core';
 import { format } from 'numfmt';
-import { unitNamed } from './area-units';
 import type { Cell } from './load-sheets';
 import { checked, RowFault } from './row-fault';
 
@@ -8,8 +18,8 @@ import { checked, RowFault } from './row-fault';
 const FIRST_INEXACT_NUMBER = 1e15;
 const ROUNDED_NUMBER_TEXT = /^\d\.\d+E\+\d\d$/i;
 const DATE_TEXT = /^\d{1,2}월 ?\d{1,2}일$/;
+const LOT_AS_DATE = /^\d+[-/.] ?\d+[-/.] ?\d+|^\d+\/\d+$|^\d+-[a-z]{3}$|^[a-z]{3}-\d+$/i;
 
-const PLAIN_NUMBER = /^[+-]?(\d+|[1-9]\d{0,2}(,\d{3})+|[1-9]\d{0,2}( \d{3})+)(\.\d*)?$|^\.\d+$/;
 /** One thousand and something, or one point something, depending on who typed it. */
 const thousandsOrDecimals = (separator: string) => new RegExp(`^[1-9]\\d{0,2}[${separator}]\\d{3}$`);
 const DOUBTFUL_AREA: Record<AreaUnit, RegExp> = {
@@ -31,41 +41,51 @@ export function shownText(cell: Cell) {
   return format(cell.numberFormat, cell.number, { throws: false, invalid: cell.text }).trim() || cell.text;
 }
 
+/** A code or a part of an address, either of which Excel takes for a date if it looks like `3-1`. */
+export function readLabel(field: ImportField, cell: Cell) {
+  const isDate = DATE_TEXT.test(cell.text) || (field === 'lot' && LOT_AS_DATE.test(cell.text));
+  if (isDate) throw new RowFault(field, 'became_date');
+  return shownText(cell);
+}
+
 export function readCode(cell: Cell) {
   if (Math.abs(cell.number ?? 0) >= FIRST_INEXACT_NUMBER || ROUNDED_NUMBER_TEXT.test(cell.text)) {
     throw new RowFault('code', 'digits_lost');
   }
-  if (DATE_TEXT.test(cell.text)) throw new RowFault('code', 'became_date');
-  return checked('code', parcelFieldsSchema.shape.code, shownText(cell));
+  return checked('code', parcelFieldsSchema.shape.code, readLabel('code', cell));
 }
 
-function parseNumber(field: ImportField, digits: string) {
-  if (PLAIN_NUMBER.test(digits)) return Number(digits.replace(/[, ]/g, ''));
-  throw new RowFault(field, /^\d[\d,. ]*$/.test(digits) ? 'ambiguous_number' : 'not_number');
-}
-
-function splitAreaText(cell: Cell) {
-  const text = cell.text.normalize('NFKC').replace('−', '-');
-  const digits = /^[+-]?[\d,. ]*/.exec(text)?.[0] ?? '';
-  return { digits: digits.trim(), suffix: text.slice(digits.length) };
+export function readText(name: ParcelText, cell?: Cell) {
+  if (!cell) return undefined;
+  const text = shownText(cell);
+  if (name === 'caution') return cell.typed ?? text;
+  // Stored as a number, a phone has lost its first 0.
+  return name === 'growerPhone' && cell.number !== undefined && /^\d+$/.test(text) ? phoneDigits(text) : text;
 }
 
 /** What follows the number, whether typed (`600평`) or added by the cell's format (`0"평"`). */
 export function areaSuffix(cell: Cell) {
-  if (cell.number === undefined) return splitAreaText(cell).suffix;
+  if (cell.number === undefined) return splitAmount(cell.text).suffix;
   return (formatForPositives(cell).match(/"[^"]*"|[^ -~]+|%/g) ?? []).join('').replaceAll('"', '');
 }
 
-export function readArea(cell: Cell, columnUnit: AreaUnit) {
+function unitOfArea(cell: Cell, tableUnit: AreaUnit | null, unitCell?: Cell) {
   const suffix = areaSuffix(cell);
-  const unit = suffix ? unitNamed(suffix) : columnUnit;
-  if (!unit) throw new RowFault('area', /\d/.test(cell.text) ? 'unknown_unit' : 'not_number');
-  const typed = cell.number === undefined ? splitAreaText(cell).digits : '';
-  if (DOUBTFUL_AREA[unit].test(typed)) throw new RowFault('area', 'ambiguous_number');
-  return checked('area', areaField, toM2(cell.number ?? parseNumber('area', typed), unit));
+  const [own, beside] = [suffix && unitNamed(suffix), unitCell && unitNamed(unitCell.text)];
+  if (suffix && !own) throw new RowFault('area', /\d/.test(cell.text) ? 'unknown_unit' : 'not_number');
+  if (unitCell && !beside) throw new RowFault('unit', 'unknown_unit');
+  const unit = own || (beside ?? tableUnit);
+  if (!unit || unit !== (beside ?? unit)) throw new RowFault('area', 'unit_in_doubt');
+  return unit;
 }
 
-export function readDegrees(field: 'lat' | 'lng', cell: Cell) {
-  const digits = cell.text.normalize('NFKC').replace(/^[NE] ?| ?[°도]? ?[NE]?$/gi, '');
-  return cell.number ?? parseNumber(field, digits);
+/** `tableUnit` is for a bare number with no unit in the cell beside it. */
+export function readArea(cell: Cell, tableUnit: AreaUnit | null, unitCell?: Cell) {
+  const unit = unitOfArea(cell, tableUnit, unitCell);
+  const digits = cell.number === undefined ? splitAmount(cell.text).digits : '';
+  const value = cell.number ?? readNumber(digits) ?? NaN;
+  if (Number.isNaN(value) || DOUBTFUL_AREA[unit].test(digits)) {
+    throw new RowFault('area', /^\d/.test(digits) ? 'ambiguous_number' : 'not_number');
+  }
+  return checked('area', areaField, toM2(value, unit));
 }

@@ -1,7 +1,7 @@
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { describe, expect, test } from 'vitest';
-import { workbookOf } from '../../spreadsheets/test-support/workbooks';
-import { HEADINGS, listRows } from '../test-support/lists';
+import { workbookOf } from '../../testing/workbooks';
+import { HEADINGS, listRows } from '../../testing/lists';
 import { readList } from './read-list';
 
 const table = [HEADINGS, ...listRows(3)];
@@ -77,7 +77,7 @@ describe('a file is refused by its kind', () => {
     ['file_damaged', () => rewritten((xml, name) => (name === SHEET ? xml.slice(0, -300) : xml))],
     [
       'file_too_complex',
-      () => Buffer.from(zipSync({ [SHEET]: new Uint8Array(81 * 1024 ** 2) }, { level: 0 })),
+      () => Buffer.from(zipSync({ 'xl/workbook.xml': new Uint8Array(81 * 1024 ** 2) }, { level: 0 })),
     ],
     ['file_too_complex', () => rewritten((xml) => xml.replace('</sheetData>', `${farRow}$&`))],
     ['too_many_rows', () => workbookOf([HEADINGS, ...listRows(5001)])],

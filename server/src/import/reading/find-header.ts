@@ -1,4 +1,4 @@
-import { unitNamed } from './area-units';
+import { unitNamed } from '@pestwork/core';
 import { matchHeading, type HeadingMatch } from './headings';
 import { ownCells, type Sheet, type SheetRow } from './load-sheets';
 
@@ -34,13 +34,14 @@ function matchLines(upper: string, lower: string) {
   const joined = matchHeading(`${upper} ${lower}`);
   if (joined ?? !lower) return joined;
   const lowerMatch = matchHeading(lower);
-  if (lowerMatch?.field === 'area') return lowerMatch;
+  if (lowerMatch?.field === 'area')
+    return { ...lowerMatch, unit: lowerMatch.unit ?? matchHeading(upper)?.unit };
   return lowerMatch ? matchHeading(`${lower}(${upper})`) : matchHeading(`${upper}(${lower})`);
 }
 
 const inSheetOrder = (a: string, b: string) => a.length - b.length || a.localeCompare(b);
 
-export function headerAt({ rows }: Sheet, firstRow: number): Header {
+export function headerAt(rows: readonly SheetRow[], firstRow: number): Header {
   const top = rows.find((row) => row.number === firstRow);
   const later = rows.filter((row) => row.number > firstRow);
   const second = top && later[0] && continuesHeader(later[0], top) ? later[0] : undefined;
@@ -57,12 +58,23 @@ export function headerAt({ rows }: Sheet, firstRow: number): Header {
   return { firstRow, lastRow: second?.number ?? firstRow, columns, score };
 }
 
+/** Whether a row among the parcels is the `first` header again, or that of another table. */
+export function startsHeader(row: SheetRow, first: Header) {
+  for (const { text } of row.cells.values())
+    if (/^[\d.,-]+$|\d{3}/.test(text) && !first.columns.some(({ heading }) => heading === text)) return false;
+  const cells = ownCells(row);
+  const fields = new Set(cells.flatMap(([, { text }]) => matchHeading(text)?.field ?? []));
+  const isRepeated = ([letter, { text }]: (typeof cells)[number]) =>
+    first.columns.some((column) => column.letter === letter && column.heading.startsWith(text));
+  return (fields.has('area') && fields.size > 1) || (cells.length > 1 && cells.every(isRepeated));
+}
+
 const isTitle = (row: SheetRow) => ownCells(row).length < 2;
 
 /** The first row that names the most fields; where none does, the first that is more than a title. */
 export function findHeader(sheet: Sheet): Header {
   const top = sheet.rows.slice(0, ROWS_SEARCHED * 2);
   const candidates = top.slice(0, ROWS_SEARCHED).filter((row) => !isTitle(row));
-  const headers = candidates.map((row) => headerAt({ ...sheet, rows: top }, row.number));
-  return headers.toSorted((a, b) => b.score - a.score)[0] ?? headerAt(sheet, top[0]?.number ?? 1);
+  const headers = candidates.map((row) => headerAt(top, row.number));
+  return headers.toSorted((a, b) => b.score - a.score)[0] ?? headerAt(top, top[0]?.number ?? 1);
 }

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
-import { workbookOf } from '../../spreadsheets/test-support/workbooks';
-import { HEADINGS, listRows } from '../test-support/lists';
+import { workbookOf } from '../../testing/workbooks';
+import { HEADINGS, listRows } from '../../testing/lists';
 import { readList } from './read-list';
 
 const rows = listRows(3);
@@ -54,12 +54,12 @@ describe('headings', () => {
   });
 
   test.each(['지번', '연번', '번호'])('%s alone is no code', async (heading) => {
-    const list = await read([HEADINGS.with(0, heading), ...rows]);
+    const list = await read([HEADINGS.with(0, heading).with(1, '작물'), ...rows]);
     expect(list).toMatchObject({ parcels: [], mappingProblems: [{ field: 'code', code: 'missing' }] });
   });
 
   test('two different areas are a question, which a chosen mapping answers', async () => {
-    const table = withColumn('공부면적', () => 5000, HEADINGS.with(2, '재배면적'));
+    const table = withColumn('공부면적(㎡)', () => 5000, HEADINGS.with(2, '재배면적(㎡)'));
     const { mapping, mappingProblems } = await read(table);
     expect(mappingProblems).toEqual([{ field: 'area', code: 'ambiguous', columns: ['A', 'D'] }]);
     expectClean(await read(table, undefined, { columns: { ...mapping.columns, area: 'D' } }));

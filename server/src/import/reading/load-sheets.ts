@@ -1,10 +1,13 @@
 import { Refusal } from '@pestwork/core';
 import ExcelJS from 'exceljs';
-import { LAST_ROW_READ, unpackWorkbook } from './unpack-workbook';
+import { LAST_ROW_READ } from '../unpacking/plain-parts';
+import { unpackWorkbook } from '../unpacking/unpack-workbook';
 
 export interface Cell {
   /** Cleaned text; for a number, its plain digits. Empty only for a formula with no result. */
   text: string;
+  /** With its line breaks and spacing, where `text` lost any. */
+  typed?: string;
   number?: number;
   numberFormat?: string;
   /** Set when the cell cannot be trusted as a value of any field. */
@@ -29,38 +32,29 @@ export interface Sheet {
   cutShort: boolean;
 }
 
-const IGNORED_NODES = [
-  'cols',
-  'conditionalFormatting',
-  'dataValidations',
-  'drawing',
-  'extLst',
-  'hyperlinks',
-  'picture',
-  'rowBreaks',
-  'tableParts',
-];
-
-const cleanText = (text: string) =>
-  text
+function textCell(value: string): Cell {
+  const typed = value
     .replace(/[\u00AD\u200B\u200E\u200F\u2060\uFEFF]/g, '')
-    .replace(/_x000D_|\s+/g, ' ')
+    .replace(/\r\n?/g, '\n')
     .trim()
     .normalize('NFC');
+  const text = typed.replace(/\s{2,}|[^\S ]/g, ' ');
+  return text === typed ? { text } : { text, typed };
+}
 
 function readValue(source: ExcelJS.Cell): Cell {
-  const isFormula = source.type === ExcelJS.ValueType.Formula;
-  const value: ExcelJS.CellValue = isFormula ? source.result : source.value;
-  if (value == null) return { text: '', fault: isFormula ? 'no_formula_result' : undefined };
+  const { value } = source;
+  if (value == null) return { text: '' };
   if (typeof value === 'number') return { text: String(value), number: value, numberFormat: source.numFmt };
   if (typeof value === 'boolean') return { text: value ? 'TRUE' : 'FALSE' };
-  if (typeof value === 'string') return { text: cleanText(value) };
+  if (typeof value === 'string') return textCell(value);
   if (value instanceof Date) {
     const day = Number.isNaN(value.getTime()) ? '#####' : value.toISOString().slice(0, 10);
     return { text: day, fault: 'became_date' };
   }
   if ('error' in value) return { text: value.error, fault: 'cell_error' };
-  return { text: 'richText' in value ? cleanText(value.richText.map((run) => run.text).join('')) : '' };
+  // Unpacking leaves a formula only where it has no result.
+  return { text: '', fault: 'no_formula_result' };
 }
 
 const columnOf = (cell: ExcelJS.Cell) => cell.address.replace(/\d+$/, '');
@@ -92,7 +86,7 @@ export async function loadSheets(file: Buffer): Promise<Sheet[]> {
   const workbook = new ExcelJS.Workbook();
   try {
     // The streaming reader corrupts Korean text that straddles two chunks.
-    await workbook.xlsx.load(unpackWorkbook(file).buffer as ArrayBuffer, { ignoreNodes: IGNORED_NODES });
+    await workbook.xlsx.load(unpackWorkbook(file).buffer as ArrayBuffer);
   } catch (error) {
     throw error instanceof Refusal ? error : new Refusal('file_damaged');
   }

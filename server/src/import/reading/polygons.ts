@@ -1,18 +1,16 @@
-import {
-  isInKorea,
-  readOutline,
-  roundDegrees,
-  writeOutline,
-  type OutlinePart,
-  type Point,
-} from '@pestwork/core';
+import { readOutline, writeOutline, type OutlinePart, type Point } from '@pestwork/core';
 import InteriorPointArea from 'jsts/org/locationtech/jts/algorithm/InteriorPointArea.js';
-import Coordinate from 'jsts/org/locationtech/jts/geom/Coordinate.js';
-import GeometryFactory from 'jsts/org/locationtech/jts/geom/GeometryFactory.js';
 import IsValidOp from 'jsts/org/locationtech/jts/operation/valid/IsValidOp.js';
-import { outlineContains } from '../outline-contains';
-import { RowFault } from './row-fault';
-import { starCentre } from './star-centre';
+import { contains, groundAreaM2, toGeometry, type Geometry } from '../outlines';
+import { checkedPoint, isPointText, isSwapped, readPointText, roundPoint } from './points';
+import { attempt, RowFault } from './row-fault';
+
+export interface Position extends Point {
+  polygonWkt?: string;
+  outlineM2?: number;
+  /** The point was worked out from the outline. */
+  isDerived?: true;
+}
 
 /** As much as an Excel cell holds. */
 const MOST_CHARACTERS = 32_767;
@@ -23,31 +21,13 @@ const DEGREE_SRIDS = ['4326', '4737'];
 // jsts's own WKT reader accepts EMPTY and trailing junk, and knows no SRID.
 const NUMBER = '[+-]?\\d+(?:\\.\\d*)?(?:E[+-]?\\d+)?';
 const listOf = (item: string) => `\\(${item}(?:,${item})*\\)`;
-const POLYGON = listOf(listOf(`${NUMBER}(?: ${NUMBER}){1,3}`));
-const DIMENSIONS = '(?: ?(?:ZM|Z|M))?';
-const WKT = new RegExp(
-  `^(?:SRID=(\\d+);)?(POLYGON${DIMENSIONS}${POLYGON}|MULTIPOLYGON${DIMENSIONS}${listOf(POLYGON)})$`,
-);
+const CORNER = `${NUMBER}(?: ${NUMBER}){1,3}`;
+const POLYGON = listOf(listOf(CORNER));
+const shapes = { POINT: `\\(${CORNER}\\)`, POLYGON, MULTIPOLYGON: listOf(POLYGON) };
+const SHAPE = Object.entries(shapes).map(([name, body]) => `${name}(?: ?(?:ZM|Z|M))?${body}`);
+const WKT = new RegExp(`^(?:SRID=(\\d+);)?(${SHAPE.join('|')})$`);
 
-const factory = new GeometryFactory();
-
-function toGeometry(parts: readonly OutlinePart[]) {
-  const toRing = (ring: Point[]): unknown =>
-    factory.createLinearRing(ring.map(({ lat, lng }) => new Coordinate(lng, lat)));
-  const polygons = parts.map((part): unknown => {
-    const [shell, ...holes] = part.map(toRing);
-    return factory.createPolygon(shell, holes);
-  });
-  return factory.createMultiPolygon(polygons);
-}
-
-export const roundPoint = ({ lat, lng }: Point): Point => ({
-  lat: roundDegrees(lat),
-  lng: roundDegrees(lng),
-});
-
-export const isSwapped = ({ lat, lng }: Point) => isInKorea({ lat: lng, lng: lat });
-
+/** A point is read as one ring of one corner. */
 function parseWkt(text: string): OutlinePart[] {
   if (text.length > MOST_CHARACTERS) throw new RowFault('polygon', 'too_long', { limit: MOST_CHARACTERS });
   const compact = text
@@ -71,26 +51,46 @@ function checkRing(ring: Point[]) {
   if (ring.length < 4) throw new RowFault('polygon', 'polygon_invalid');
 }
 
-/** A point inside any outline, or the reason why it is not a valid one. */
-export function interiorPoint(parts: readonly OutlinePart[]): Point {
-  const geometry = toGeometry(parts);
+function requireValid(geometry: Geometry) {
   const validity = new IsValidOp(geometry);
-  if (!validity.isValid()) {
-    const crosses = /intersection/.test(validity.getValidationError().getMessage());
-    throw new RowFault('polygon', crosses ? 'polygon_crosses' : 'polygon_invalid');
-  }
+  if (validity.isValid()) return;
+  const crosses = /intersection/.test(validity.getValidationError().getMessage());
+  throw new RowFault('polygon', crosses ? 'polygon_crosses' : 'polygon_invalid');
+}
+
+function interiorPoint(geometry: Geometry): Position {
   const { x, y } = InteriorPointArea.getInteriorPoint(geometry) as { x: number; y: number };
   const rounded = roundPoint({ lat: y, lng: x });
-  return outlineContains(parts, rounded) ? rounded : { lat: y, lng: x };
+  return { ...(contains(geometry, rounded) ? rounded : { lat: y, lng: x }), isDerived: true };
+}
+
+function parseOutline(text: string) {
+  const parts = parseWkt(text);
+  parts.flat().forEach(checkRing);
+  return { parts, geometry: toGeometry(parts) };
+}
+
+/** In m², or undefined for anything but an outline. */
+export function measureOutline(text: string) {
+  const outline = attempt(() => parseOutline(text));
+  if (outline instanceof RowFault) return undefined;
+  const [corner] = outline.parts.flat(2);
+  return corner && groundAreaM2(outline.geometry, corner);
 }
 
 /** Corners are rounded before they are judged, so what is stored is what was found valid. */
-export function readPolygon(text: string, givenPoint?: Point): Point & { polygonWkt: string } {
-  const parts = parseWkt(text);
-  const rings = parts.flat();
-  rings.forEach(checkRing);
-  const [ring, ...others] = rings;
-  const inside = (ring && others.length === 0 && starCentre(ring)) || interiorPoint(parts);
-  const { lat, lng } = givenPoint && outlineContains(parts, givenPoint) ? givenPoint : inside;
-  return { lat, lng, polygonWkt: writeOutline(parts) };
+export function readPolygon(text: string, givenPoint?: Point): Position & { polygonWkt: string } {
+  const { parts, geometry } = parseOutline(text);
+  requireValid(geometry);
+  const point = givenPoint && contains(geometry, givenPoint) ? givenPoint : interiorPoint(geometry);
+  return { ...point, polygonWkt: writeOutline(parts), outlineM2: groundAreaM2(geometry, point) };
+}
+
+/** A geometry column holds outlines, and points for the parcels that have none. */
+export function readGeometry(text: string, givenPoint?: Point): Position {
+  if (isPointText(text)) return givenPoint ?? readPointText('polygon', text);
+  if (!/^[^(]*\bpoint/i.test(text)) return readPolygon(text, givenPoint);
+  const [point] = givenPoint ? [givenPoint] : parseWkt(text).flat(2);
+  if (!point) throw new RowFault('polygon', 'polygon_unreadable');
+  return checkedPoint(point, 'polygon');
 }

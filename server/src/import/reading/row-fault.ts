@@ -1,7 +1,7 @@
 import { readProblem, rowProblems, type ImportField, type RowError, type RowProblem } from '@pestwork/core';
 import type { z } from 'zod';
 
-type Details = Pick<RowError, 'limit' | 'otherRow'>;
+type Details = Pick<RowError, 'limit' | 'otherRow' | 'other'>;
 
 /** Thrown by the reader of a cell to refuse its row. */
 export class RowFault extends Error {
@@ -14,9 +14,26 @@ export class RowFault extends Error {
   }
 }
 
+export function attempt<Value>(read: () => Value): Value | RowFault {
+  try {
+    return read();
+  } catch (error) {
+    if (error instanceof RowFault) return error;
+    throw error;
+  }
+}
+
 export const fieldLabels: Record<ImportField, string> = {
   code: 'Parcel code',
   address: 'Address',
+  province: 'Province',
+  county: 'County',
+  town: 'Town (읍면)',
+  village: 'Village',
+  mountain: 'Mountain mark (산)',
+  lot: 'Lot',
+  subLot: 'Sub-lot',
+  unit: 'Unit',
   grower: 'Grower',
   growerPhone: 'Phone',
   caution: 'Caution',

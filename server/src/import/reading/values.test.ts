@@ -1,8 +1,7 @@
-import { readOutline } from '@pestwork/core';
 import { describe, expect, test } from 'vitest';
-import { workbookOf } from '../../spreadsheets/test-support/workbooks';
-import { outlineContains } from '../outline-contains';
-import { HEADINGS, listRows } from '../test-support/lists';
+import { workbookOf } from '../../testing/workbooks';
+import { outlineContains } from '../outlines';
+import { HEADINGS, listRows } from '../../testing/lists';
 import { readList } from './read-list';
 
 const [valid] = listRows(1);
@@ -120,7 +119,7 @@ describe('polygons', () => {
   test('the point lies inside, even where the centroid or the listed point does not', async () => {
     const polygon = wkt([0, 0], [9, 0], [9, 9], [8, 9], [8, 1], [1, 1], [1, 9], [0, 9], [0, 0]);
     const { position } = await readRow({ polygon, lat: 35.005, lng: 126.005 });
-    expect(outlineContains(readOutline(position.polygonWkt), position)).toBe(true);
+    expect(outlineContains(position.polygonWkt, position)).toBe(true);
     const inside = { lat: 35.0005, lng: 126.005 };
     expect((await readRow({ polygon, ...inside })).position).toMatchObject(inside);
   });

@@ -1,6 +1,7 @@
 import type { Member } from '@pestwork/core';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog, Notice, useToast } from '@/components/common';
+import { useProjectRefresh } from '@/hooks/use-parcels';
 import { useProject } from '@/hooks/use-projects';
 import { useServerCall } from '@/hooks/use-server';
 import { useUnappliedCount } from '@/hooks/use-user';
@@ -18,11 +19,16 @@ export function DepartureDialog({ projectId, member: { userId, displayName: name
   const { project, actor } = useProject(projectId);
   const unapplied = useUnappliedCount(projectId);
   const { send, failure } = useServerCall('removeMember');
+  const refresh = useProjectRefresh();
   const isLeaving = userId === actor.userId;
 
   async function confirm() {
-    if (!(await send({ projectId, userId })).ok) return;
-    if (!isLeaving) toast({ message: t('members.removed', { name }) });
+    const result = await send({ projectId, userId });
+    // They left meanwhile, or the reply to an earlier try was lost.
+    const wasGone = !result.ok && result.failure.code === 'not_found';
+    if (!result.ok && !wasGone) return;
+    if (wasGone) await refresh.everything(projectId);
+    if (!isLeaving) toast({ message: t(wasGone ? 'members.alreadyGone' : 'members.removed', { name }) });
     onClose();
   }
 
@@ -35,7 +41,7 @@ export function DepartureDialog({ projectId, member: { userId, displayName: name
       }
       message={t(isLeaving ? 'members.leaveMessage' : 'members.removeMessage')}
       confirmLabel={t(isLeaving ? 'members.leave' : 'members.remove')}
-      failure={failure}
+      failure={failure?.code === 'not_found' ? null : failure}
       onConfirm={confirm}
       onCancel={onClose}
     >

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Avatar, Card, IconButton, OnlineDot, Text } from '@/components/common';
 import { dotted } from '@/i18n/format';
+import { useFormat } from '@/i18n/use-format';
 
 interface Props {
   member: Member;
@@ -12,6 +13,7 @@ interface Props {
 
 export function MemberCard({ member, isMe, onRemove }: Props) {
   const { t } = useTranslation();
+  const format = useFormat();
   const name = member.displayName;
   return (
     <Card muted={!isMe} className="flex-row items-center gap-3">
@@ -26,6 +28,11 @@ export function MemberCard({ member, isMe, onRemove }: Props) {
         <Text variant="detail" tone="secondary">
           {dotted(t(`role.${member.role}`), member.organisation)}
         </Text>
+        {onRemove && (
+          <Text variant="detail" tone="secondary">
+            {t('members.joinedAt', { time: format.dayAndClock(member.joinedAt) })}
+          </Text>
+        )}
       </View>
       {onRemove && (
         <IconButton

@@ -4,11 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { RootScreenProps } from '@/components/common/routes';
 import { Button, ErrorState, Header, Screen, SectionTitle, Skeleton } from '@/components/common';
+import { useProjectRefresh } from '@/hooks/use-parcels';
 import { usePolling } from '@/hooks/use-polling';
 import { useProject } from '@/hooks/use-projects';
-import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
-import { selectIsOffline } from '@/store/link';
-import { refreshProject } from '@/store/projects';
+import { useIsOffline } from '@/hooks/use-sync';
 import { DepartureDialog } from './DepartureDialog';
 import { Invitations } from './Invitations';
 import { MemberCard } from './MemberCard';
@@ -16,11 +15,11 @@ import { MemberCard } from './MemberCard';
 export function MembersScreen({ route }: RootScreenProps<'Members'>) {
   const { projectId } = route.params;
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
+  const { people: refreshPeople } = useProjectRefresh();
   const { members, actor, isOwner } = useProject(projectId);
-  const isOffline = useAppSelector(selectIsOffline);
+  const isOffline = useIsOffline();
   const [departing, setDeparting] = useState<Member | null>(null);
-  const refresh = () => dispatch(refreshProject(projectId));
+  const refresh = () => refreshPeople(projectId);
   usePolling(refresh, POLL_INTERVAL_MS);
 
   const header = <Header title={t('members.title')} />;

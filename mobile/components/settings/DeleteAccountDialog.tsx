@@ -3,13 +3,12 @@ import { View } from 'react-native';
 import { ConfirmDialog, FailureNotice, Notice, Skeleton, Text, useToast } from '@/components/common';
 import { useAttempt } from '@/hooks/use-attempt';
 import { useServerQuery } from '@/hooks/use-server';
-import { useAppDispatch } from '@/hooks/use-store';
+import { useSessionActions } from '@/hooks/use-session';
 import { useUnappliedCount } from '@/hooks/use-user';
-import { deleteAccount } from '@/store/session';
 
 export function DeleteAccountDialog({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
+  const { deleteAccount } = useSessionActions();
   const toast = useToast();
   const unapplied = useUnappliedCount();
   const { attempt, failure } = useAttempt();
@@ -19,7 +18,7 @@ export function DeleteAccountDialog({ onClose }: { onClose: () => void }) {
     list.isFetching || list.failure ? undefined : list.data?.projects.filter(({ role }) => role === 'owner');
 
   async function confirm() {
-    if ((await attempt(() => dispatch(deleteAccount()))).ok) toast({ message: t('settings.deleted') });
+    if ((await attempt(deleteAccount)).ok) toast({ message: t('settings.deleted') });
   }
 
   return (

@@ -16,10 +16,9 @@ import {
   Text,
 } from '@/components/common';
 import { useAttempt } from '@/hooks/use-attempt';
-import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
+import { useLanguage } from '@/hooks/use-preferences';
+import { useLocationSharing } from '@/hooks/use-session';
 import { useUnappliedCount, useUser } from '@/hooks/use-user';
-import { chooseLanguage } from '@/store/preferences';
-import { saveProfile } from '@/store/session';
 import { DeleteAccountDialog } from './DeleteAccountDialog';
 import { PasswordSheet } from './PasswordSheet';
 import { ProfileSheet } from './ProfileSheet';
@@ -34,9 +33,9 @@ const languages = [
 export function SettingsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const dispatch = useAppDispatch();
   const user = useUser();
-  const language = useAppSelector((state) => state.preferences.language);
+  const [language, chooseLanguage] = useLanguage();
+  const { sharesLocation, setSharesLocation } = useLocationSharing();
   const unapplied = useUnappliedCount();
   const sharing = useAttempt();
   const choosing = useAttempt();
@@ -65,7 +64,7 @@ export function SettingsScreen() {
           label={t('settings.language')}
           options={[{ value: null, label: t('settings.deviceLanguage') }, ...languages]}
           value={language}
-          onChange={(chosen) => void choosing.attempt(() => dispatch(chooseLanguage(chosen)))}
+          onChange={(chosen) => void choosing.attempt(() => chooseLanguage(chosen))}
         />
         <FailureNotice failure={choosing.failure} />
       </View>
@@ -76,8 +75,8 @@ export function SettingsScreen() {
           icon="map-marker-outline"
           label={t('settings.shareLocation')}
           detail={t('settings.shareLocationDetail')}
-          checked={user.sharesLocation}
-          onChange={(sharesLocation) => sharing.attempt(() => dispatch(saveProfile({ sharesLocation })))}
+          checked={sharesLocation}
+          onChange={(isOn) => sharing.attempt(() => setSharesLocation(isOn))}
         />
         <FailureNotice failure={sharing.failure} />
         <MenuRow

@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '@/components/common';
 import { useAttempt } from '@/hooks/use-attempt';
-import { useAppDispatch } from '@/hooks/use-store';
+import { useSessionActions } from '@/hooks/use-session';
 import { useUnappliedCount } from '@/hooks/use-user';
-import { signOut } from '@/store/session';
 
 export function SignOutDialog({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
+  const { signOut } = useSessionActions();
   const count = useUnappliedCount();
   const { attempt, failure } = useAttempt();
   return (
@@ -17,7 +16,7 @@ export function SignOutDialog({ onClose }: { onClose: () => void }) {
       message={count > 0 ? t('settings.signOutWaiting', { count }) : t('settings.signOutClean')}
       confirmLabel={t('settings.signOut')}
       failure={failure}
-      onConfirm={() => attempt(() => dispatch(signOut()))}
+      onConfirm={() => attempt(signOut)}
       onCancel={onClose}
     />
   );

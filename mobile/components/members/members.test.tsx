@@ -51,11 +51,47 @@ it('removes a member, and says so when it could not', async () => {
   expect(await screen.findByText('Team (1)')).toBeOnTheScreen();
 });
 
-it('closes the project after leaving it', async () => {
+it('says that a member is gone when the reply to their removal was lost', async () => {
+  await openMembers(kim);
+  await press('Remove Lee');
+  backend.faults.fail('lost_reply', { only: 'removeMember' });
+  await press('Remove');
+  await press('Remove');
+  expect(await screen.findByText('Lee is no longer in this project.')).toBeOnTheScreen();
+  expect(screen.getByText('Team (1)')).toBeOnTheScreen();
+});
+
+it('tells namesakes apart, and removes the chosen one', async () => {
+  const namesake = await signUp(backend, 'Park');
+  await namesake.api.editProfile({ body: { displayName: 'Lee', organisation: 'Gaon' } });
+  const [{ code }] = (await kim.api.listInvitations({ projectId })).invitations;
+  await namesake.api.joinProject({ body: { code } });
+  await openMembers(kim);
+  await press('Remove Lee (Gaon)');
+  await press('Remove');
+  const { members } = await kim.api.readProject({ projectId });
+  expect(members.map(({ userId }) => userId)).toEqual([kim.user.id, lee.user.id]);
+});
+
+it('says that someone is already in when their invitation is revoked too late', async () => {
+  const park = await signUp(backend, 'Park');
+  const { code } = (await kim.api.invite({ projectId, body: { email: park.user.email } })).invitation;
+  await openMembers(kim);
+  await press(new RegExp(park.user.email));
+  await park.api.joinProject({ body: { code } });
+  await press('Revoke this code');
+  expect(screen.getByText(/^That person has already joined/)).toBeOnTheScreen();
+});
+
+it.each([
+  ['at the first try', 0],
+  ['when the first reply was lost', 1],
+])('confirms leaving a project plainly, %s', async (_, lostReplies) => {
   await openMembers(lee);
   await press('Leave project');
-  await press('Leave');
-  expect(await screen.findByText('You no longer have access to “Rice field spray”.')).toBeOnTheScreen();
+  backend.faults.fail('lost_reply', { only: 'removeMember', times: lostReplies });
+  for (let tries = 0; tries <= lostReplies; tries++) await press('Leave');
+  expect(await screen.findByText(/^You left “Rice field spray”/)).toBeOnTheScreen();
   expect(screen.getByText(/No projects yet/)).toBeOnTheScreen();
 });
 

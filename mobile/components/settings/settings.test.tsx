@@ -18,6 +18,13 @@ beforeEach(async () => {
 
 const openSettings = () => renderApp(kim.phone, { name: 'Settings' });
 
+async function pressTwiceLosingAReply(button, only) {
+  backend.faults.fail('lost_reply', { only });
+  await press(button);
+  expect(screen.getByText(/No connection to the server/)).toBeOnTheScreen();
+  await press(button);
+}
+
 it('saves the profile', async () => {
   await openSettings();
   await press('Edit profile');
@@ -30,16 +37,38 @@ it('saves the profile', async () => {
   });
 });
 
-it('shows location sharing as off only once the server has it so', async () => {
+it('turns location sharing off at once with no signal, and on only through the server', async () => {
   await openSettings();
-  backend.faults.fail('offline', { only: 'editProfile' });
+  backend.faults.fail('offline', { only: 'editProfile', times: Infinity });
   await press(/Share my location/, 'switch');
-  expect(screen.getByRole('switch')).toBeChecked();
-  expect(screen.getByText(/No connection to the server/)).toBeOnTheScreen();
+  expect(screen.getByRole('switch')).not.toBeChecked();
+  expect(screen.queryByText(/No connection to the server/)).toBeNull();
 
   await press(/Share my location/, 'switch');
   expect(screen.getByRole('switch')).not.toBeChecked();
-  expect((await kim.api.readProfile({})).user.sharesLocation).toBe(false);
+  expect(screen.getByText(/No connection to the server/)).toBeOnTheScreen();
+});
+
+it('says that the password changed when the reply to the first try was lost', async () => {
+  await openSettings();
+  await press('Change password');
+  type('Current password', PASSWORD);
+  type('New password', 'second-season');
+  await pressTwiceLosingAReply('Save', 'changePassword');
+  expect(await screen.findByText('Password changed')).toBeOnTheScreen();
+});
+
+it('says that the account was deleted, and keeps nothing of it, when the reply to the first try was lost', async () => {
+  await completeOneOffline(backend, kim, (await createProject(kim)).id);
+  backend.faults.clear();
+  await openSettings();
+  await press('Delete my account and data');
+  await screen.findByText(/Rice field spray/);
+  await pressTwiceLosingAReply('Delete for good', 'deleteAccount');
+
+  expect(await screen.findByText('Your account was deleted')).toBeOnTheScreen();
+  expect(screen.queryByText(/You were signed out/)).toBeNull();
+  expect([...kim.phone.disk.entries.keys()].join()).not.toContain(kim.user.id);
 });
 
 it('refuses a short new password beside its field', async () => {

@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { afterAll, onTestFinished } from 'vitest';
 import { bundleServer } from '../../../scripts/builds';
 import { inRoot } from '../../../scripts/run';
+import { createJob, loadParcels, mark, signUp } from '../../../scripts/samples/crew';
 import { launch, launchServer } from '../../../scripts/samples/server-process';
 import { scratchStorage } from '../../../server/src/testing/databases';
 
@@ -41,6 +42,17 @@ export async function installation(kind) {
     run: (args, settings = {}) => launch(program, args, { ...env, ...settings }).ended,
     file: (name) => join(storage.dataDir, name),
   };
+}
+
+/** A running server with a lead's project, whose first parcel is completed. */
+export async function workingSite(kind, parcels = 3) {
+  const site = await installation(kind);
+  const server = await site.start();
+  const owner = await signUp(server.url, '김민준');
+  const job = await createJob(owner, { parcels });
+  await mark(owner, job.parcels[0], { status: 'completed', note: '동쪽 둑부터' });
+  const statuses = async () => (await loadParcels(owner, job.id)).parcels.map(({ status }) => status).sort();
+  return { ...site, server, owner, job, statuses, backup: site.file('backups/monday.sqlite') };
 }
 
 export async function wholeHistory({ api }, projectId) {

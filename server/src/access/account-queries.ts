@@ -5,6 +5,9 @@ import type { Tables } from '../database/tables';
 
 export type UserRow = Tables['users'];
 
+/** Marks a deleted account, whose emptied row stays until its projects have been cleared. */
+export const NO_PASSWORD = '';
+
 export const toUser = (row: Pick<UserRow, keyof User>): User => ({
   id: row.id,
   email: row.email,
@@ -33,6 +36,7 @@ export const updateUser = (tx: Sql, id: string, fields: Updateable<UserRow> = {}
     .updateTable('users')
     .set((eb) => ({ createdAt: eb.ref('createdAt'), ...fields }))
     .where('id', '=', id)
+    .where('passwordHash', '!=', NO_PASSWORD)
     .returningAll()
     .executeTakeFirst();
 

@@ -10,6 +10,16 @@ interface Command {
   run(settings: Settings, argument: string): Promise<string>;
 }
 
+const CARRIED_OVER =
+  'Accounts, passwords, sign-ins and teams are as they were just now. Deletions and revoked codes still hold.';
+
+const ACCESS_ENDED = `No later copy of this database could be read, so every sign-in and join code has been ended.
+Phones keep their waiting changes, and send them after signing in.
+Have these repeated if they were made after the backup:
+  - account and project deletions
+  - member removals
+  - password changes and resets`;
+
 const commands = new Map<string, Command>()
   .set('backup', {
     argument: 'the file to write',
@@ -23,9 +33,12 @@ const commands = new Map<string, Command>()
     argument: 'the backup file',
     async run(settings, file) {
       const { restore } = await import('./backups/restore');
-      const { keptAt } = await restore(settings, file);
-      const kept = keptAt ? `\nThe replaced database is kept at ${keptAt}` : '';
-      return `Restored ${file}. Phones will reload their projects and send their recent changes again.${kept}`;
+      const { keptAt, isCarriedOver } = await restore(settings, file);
+      return [
+        `Restored ${file}. Phones will reload their projects and send their recent changes again.`,
+        isCarriedOver ? CARRIED_OVER : ACCESS_ENDED,
+        ...(keptAt ? [`The replaced database is kept at ${keptAt}`] : []),
+      ].join('\n');
     },
   })
   .set('reset-password', {

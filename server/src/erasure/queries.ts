@@ -1,4 +1,5 @@
 import type { User } from '@pestwork/core';
+import { NO_PASSWORD, updateUser } from '../access/account-queries';
 import type { Sql } from '../database/sql';
 import type { ProjectWrite } from '../ledger/project-write';
 
@@ -14,6 +15,7 @@ export const selectProjectsNaming = (db: Sql, { id, email }: Pick<User, 'id' | '
         .selectFrom('memberships')
         .select('projectId')
         .where('userId', '=', id)
+        .union(db.selectFrom('projects').select('id as projectId').where('ownerId', '=', id))
         .union(db.selectFrom('formerMembers').select('projectId').where('userId', '=', id))
         .union(db.selectFrom('invitations').select('projectId').where('email', '=', email))
         .union(db.selectFrom('parcels').select('projectId').where('assigneeEmail', '=', email)),
@@ -41,7 +43,7 @@ export async function anonymiseInProject(write: ProjectWrite, email: string) {
       .execute();
   }
 
-  for (const column of ['userId', 'completedBy', 'updatedBy'] as const) {
+  for (const column of ['userId', 'completedBy', 'updatedBy', 'noteBy'] as const) {
     await tx
       .updateTable('outcomes')
       .set(column, null)
@@ -67,5 +69,27 @@ export async function anonymiseInProject(write: ProjectWrite, email: string) {
   }
 }
 
-/** Their sessions go with it. */
-export const deleteUser = (tx: Sql, id: string) => tx.deleteFrom('users').where('id', '=', id).execute();
+export async function emptyAccount(tx: Sql, id: string) {
+  for (const table of ['sessions', 'knownNetworks', 'deletionNotices'] as const) {
+    await tx.deleteFrom(table).where('userId', '=', id).execute();
+  }
+  await updateUser(tx, id, {
+    email: id,
+    passwordHash: NO_PASSWORD,
+    displayName: '',
+    organisation: null,
+    operatorRegNo: null,
+  });
+}
+
+const emptyAccounts = (db: Sql) =>
+  db
+    .selectFrom('users')
+    .select('id')
+    .where('passwordHash', '=', NO_PASSWORD)
+    .where('id', 'not in', db.selectFrom('projects').select('ownerId'));
+
+export const hasEmptyAccounts = async (db: Sql) => !!(await emptyAccounts(db).executeTakeFirst());
+
+export const deleteEmptyAccounts = (tx: Sql) =>
+  tx.deleteFrom('users').where('id', 'in', emptyAccounts(tx)).execute();

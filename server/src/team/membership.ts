@@ -8,22 +8,22 @@ import { assignRememberedParcels, unassignUnfinishedParcels } from '../parcels/q
 import { closeInvitations } from './invitation-queries';
 
 /** Makes the writer, who has this address, a member. */
-export async function enrol(write: ProjectWrite, email: string) {
-  const { tx, projectId, userId, now } = write;
-  await insertMembership(tx, { projectId, userId, role: 'member', joinedAt: now });
+export async function enrol(write: ProjectWrite, email: string, joinedAt = write.now) {
+  const { tx, projectId, userId } = write;
+  await insertMembership(tx, { projectId, userId, role: 'member', joinedAt });
   await closeInvitations(write, email, 'accepted');
   await assignRememberedParcels(write, email);
-  await logAction(write, 'join');
+  await logAction(write, 'join', { clientTime: joinedAt });
 }
 
 /** Ends a membership: the writer's own, or one that the writer ends as the owner. */
-export async function release(write: ProjectWrite, userId: string) {
+export async function release(write: ProjectWrite, userId: string, clientTime = write.now) {
   await endMembership(write.tx, { projectId: write.projectId, userId });
   await unassignUnfinishedParcels(write, userId);
-  if (userId === write.userId) return logAction(write, 'leave');
+  if (userId === write.userId) return logAction(write, 'leave', { clientTime });
   // With a shared code they could come back under a new address.
   await closeInvitations(write, null, 'revoked');
-  await logAction(write, 'remove_member', { subjectId: userId });
+  await logAction(write, 'remove_member', { subjectId: userId, clientTime });
 }
 
 export const removeMember = (context: ProjectContext, userId: string) =>

@@ -6,6 +6,7 @@ export const fairShares = {
   signInsPerAccount: 100,
   projectsPerAccount: 1000,
   storageMbPerAccount: 500,
+  addedMbPerAccountADay: 1000,
   heavyJobsPerAccount: 10,
   signUpsPerAddressAnHour: 100,
   passwordChecksPerAddress: 100,

@@ -40,6 +40,10 @@ export const accessRefusals = {
     429,
     `An account can send up to ${fairShares.sentMbPerAccountADay} MB a day, files aside. Send the rest tomorrow.`,
   ],
+  added_too_much: [
+    429,
+    `An account can add up to ${count(fairShares.addedMbPerAccountADay)} MB a day to its projects. Add the rest tomorrow.`,
+  ],
   too_many_jobs: [
     429,
     `An account can have up to ${fairShares.heavyJobsPerAccount} imports, exports or other large jobs under way. Wait for them to finish.`,

@@ -38,6 +38,7 @@ export function accountContract(world: World) {
       api.changePassword({ body: { currentPassword, newPassword: 'another secret' } });
     await expectRefusal(change('a wrong guess'), 'current_password_wrong');
     await change(PASSWORD);
+    await expect(change(PASSWORD)).resolves.toBeUndefined();
     await expectRefusal(world.connect(token).readProfile({}), 'not_signed_in');
     await api.signOut({});
     await expectRefusal(api.readProfile({}), 'not_signed_in');
@@ -50,7 +51,10 @@ export function accountContract(world: World) {
       body: world.change('completed', { lat: 36, lng: 127 }),
     });
     await pilot.api.deleteAccount({});
-    await expectRefusal(pilot.api.readProfile({}), 'not_signed_in');
+    await expect(pilot.api.deleteAccount({})).rejects.toMatchObject({
+      code: 'not_signed_in',
+      beside: { accountDeleted: true },
+    });
     const { entries } = await owner.api.listHistory({ projectId, query: { action: 'status_change' } });
     expect(entries).toMatchObject([{ userId: null, userName: null, lat: null, toStatus: 'completed' }]);
     const { parcels } = await owner.api.listParcels({ projectId });

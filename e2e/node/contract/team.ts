@@ -29,6 +29,16 @@ export function teamContract(world: World) {
     );
   });
 
+  test("one project's invitation is not accepted with another's code", async () => {
+    const [first, second] = [await world.startJob(), await world.startJob()];
+    const { api, email } = await world.signUp('Invited');
+    const { invitation } = await first.owner.api.invite({ projectId: first.projectId, body: { email } });
+    const accept = (code: string) => api.joinProject({ body: { code, invitationId: invitation.id } });
+    await expectRefusal(accept(second.code), 'code_of_other_project');
+    expect((await api.listProjects({})).projects).toEqual([]);
+    expect((await accept(invitation.code)).project.id).toBe(first.projectId);
+  });
+
   test('a declined invitation leaves the list, and its code still works', async () => {
     const { owner, projectId } = await world.startJob();
     const { api, email } = await world.signUp('Invited');

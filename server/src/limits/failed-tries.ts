@@ -35,7 +35,7 @@ interface Counter {
 }
 
 /** An account's keys share a start, by which they are all forgotten. */
-const accountKey = (userId: string, what: string) => digest(userId) + digest(`${userId} ${what}`);
+export const accountKey = (userId: string, what: string) => digest(userId) + digest(`${userId} ${what}`);
 
 const addressCounter = (secret: string, { network }: Client): Counter => ({
   key: digest(`${secret} address ${network}`),

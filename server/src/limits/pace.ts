@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { DAY_MS, fairShares } from '@pestwork/core';
+import { dayEnd, fairShares, koreanDay } from '@pestwork/core';
 import { createLines } from './turns';
 
 /** From this size, making or parsing JSON holds up every other request for a time that adds up. */
@@ -52,11 +52,12 @@ export function createReplyPace() {
 /** Bounds what an account adds to the log, which no quota may refuse for good: tomorrow it goes through. */
 export function createDailyAllowance() {
   const sent = new Map<string, number>();
-  let today = 0;
+  let todayEndsMs = 0;
   return (userId: string, bytes: number, nowMs: number) => {
-    const day = Math.floor(nowMs / DAY_MS);
-    if (day !== today) sent.clear();
-    today = day;
+    if (nowMs >= todayEndsMs) {
+      sent.clear();
+      todayEndsMs = Date.parse(dayEnd(koreanDay(new Date(nowMs).toISOString())));
+    }
     const total = (sent.get(userId) ?? 0) + bytes;
     sent.set(userId, total);
     return total <= fairShares.sentMbPerAccountADay * 1_000_000;

@@ -5,12 +5,12 @@ export const deleteExpiredTries = (tx: Sql, now: string) =>
   tx.deleteFrom('failedTries').where('expiresAt', '<=', now).execute();
 
 /** Gives the new count. `expiresAt` is set by the first try of a window. */
-export async function countTry(tx: Sql, keyHash: string, expiresAt: string) {
+export async function countTry(tx: Sql, keyHash: string, expiresAt: string, amount = 1) {
   const { count } = await tx
     .insertInto('failedTries')
-    .values({ keyHash, count: 1, expiresAt })
+    .values({ keyHash, count: amount, expiresAt })
     .onConflict((conflict) =>
-      conflict.column('keyHash').doUpdateSet((eb) => ({ count: eb('failedTries.count', '+', 1) })),
+      conflict.column('keyHash').doUpdateSet((eb) => ({ count: eb('failedTries.count', '+', amount) })),
     )
     .returning('count')
     .executeTakeFirstOrThrow();

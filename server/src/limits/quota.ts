@@ -1,6 +1,8 @@
-import { fairShares, Refusal } from '@pestwork/core';
+import { dayEnd, fairShares, koreanDay, Refusal } from '@pestwork/core';
 import { sql } from 'kysely';
 import type { Sql } from '../database/sql';
+import { accountKey } from './failed-tries';
+import { countTry } from './queries';
 import { addStoredBytes, countOwnedProjects, sumStoredBytes } from './quota-queries';
 
 const QUOTA_BYTES = fairShares.storageMbPerAccount * 1_000_000;
@@ -25,11 +27,29 @@ export async function requireStorage(db: Sql, ownerId: string, bytes: number) {
     throw new Refusal('account_full');
 }
 
+interface OwnerWrite {
+  tx: Sql;
+  projectId: string;
+  userId: string;
+  now: string;
+}
+
+/** A deleted project leaves its parcels' ids, so making and deleting projects must not go on without end. */
+async function countAddedToday({ tx, userId, now }: OwnerWrite, bytes: number) {
+  const today = koreanDay(now);
+  const kilobytes = await countTry(
+    tx,
+    accountKey(userId, `added ${today}`),
+    dayEnd(today),
+    Math.ceil(bytes / 1000),
+  );
+  if (kilobytes > fairShares.addedMbPerAccountADay * 1000) throw new Refusal('added_too_much');
+}
+
 /** Counts what an owner's write adds to their project, or frees when negative. Deleting it frees all. */
-export async function claimStorage(
-  { tx, projectId, userId }: { tx: Sql; projectId: string; userId: string },
-  bytes: number,
-) {
+export async function claimStorage(write: OwnerWrite, bytes: number) {
+  const { tx, projectId, userId } = write;
+  if (bytes > 0) await countAddedToday(write, bytes);
   await requireStorage(tx, userId, bytes);
   await addStoredBytes(tx, projectId, bytes);
 }

@@ -1,4 +1,5 @@
 import { newAccountSchema, parseInput, Refusal, type accountEndpoints } from '@pestwork/core';
+import { removeProject } from './projects';
 import { found, saveParcel, sentFields, type Handlers, type ProjectRecord, type Records } from './records';
 import { endMembership } from './team';
 
@@ -63,8 +64,8 @@ export const accountHandlers: Pick<Handlers, keyof typeof accountEndpoints> = {
 
   deleteAccount({ records, user }) {
     records.accounts.delete(user.id);
-    for (const [projectId, project] of records.projects) {
-      if (project.fields.ownerId === user.id) records.projects.delete(projectId);
+    for (const project of records.projects.values()) {
+      if (project.fields.ownerId === user.id) removeProject(records, project);
       else anonymise(project, user.id);
     }
   },

@@ -1,4 +1,4 @@
-import type { User } from '@pestwork/core';
+import { DELETED_PILOT, type User } from '@pestwork/core';
 import { NO_PASSWORD, updateUser } from '../access/account-queries';
 import type { Sql } from '../database/sql';
 import type { ProjectWrite } from '../ledger/project-write';
@@ -54,7 +54,10 @@ export async function anonymiseInProject(write: ProjectWrite, email: string) {
 
   const entries = tx.updateTable('logEntries').where('projectId', '=', projectId);
   await entries.set({ userId: null, lat: null, lng: null }).where('userId', '=', userId).execute();
-  await entries.set({ subjectId: null }).where('subjectId', '=', userId).execute();
+  const aboutThem = entries.where('subjectId', '=', userId);
+  // An assignment to nobody would read as one taken back.
+  await aboutThem.set({ subjectId: DELETED_PILOT }).where('action', '=', 'assign').execute();
+  await aboutThem.set({ subjectId: null }).execute();
 
   await tx
     .updateTable('reportRows')

@@ -1,4 +1,4 @@
-import { endpoints, fillPath, reportEndpoints } from '@pestwork/core';
+import { endpoints, fillPath } from '@pestwork/core';
 import { describe, expect, it } from 'vitest';
 import { reportHeader, serverForSuite, setUpCrew } from '../testing/crew';
 import { databaseKinds } from '../testing/databases';
@@ -110,7 +110,7 @@ describe.each(databaseKinds)('bad input on %s', (kind) => {
     });
 
     const failures = [];
-    for (const { method, path, body, query } of Object.values({ ...endpoints, ...reportEndpoints })) {
+    for (const { method, path, body, query } of Object.values(endpoints)) {
       const url = fillPath(path, { projectId, parcelId: parcel.id });
       for (const field of Object.keys((body ?? query)?.shape ?? {})) {
         for (const value of [...oddValues, ...oddTimes]) {

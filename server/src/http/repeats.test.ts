@@ -14,7 +14,10 @@ async function refusedCompletion({ owner, pilot, mate, projectId, parcel, change
   await move(mate, parcel, 'in_progress');
   const tap = change(parcel, 'completed');
   await refusalOf(patch(pilot, tap));
-  return { actionId: tap.actionId, entryId: (await owner.call('listDecisions', { projectId })).waiting[0].id };
+  return {
+    actionId: tap.actionId,
+    entryId: (await owner.call('listDecisions', { projectId })).waiting[0].id,
+  };
 }
 
 async function invited({ invite, newcomer }) {
@@ -24,7 +27,9 @@ async function invited({ invite, newcomer }) {
 
 /** Each write's call, by the owner unless it says `by`. `again` is the refusal that says that it is already done. */
 const writes = {
-  signIn: () => ({ body: { email: `${randomUUID()}@example.com`, password: TEST_PASSWORD, createAccount: true } }),
+  signIn: () => ({
+    body: { email: `${randomUUID()}@example.com`, password: TEST_PASSWORD, createAccount: true },
+  }),
   signOut: () => ({ again: 'not_signed_in' }),
   editProfile: () => ({ body: { organisation: 'Gaon' } }),
   changePassword: () => ({ body: { currentPassword: TEST_PASSWORD, newPassword: 'second season' } }),
@@ -42,17 +47,25 @@ const writes = {
   addParcel: () => once({ ...spot, areaM2: 100 }),
   editParcel: () => ({ body: { caution: 'Beehives' } }),
   removeParcel: () => ({}),
-  importParcels: async () => ({ body: { file: new Blob([await parcelWorkbook(seasonParcels(3))]), commit: true } }),
+  importParcels: async () => ({ file: await parcelWorkbook(seasonParcels(3)), form: { commit: true } }),
   assignParcels: ({ parcel, pilot }) => ({ body: { parcelIds: [parcel.id], assigneeId: pilot.id } }),
-  assignShares: ({ parcel, pilot }) => ({ body: { shares: [{ parcelIds: [parcel.id], assigneeId: pilot.id }] } }),
+  assignShares: ({ parcel, pilot }) => ({
+    body: { shares: [{ parcelIds: [parcel.id], assigneeId: pilot.id }] },
+  }),
 
   changeStatus: ({ parcel, change }) => ({ body: change(parcel, 'completed') }),
   addNote: ({ parcel, change }) => ({ body: change(parcel, 'pending', { note: 'Gate is locked' }) }),
   sendChanges: ({ parcel, change }) => ({ body: { changes: [change(parcel, 'completed')] } }),
   correctRecord: ({ parcels }) => once({ reason: 'Called off', status: 'excluded', parcels }),
-  decide: async (crew) => ({ body: { decision: 'accept', entryIds: [(await refusedCompletion(crew)).entryId] } }),
-  repeatRuling: async (crew) => once({ decision: 'accept', actionIds: [(await refusedCompletion(crew)).actionId], receipt: null }),
-  settleRefusedCompletion: async (crew) => ({ ...(await refusedCompletion(crew)), body: { decision: 'accept' } }),
+  decide: async (crew) => ({
+    body: { decision: 'accept', entryIds: [(await refusedCompletion(crew)).entryId] },
+  }),
+  repeatRuling: async (crew) =>
+    once({ decision: 'accept', actionIds: [(await refusedCompletion(crew)).actionId], receipt: null }),
+  settleRefusedCompletion: async (crew) => ({
+    ...(await refusedCompletion(crew)),
+    body: { decision: 'accept' },
+  }),
   async createReport({ pilot, parcel, move }) {
     await move(pilot, parcel, 'completed');
     return once(reportHeader);
@@ -77,11 +90,15 @@ it('repeats every endpoint that is not a GET', () => {
 describe.each(databaseKinds)('a write whose reply was lost, on %s', (kind) => {
   const server = serverForSuite(kind);
 
-  /** Without the counters that any request moves. */
+  /** Without the counters and marks that any request leaves. */
   async function records() {
-    const { failedTries, projectWrites, sessions, projects, ...tables } = await dumpTables(server.database);
+    const { failedTries, projectWrites, requests, sessions, projects, ...tables } = await dumpTables(
+      server.database,
+    );
     const rows = { ...tables, projects: projects.map(({ changeNumber, ...project }) => project) };
-    return new Set(Object.entries(rows).flatMap(([table, all]) => all.map((row) => `${table} ${JSON.stringify(row)}`)));
+    return new Set(
+      Object.entries(rows).flatMap(([table, all]) => all.map((row) => `${table} ${JSON.stringify(row)}`)),
+    );
   }
 
   it.each(Object.keys(writes))('%s changes nothing when it is sent again', async (name) => {

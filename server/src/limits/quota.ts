@@ -18,6 +18,9 @@ export const parcelBytes = (parcels: readonly { polygonWkt?: string | null }[]) 
 export const sumOfParcelBytes = sql<number>`
   count(*) * ${sql.lit(BYTES_PER_PARCEL)} + coalesce(sum(octet_length("polygonWkt")), 0)`;
 
+/** `parcelBytes` of one row, in a query on `parcels`. */
+export const bytesOfParcel = sql<number>`${sql.lit(BYTES_PER_PARCEL)} + coalesce(octet_length("polygonWkt"), 0)`;
+
 /** For the rows of a report, or the log entries of a correction. */
 export const recordBytes = (count: number) => count * BYTES_PER_RECORD;
 

@@ -1,6 +1,7 @@
 import {
   endpoints,
   fillPath,
+  formParts,
   Refusal,
   type CallOf,
   type Endpoint,
@@ -12,6 +13,20 @@ import type { FastifyInstance, InjectOptions } from 'fastify';
 
 type Arguments<Name extends EndpointName> =
   object extends CallOf<Endpoints[Name]> ? [call?: CallOf<Endpoints[Name]>] : [call: CallOf<Endpoints[Name]>];
+
+interface AnyCall {
+  body?: object;
+  query?: Record<string, string>;
+  file?: Uint8Array;
+  form?: object;
+}
+
+function multipart(file: Uint8Array, form?: object) {
+  const parts = new FormData();
+  for (const [name, text] of formParts(form)) parts.set(name, text);
+  parts.set('file', new Blob([new Uint8Array(file)]), 'parcels.xlsx');
+  return parts;
+}
 
 let addressCount = 0;
 
@@ -28,9 +43,10 @@ export function clientOf(app: FastifyInstance, token?: string, remoteAddress = n
   /** The raw response. */
   function send<Name extends EndpointName>(name: Name, ...[call]: Arguments<Name>) {
     const { method, path }: Endpoint = endpoints[name];
-    const { body, query = {}, ...params } = (call ?? {}) as { body?: object; query?: Record<string, string> };
+    const { body, query = {}, file, form, ...params } = (call ?? {}) as AnyCall;
+    const payload = file ? multipart(file, form) : body;
     const given = Object.entries(query).filter(([, value]) => value !== undefined);
-    return inject({ method, url: fillPath(path, params), query: Object.fromEntries(given), payload: body });
+    return inject({ method, url: fillPath(path, params), query: Object.fromEntries(given), payload });
   }
 
   /** The reply, held to its schema, or a thrown `Refusal`. */

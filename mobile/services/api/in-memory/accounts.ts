@@ -1,4 +1,4 @@
-import { newAccountSchema, parseInput, Refusal, type accountEndpoints } from '@pestwork/core';
+import { DELETED_PILOT, newAccountSchema, parseInput, Refusal, type accountEndpoints } from '@pestwork/core';
 import { removeProject } from './projects';
 import { found, saveParcel, sentFields, type Handlers, type ProjectRecord, type Records } from './records';
 import { endMembership } from './team';
@@ -15,12 +15,11 @@ function openAccount(records: Records, signIn: unknown) {
 }
 
 function anonymise(project: ProjectRecord, userId: string) {
-  const others = (id: string | null) => (id === userId ? null : id);
   if (project.members.has(userId)) endMembership(project, userId);
   project.formerMemberIds.delete(userId);
   for (const entry of project.log) {
     if (entry.userId === userId) Object.assign(entry, { userId: null, lat: null, lng: null });
-    entry.subjectId = others(entry.subjectId);
+    if (entry.subjectId === userId) entry.subjectId = entry.action === 'assign' ? DELETED_PILOT : null;
   }
   for (const parcel of project.parcels.values()) {
     const naming = Object.entries(parcel).filter(([, value]) => value === userId);

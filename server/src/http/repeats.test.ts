@@ -46,7 +46,7 @@ const writes = {
 
   addParcel: () => once({ ...spot, areaM2: 100 }),
   editParcel: () => ({ body: { caution: 'Beehives' } }),
-  removeParcel: () => ({}),
+  removeParcel: () => ({ again: 'not_found' }),
   importParcels: async () => ({ file: await parcelWorkbook(seasonParcels(3)), form: { commit: true } }),
   assignParcels: ({ parcel, pilot }) => ({ body: { parcelIds: [parcel.id], assigneeId: pilot.id } }),
   assignShares: ({ parcel, pilot }) => ({

@@ -1,3 +1,4 @@
+import { PassThrough } from 'node:stream';
 import { DAY_MS, lastReceiptOf } from '@pestwork/core';
 import { describe, expect, it } from 'vitest';
 import { recordRestore } from '../ledger/restores';
@@ -10,7 +11,10 @@ const orders = (items) =>
     : items.flatMap((item, at) => orders(items.toSpliced(at, 1)).map((rest) => [item, ...rest]));
 
 describe.each(databaseKinds)('a restored database on %s', (kind) => {
-  const server = serverForSuite(kind);
+  let onAdmitted;
+  const server = serverForSuite(kind, {
+    beforeRoutes: (app) => void app.addHook('preParsing', async () => void onAdmitted?.()),
+  });
 
   const backUpAndWait = () => backUp(server).finally(() => server.clock.advance(8 * DAY_MS));
 
@@ -101,6 +105,25 @@ describe.each(databaseKinds)('a restored database on %s', (kind) => {
     expect((await poll(lastReceipt)).databaseId).toBe(restoredId);
     expect(await log({ action: 'restore' })).toHaveLength(1);
   });
+
+  it.each(['moves on', 'is deleted'])(
+    'is not suspected when the project %s while a slow request arrives',
+    async (what) => {
+      const { owner, pilot, projectId, parcel, mark } = await setUp();
+      const body = new PassThrough();
+      const url = `/projects/${projectId}/changes`;
+      const isAdmitted = new Promise((resolve) => (onAdmitted = resolve));
+      const slow = pilot
+        .inject({ method: 'POST', url, headers: { 'content-type': 'application/json' }, payload: body })
+        .then();
+      await isAdmitted;
+
+      const { lastReceipt, databaseId } = await mark(pilot, parcel, 'completed');
+      if (what === 'is deleted') await owner.call('deleteProject', { projectId });
+      body.end(JSON.stringify({ lastReceipt, changes: [] }));
+      expect((await slow).json().databaseId).toBe(databaseId);
+    },
+  );
 
   it('ends as it was, in whatever order the phones bring their work back', async () => {
     const { owner, pilot, mate, parcel, mark, current, log, waiting } = await setUp();

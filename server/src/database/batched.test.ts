@@ -24,10 +24,10 @@ describe('batched', () => {
     expect(batches.map(String)).toEqual(['1,2', '3,4']);
   });
 
-  it('cuts a batch by weight', async () => {
-    const { batches, double } = doubling(undefined, () => 100);
-    await Promise.all([1, 2, 3, 4].map((number) => double(number)));
-    expect(batches.map(String)).toEqual(['1,2,3', '4']);
+  it('takes heavy calls one at a time, and light ones ahead of those that wait', async () => {
+    const { batches, double } = doubling(undefined, (number) => number);
+    await Promise.all([100, 101, 102, 2, 1].map((number) => double(number)));
+    expect(batches.map(String)).toEqual(['100,2,1', '101', '102']);
   });
 
   it.each([

@@ -2,10 +2,11 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { StorageFailure, type Database } from './database';
 
 /** In items, unless they are weighed. It keeps one batch from holding the server for long. */
-const MOST_WEIGHT = 300;
+const MOST_WEIGHT = 100;
 
 interface Call<Item, Result> {
   item: Item;
+  weight: number;
   resolve: (result: Result) => void;
   reject: (error: unknown) => void;
 }
@@ -22,10 +23,17 @@ export function batched<Item, Result>(
   type Calls = Call<Item, Result>[];
   const lanesByDatabase = new WeakMap<Database, Map<string | undefined, Calls>>();
 
+  /** The oldest call and the lightest, in their order: a pile of heavy calls holds up no light one. */
   function takeBatch(waiting: Calls) {
-    let weight = 0;
-    const last = waiting.findIndex(({ item }) => (weight += weightOf(item)) >= MOST_WEIGHT);
-    return waiting.splice(0, last < 0 ? waiting.length : last + 1);
+    const [oldest, ...others] = waiting;
+    let total = 0;
+    const lightest = others
+      .sort((a, b) => a.weight - b.weight)
+      .filter(({ weight }) => (total += weight) < MOST_WEIGHT);
+    const taken = new Set([oldest, ...lightest]);
+    const batch: Calls = [];
+    for (const call of waiting.splice(0)) (taken.has(call) ? batch : waiting).push(call);
+    return batch;
   }
 
   async function answer(database: Database, calls: Calls, lane?: string) {
@@ -55,7 +63,7 @@ export function batched<Item, Result>(
     new Promise<Result>((resolve, reject) => {
       const lanes = lanesByDatabase.get(database) ?? new Map<string | undefined, Calls>();
       const waiting = lanes.get(lane) ?? [];
-      waiting.push({ item, resolve, reject });
+      waiting.push({ item, weight: weightOf(item), resolve, reject });
       if (lanes.has(lane)) return;
       lanesByDatabase.set(database, lanes.set(lane, waiting));
       void drain(database, waiting, lane);

@@ -3,6 +3,7 @@ import { sql, type Insertable, type SqlBool } from 'kysely';
 import type { Sql } from './sql';
 import type { Tables } from './tables';
 
+const ABORTED = '25P02';
 const IDS_PER_STATEMENT = 500;
 const ROWS_PER_STATEMENT = { sqlite: 100, postgres: 5000 };
 
@@ -27,6 +28,11 @@ export async function together<const Steps extends readonly (() => Promise<unkno
 ) {
   const results: unknown[] = [];
   for (const step of steps) results.push(db.kind === 'sqlite' ? await step() : step());
+  // All must have ended before the rollback. Those behind a failure only say that the transaction is aborted.
+  for (const result of await Promise.allSettled(results)) {
+    if (result.status === 'rejected' && (result.reason as { code?: string }).code !== ABORTED)
+      throw result.reason;
+  }
   return Promise.all(results) as Promise<{ [At in keyof Steps]: Awaited<ReturnType<Steps[At]>> }>;
 }
 

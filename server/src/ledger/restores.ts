@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import type { ProjectContext } from '../access/context';
+import { findRole } from '../access/role-queries';
 import { batched } from '../database/batched';
 import { insertRows } from '../database/bulk';
 import { readDatabaseId } from '../database/database';
@@ -69,10 +70,14 @@ export async function recordRestore(tx: Sql, now: string, wholeUntil = now) {
   await insertRows(tx, 'logEntries', entries);
 }
 
+/** The request may have been admitted long ago: since then the project may have moved on, or been deleted. */
 async function isLost(context: ProjectContext, receipt: string | undefined) {
   if (!receipt) return false;
+  const { database, projectId, user, latestChange } = context;
   const { changeNumber, mark } = readWitness(context, receipt);
-  return changeNumber > context.latestChange || mark !== (await markOf(context, changeNumber));
+  const isHeld =
+    mark === (await markOf(context, changeNumber)) && (mark !== '' || changeNumber <= latestChange);
+  return !isHeld && (await findRole(database.read, { projectId, userId: user.id })) !== undefined;
 }
 
 /** Whether no restore that is on record explains why the write is missing. */

@@ -1,78 +1,10 @@
 import type { ChangeOutcome, QueuedAction } from '../../api/changes';
-import type { HistoryEntry } from '../../api/history';
 import type { Parcel } from '../../api/parcels';
 import type { RefusalCode } from '../../refusals';
-import type { Actor, Status } from '../transitions';
-import { predecessorIdOf, ruleOf, type EntryDetails } from './kinds';
-import {
-  afterNote,
-  settleWorkTime,
-  workStateOf,
-  type PredecessorFate,
-  type WorkState,
-} from './status-change';
-import {
-  decisionKinds,
-  isMoot,
-  withReport,
-  type DecisionKind,
-  type DecisionState,
-  type WaitingEntry,
-} from './to-decide';
-
-/** What is kept of an action's first outcome, to answer its resends and its followers. */
-export interface FirstAnswer {
-  userId: string | null;
-  parcelId: string;
-  contentHash: string;
-  refusal: RefusalCode | null;
-  /** Null when the parcel was gone. */
-  work: WorkState | null;
-}
-
-/** An answer that a restore has lost, as its receipt tells it. */
-export interface LostAnswer {
-  answeredAt: string;
-  refusal: RefusalCode | null;
-  fromStatus: Status | null;
-  /** The version at which it left the parcel. */
-  version: number;
-  /** Whether the parcel has yet to reach that version, has passed through it, or has gone another way. */
-  parcelIs: 'earlier' | 'later' | 'elsewhere';
-}
-
-/** Everything that the decision on one action rests on. */
-export interface ActionFacts<Waiting extends WaitingEntry> {
-  actor: Actor;
-  sharesLocation: boolean;
-  now: string;
-  /** `contentOf(action)`, or a digest of it. */
-  contentHash: string;
-  parcel: Parcel | null;
-  /** The code that the parcel had, if it was removed. */
-  removedCode?: string | null;
-  /** By action id. It holds at least this action's and its predecessor's, if they were answered. */
-  answers: ReadonlyMap<string, FirstAnswer>;
-  /** What waits for the owner on this parcel. */
-  waiting: readonly Waiting[];
-  lost?: LostAnswer;
-}
-
-export type ActionEntry = EntryDetails &
-  WaitingEntry &
-  Pick<HistoryEntry, 'parcelCode' | 'lat' | 'lng' | 'timeAdjusted'> & { parcelId: string };
-
-/** The outcome to send, and what to write before sending it. */
-export interface ActionVerdict<Waiting> {
-  outcome: ChangeOutcome;
-  answer?: FirstAnswer;
-  entry?: ActionEntry;
-  /** The parcel, if it changed. */
-  parcel?: Parcel;
-  /** The entry goes before the owner, unless it is moot already. */
-  filed?: { kind: DecisionKind; state: DecisionState };
-  superseded?: Waiting[];
-}
+import type { ActionEntry, ActionFacts, ActionVerdict, FirstAnswer, LostAnswer } from './facts';
+import { predecessorIdOf, ruleOf } from './kinds';
+import { afterNote, settleWorkTime, workStateOf, type PredecessorFate } from './status-change';
+import { decisionKinds, isMoot, withReport, type WaitingEntry } from './to-decide';
 
 type Facts = ActionFacts<WaitingEntry>;
 
@@ -96,7 +28,7 @@ function fateOfPredecessor(action: QueuedAction, { answers, actor }: Facts): Pre
  * Work that a restore has lost takes the version that it had, so the record ends the same whichever phone
  * brings its part back first. Gives the parcel as it was then, and as it is to be now.
  */
-export function regainWork(parcel: Parcel, applied: Parcel, { version, parcelIs }: LostAnswer) {
+function regainWork(parcel: Parcel, applied: Parcel, { version, parcelIs }: LostAnswer) {
   const asThen = { ...applied, version };
   if (parcelIs === 'earlier') return { asThen, asNow: asThen };
   return { asThen, asNow: afterNote(parcel, applied, applied.noteBy, applied.noteAt ?? '') };
@@ -168,6 +100,7 @@ export function decideAction<Waiting extends WaitingEntry>(
 
   const isClosed = (each: WaitingEntry) => isWithdrawn(each) || (asNow !== null && isMoot(each, asNow));
   const kind = decisionKinds.find((each) => each === logged);
+  // A request that comes back after a restore holds only for the very work that it was about.
   const isOutdated = !refusal && lost && (lost.parcelIs === 'elsewhere' || lost.version !== parcel?.version);
   const waits = kind && !isWithdrawal && !isOutdated && !isClosed(entry);
   const stillWaiting = [...waiting.filter((each) => !isClosed(each)), ...(waits ? [entry] : [])];

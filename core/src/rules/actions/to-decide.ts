@@ -23,22 +23,17 @@ export function isMoot(entry: WaitingEntry, { status, completedBy }: Pick<Parcel
 
 type Reported = Pick<Parcel, 'reportedBy' | 'reportedAt'>;
 
-/** The "reported as sprayed" mark of a parcel for which these entries wait: the latest spraying among them. */
-export function reportOf(waiting: readonly WaitingEntry[]): Reported {
-  let latest: WaitingEntry | undefined;
-  for (const entry of waiting) {
-    if (entry.action === 'refused_completion' && entry.clientTime >= (latest?.clientTime ?? ''))
-      latest = entry;
-  }
-  return { reportedBy: latest?.userId ?? null, reportedAt: latest?.clientTime ?? null };
-}
-
-/** Gives the same object when its mark is right already. */
+/** Marks the parcel with the latest spraying among what waits. Gives the same object if that is its mark already. */
 export function withReport<Marked extends Reported>(
   parcel: Marked,
   waiting: readonly WaitingEntry[],
 ): Marked {
-  const report = reportOf(waiting);
+  let report: Reported = { reportedBy: null, reportedAt: null };
+  for (const { action, userId, clientTime } of waiting) {
+    if (action === 'refused_completion' && clientTime >= (report.reportedAt ?? '')) {
+      report = { reportedBy: userId, reportedAt: clientTime };
+    }
+  }
   const isRight = report.reportedAt === parcel.reportedAt && report.reportedBy === parcel.reportedBy;
   return isRight ? parcel : { ...parcel, ...report };
 }

@@ -1,4 +1,4 @@
-import { readFileSync, statSync } from 'node:fs';
+import { chmodSync, readFileSync, statSync } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
 import { sql } from 'kysely';
@@ -7,7 +7,7 @@ import { serverForSuite } from '../testing/crew';
 import { databaseKinds } from '../testing/databases';
 import { among, together } from './bulk';
 import { lookUp } from './look-up';
-import { sqliteFile } from './sqlite';
+import { openSqlite, sqliteFile } from './sqlite';
 import { tableNames } from './tables';
 
 describe.each(databaseKinds)('transactions on %s', (kind) => {
@@ -124,6 +124,19 @@ describe.each(databaseKinds)('transactions on %s', (kind) => {
       expect(readFileSync(sqliteFile(server.storage.dataDir)).includes('checkpointed-0')).toBe(true);
     }, 20_000);
   });
+
+  it.runIf(kind === 'sqlite' && process.platform !== 'win32')(
+    'takes its files from everyone else on opening',
+    async () => {
+      const files = ['', '-wal', '-shm'].map((ending) => sqliteFile(server.storage.dataDir) + ending);
+      const modes = () => files.map((file) => statSync(file).mode & 0o777);
+      expect(modes()).toEqual([0o600, 0o600, 0o600]);
+
+      for (const file of files) chmodSync(file, 0o644);
+      await openSqlite(server.storage.dataDir).close();
+      expect(modes()).toEqual([0o600, 0o600, 0o600]);
+    },
+  );
 
   it('lists every table in tableNames, which backups and the deletion scan go by', async () => {
     const tables = await server.database.read.introspection.getTables();

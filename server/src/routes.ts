@@ -13,6 +13,7 @@ import { historyExportRoutes } from './history/export';
 import { importRoutes } from './import/routes';
 import { projectRoutes } from './projects/routes';
 import { reportRoutes } from './reports/routes';
+import { resultRoutes } from './results/routes';
 import { roundRoutes } from './rounds/routes';
 import { teamRoutes } from './team/routes';
 
@@ -29,6 +30,7 @@ export const routeModules: ((app: FastifyInstance) => void | Promise<void>)[] = 
   importRoutes,
   historyExportRoutes,
   reportRoutes,
+  resultRoutes,
   correctionRoutes,
   decisionRoutes,
   roundRoutes,

@@ -1,9 +1,9 @@
 import { creditedTo, splitEvenly, unfinishedStatuses } from '@pestwork/core';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { upload } from '../import/test-support/upload';
 import { pull, refusalOf, serverForSuite, setUpCrew } from '../testing/crew';
 import { databaseKinds } from '../testing/databases';
+import { upload } from '../testing/upload';
 
 const PARCELS = 6;
 

@@ -60,14 +60,3 @@ export const insertProject = (tx: Sql, row: Insertable<ProjectRow>) =>
 
 export const updateProject = (tx: Sql, projectId: string, fields: Updateable<ProjectRow>) =>
   tx.updateTable('projects').set(fields).where('id', '=', projectId).execute();
-
-/** Leaves only the parcels' ids, so that a change still queued for one is answered `not_member`. */
-export async function deleteProjectRows(tx: Sql, projectId: string) {
-  const columns = ['id', 'projectId', 'changeNumber'] as const;
-  await tx
-    .insertInto('goneParcels')
-    .columns(columns)
-    .expression(tx.selectFrom('parcels').select(columns).where('projectId', '=', projectId))
-    .execute();
-  await tx.deleteFrom('projects').where('id', '=', projectId).execute();
-}

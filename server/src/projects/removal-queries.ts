@@ -95,6 +95,7 @@ export const bulkRemovals = [
   someParcels,
   someRows('decisions', ['projectId', 'entryNumber']),
   someRows('logEntries', ['projectId', 'number']),
+  someRows('projectWrites', ['projectId', 'changeNumber']),
   someRows('outcomes', ['actionId']),
   someRows(
     'reportRows',

@@ -30,7 +30,7 @@ export async function clearProject(database: Database, projectId: string) {
   const step = (remove: (tx: Sql, projectId: string) => Promise<boolean>, options: WriteOptions) =>
     database.write(async (tx) => (await condemnProject(tx, projectId)) && remove(tx, projectId), options);
   try {
-    for (const removeSlice of bulkRemovals) while (await step(removeSlice, { durable: false }));
+    for (const removeSlice of bulkRemovals) while (await step(removeSlice, { durable: false, slice: true }));
     await step(deleteProjectRow, { erases: true });
   } catch (error) {
     if (!(error instanceof StorageFailure)) throw error;

@@ -5,8 +5,7 @@ import { takeTurn } from '../http/take-turn';
 import { createProject } from './create';
 import { editProject } from './edit';
 import { readProject } from './read';
-import { deleteProject, dismissDeletedProject, sweepProjects } from './removal';
-import { keepSweeping } from './sweeper';
+import { deleteProject, dismissDeletedProject } from './removal';
 
 export function projectRoutes(app: FastifyInstance) {
   route(app, endpoints.createProject, async (context, { body }) => ({
@@ -22,5 +21,4 @@ export function projectRoutes(app: FastifyInstance) {
   route(app, endpoints.dismissDeletedProject, (context, { params }) =>
     dismissDeletedProject(context, params.deletedId),
   );
-  keepSweeping(app, sweepProjects);
 }

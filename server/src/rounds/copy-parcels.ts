@@ -1,21 +1,21 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { carriedOver, Refusal, takenInto, type NextRound } from '@pestwork/core';
 import type { ProjectContext } from '../access/context';
-import { inChunks, insertRows } from '../database/bulk';
+import { insertRows } from '../database/bulk';
 import type { Database } from '../database/database';
 import type { Position } from '../ledger/cursors';
 import type { ProjectWrite } from '../ledger/project-write';
 import { BEGINNING, measurePage, selectRemovedIds, selectRowsOn } from '../parcels/pages';
 import { detailColumns, idMaker, pendingFields, toParcel } from '../parcels/rows';
-import { deleteCopies, selectStatuses, sumParcelBytes } from './queries';
+import { deleteCopies, surveyParcels } from './queries';
 
-const PARCELS_PER_SLICE = 500;
+const PARCELS_PER_SLICE = 300;
 
 /** Settles the ids of the copies, in the order of their originals, and what they will take of the quota. */
 export async function planCopy({ database, projectId, latestChange }: ProjectContext, round: NextRound) {
   const takes = takenInto(round);
-  const ids = (await selectStatuses(database.read, projectId)).filter(takes).map(({ id }) => id);
-  if (ids.length === 0) throw new Refusal('no_parcels_to_copy');
+  const taken = [];
+  for await (const slice of surveyParcels(database.read, projectId)) taken.push(...slice.filter(takes));
+  if (taken.length === 0) throw new Refusal('no_parcels_to_copy');
 
   const nextId = idMaker();
   const copyIds = new Map<string, string>();
@@ -24,13 +24,9 @@ export async function planCopy({ database, projectId, latestChange }: ProjectCon
     copyIds.set(id, copyId);
     return copyId;
   }
+  for (const id of taken.map(({ id }) => id).sort()) copyIdOf(id);
 
-  let bytes = 0;
-  for (const chunk of inChunks(ids.sort())) {
-    await nextTurn();
-    chunk.forEach(copyIdOf);
-    bytes += await sumParcelBytes(database.read, chunk);
-  }
+  const bytes = taken.reduce((sum, parcel) => sum + parcel.bytes, 0);
   return { projectId, latestChange, round, takes, copyIdOf, bytes };
 }
 
@@ -72,7 +68,10 @@ export async function copyInSlices(database: Database, plan: CopyPlan, draft: Om
     return reached.lastId ? follow(reached, copyFrom) : reached;
   }
   const reached = await follow(BEGINNING, (from) =>
-    database.write((tx) => copyPage(plan, { ...draft, tx }, from, plan.latestChange), { durable: false }),
+    database.write((tx) => copyPage(plan, { ...draft, tx }, from, plan.latestChange), {
+      durable: false,
+      slice: true,
+    }),
   );
   return ({ tx, changeNumber }: ProjectWrite) =>
     follow(reached, (from) => copyPage(plan, { ...draft, tx }, from, changeNumber));

@@ -1,15 +1,29 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { inChunks } from '../database/bulk';
 import type { Sql } from '../database/sql';
 import type { ProjectWrite } from '../ledger/project-write';
-import { sumOfParcelBytes } from '../limits/quota';
+import { bytesOfParcel } from '../limits/quota';
 
-export const selectStatuses = (db: Sql, projectId: string) =>
-  db.selectFrom('parcels').select(['id', 'status']).where('projectId', '=', projectId).execute();
+const SURVEYED_AT_ONCE = 1000;
 
-export async function sumParcelBytes(db: Sql, ids: string[]) {
-  const query = db.selectFrom('parcels').select(sumOfParcelBytes.as('bytes')).where('id', 'in', ids);
-  return (await query.executeTakeFirstOrThrow()).bytes;
+/** Each parcel's status and its weight in the quota, in slices, so that other requests are answered between. */
+export async function* surveyParcels(db: Sql, projectId: string) {
+  for (let after: string | undefined = ''; after !== undefined; await nextTurn()) {
+    const slice = await selectSurvey(db, projectId, after);
+    yield slice;
+    after = slice.at(-1)?.code;
+  }
 }
+
+const selectSurvey = (db: Sql, projectId: string, afterCode: string) =>
+  db
+    .selectFrom('parcels')
+    .select(['code', 'id', 'status', bytesOfParcel.as('bytes')])
+    .where('projectId', '=', projectId)
+    .where('code', '>', afterCode)
+    .orderBy('code')
+    .limit(SURVEYED_AT_ONCE)
+    .execute();
 
 export async function deleteCopies({ tx, projectId }: ProjectWrite, key: 'id' | 'code', values: string[]) {
   for (const chunk of inChunks(values)) {

@@ -1,4 +1,4 @@
-import { endpoints, projectDetailSchema } from '@pestwork/core';
+import { endpoints, importMappingSchema, projectDetailSchema } from '@pestwork/core';
 import { z } from 'zod';
 
 export const projectsKind = {
@@ -41,6 +41,15 @@ export const preferencesKind = {
     installHintSeen: flag,
     /** The time of the last restore of the server whose notice the user has closed. */
     restoreSeen: z.string().nullable().default(null),
+    /** The columns and unit last chosen by hand, with what identifies that list. */
+    importChoice: z
+      .object({
+        headings: z.array(z.string()),
+        areas: z.array(z.string()),
+        mapping: importMappingSchema.pick({ columns: true, areaUnit: true }),
+      })
+      .nullable()
+      .catch(null),
   }),
 };
 export type AccountPreferences = z.infer<typeof preferencesKind.schema>;

@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { correctedStatuses, moveObstacle, sheetPath, statuses } from '@pestwork/core';
 import { parcelIdOf, withFollowers } from '@/services/sync/chains';
 import { selectParcelView } from '@/store/parcels';
 import { savePreferences } from '@/store/preferences';
-import { selectProject } from '@/store/projects';
+import { refreshProjects, selectProject } from '@/store/projects';
 import {
   addNote,
   discardChange,
@@ -116,15 +117,30 @@ export async function tapAndUndo(world, phone) {
   takeBack(world, phone, ({ tapId }) => tapId === held.tapId, undoTap(held.tapId));
 }
 
-/** The user withdraws a tap in one tab at the very moment at which another takes it for sending. */
+/** The user withdraws a tap in one tab, and another takes it for sending before it can see so. */
 export async function withdrawInARace(world, phone) {
+  const rivals = world.tabsOf(phone.pilot).filter((tab) => tab !== phone);
+  if (rivals.length === 0) return;
+  for (const rival of rivals) void world.start(rival, refreshProjects());
+  tap(world, phone);
+  await world.deliverAll();
+  await world.bringToFront(phone, ...rivals);
+  phone.removalLag = nextTurn();
+  withdraw(world, phone);
+  for (const rival of rivals) rival.runTimers();
+}
+
+/** A phone that can write nothing sends a tap and is killed. With room again, its user tries to withdraw. */
+export async function withdrawAfterAnUnrecordedSend(world, phone) {
   tap(world, phone);
   await world.rest();
-  const rivals = world.tabsOf(phone.pilot).filter((tab) => tab !== phone);
-  await world.bringToFront(phone, ...rivals);
-  for (const rival of rivals) rival.runTimers();
-  for (let steps = world.below(150); steps > 0; steps--) await null;
-  if (isSignedIn(phone)) withdraw(world, phone);
+  phone.disk.refuses = 'everything';
+  phone.wake('background');
+  await world.deliverAll();
+  phone.kill();
+  phone.disk.refuses = null;
+  await world.rest();
+  withdraw(world, phone);
 }
 
 export function review(world, phone) {

@@ -112,7 +112,7 @@ const sabotages = {
   },
   'a tab sends without waiting for the others': {
     weaken: ({ otherTabs }) => ({ otherTabs: otherTabs && { ...otherTabs, catchUp: async () => {} } }),
-    weights: { ...quiet, tabs: 60, withdrawInARace: 400, goodSignal: 60 },
+    weights: { ...quiet, tabs: 60, withdrawInARace: 100 },
     found: /applied too often/,
   },
   'a damaged value is passed over in silence': {
@@ -134,7 +134,7 @@ const sabotages = {
         setItemAsync: async (key, text) => key === SESSION_KEY && secrets.setItemAsync(key, text),
       },
     }),
-    weights: { ...quiet, refuseWrites: 80, mendDisk: 60, goodSignal: 40, kill: 60, withdraw: 150 },
+    weights: { ...quiet, withdrawAfterAnUnrecordedSend: 60 },
     found: /applied too often/,
   },
   'a server with failing storage passes its health check': {

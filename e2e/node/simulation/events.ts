@@ -35,6 +35,7 @@ const events = {
   askForReset: [15, byUser(acts.askForReset)],
   withdraw: [12, byUser(acts.withdraw)],
   withdrawInARace: [6, byUser(acts.withdrawInARace)],
+  withdrawAfterAnUnrecordedSend: [3, byUser(acts.withdrawAfterAnUnrecordedSend)],
   review: [35, byUser(acts.review)],
   retryFlagged: [5, byUser(starts(() => retryFlagged()))],
   lookAtSyncStatus: [30, byUser(checkAllSentIsTrue)],

@@ -72,7 +72,12 @@ export class World {
       pilot,
       clockSkewMs: this.tabsOf(pilot)[0]?.clockSkewMs ?? 0,
       catchUp: () => new Promise((resolve) => this.catchingUp.push(resolve)),
-      ...(this.weaken && { replaceServices: this.weaken }),
+      replaceServices: ({ keyValue, ...own }) => {
+        const multiRemove = (keys) =>
+          Promise.resolve(phone.removalLag).then(() => keyValue.multiRemove(keys));
+        const services = { ...own, keyValue: { ...keyValue, multiRemove } };
+        return { ...services, ...this.weaken?.(services) };
+      },
     });
     this.phones.push(phone);
     this.launch(phone);

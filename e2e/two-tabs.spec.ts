@@ -1,4 +1,4 @@
-import { createJob, expect, signIn, test as base } from './support';
+import { assign, createJob, expect, signIn, test as base } from './support';
 import { openRow, openTab, rowOf, statusChanges } from './support/work-mode';
 
 const test = base.extend({
@@ -6,6 +6,7 @@ const test = base.extend({
   crew: async ({ signUp, openPhone }, use) => {
     const [owner, pilot] = [await signUp('Kim'), await signUp('Lee')];
     const job = await createJob(owner, { parcels: 5, members: [pilot] });
+    await assign(owner, job, job.parcels, pilot);
     const signedIn = await openPhone(pilot);
     const browser = signedIn.context();
     await browser.addInitScript(() => delete Navigator.prototype.locks);

@@ -37,7 +37,6 @@ function wake(account: Account, cause: Wake) {
 export function createAccount({ token, user }: Session, host: Host): Account {
   const { services } = host;
   const client = services.connect({ token });
-  const stopWatching = services.watchWakes((cause) => wake(account, cause));
   let isOpen = true;
 
   const room = new Room(
@@ -85,6 +84,7 @@ export function createAccount({ token, user }: Session, host: Host): Account {
       for (const cancel of account.holdTimers.values()) cancel();
     },
   };
+  const stopWatching = services.watchWakes((cause) => wake(account, cause));
   return account;
 }
 

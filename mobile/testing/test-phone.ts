@@ -55,6 +55,8 @@ export class TestPhone {
       afterPaint: () => Promise.resolve(),
       watchWakes: (listener) => {
         this.wakeListeners.add(listener);
+        // As netinfo does once it knows its state.
+        listener('network_found');
         return () => this.wakeListeners.delete(listener);
       },
       ...this.network,

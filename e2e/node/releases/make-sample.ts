@@ -1,6 +1,5 @@
 import { execFileSync } from 'node:child_process';
 import { mkdir, writeFile } from 'node:fs/promises';
-import { reportEndpoints } from '@pestwork/core';
 import { pullParcels } from '@/store/parcels';
 import { chooseLanguage, rememberMapView, savePreferences } from '@/store/preferences';
 import { refreshProject, refreshProjects } from '@/store/projects';
@@ -58,7 +57,7 @@ async function organise(crew) {
   await leaver.api.removeMember({ projectId, userId: leaver.id });
   await pilot.api.sendPosition({ projectId, body: { lat: 35.8, lng: 126.9, accuracyM: 5 } });
   await crew.ownerMarks(parcels[6], 'completed');
-  await lead.api.send(reportEndpoints.createReport, {
+  await lead.api.createReport({
     projectId,
     body: { ...reportHeader, requestId: 'report' },
   });

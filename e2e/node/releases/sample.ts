@@ -1,9 +1,9 @@
 import { join } from 'node:path';
-import { reportEndpoints, sortByCode } from '@pestwork/core';
+import { sortByCode } from '@pestwork/core';
 import { selectParcelView } from '@/store/parcels';
 import { selectDecided } from '@/store/queue';
 import { connect } from '../../../scripts/samples/api';
-import { rowsOf } from '../../../server/src/spreadsheets/test-support/workbooks';
+import { rowsOf } from '../../../server/src/testing/workbooks';
 
 export const sampleFiles = (folder) => ({
   sqlite: join(folder, 'pestwork.sqlite'),
@@ -17,8 +17,8 @@ const asJson = (value) => JSON.parse(JSON.stringify(value));
 /** All that the owner can read of the project, apart from the notice of a restore. */
 export async function readServer(url, token, projectId) {
   const api = connect(url, token);
-  const { reports } = await (await api.send(reportEndpoints.listReports, { projectId })).json();
-  const file = await api.send(reportEndpoints.readReportFile, { reportId: reports[0].id });
+  const { reports } = await api.listReports({ projectId });
+  const file = await api.readReportFile({ reportId: reports[0].id });
   return asJson({
     profile: await api.readProfile(),
     project: { ...(await api.readProject({ projectId })), restore: undefined },
@@ -29,7 +29,7 @@ export async function readServer(url, token, projectId) {
     invitations: await api.listInvitations({ projectId }),
     positions: await api.listPositions({ projectId }),
     reports,
-    reportLine: (await rowsOf(new Uint8Array(await file.arrayBuffer()))).at(-2),
+    reportLine: (await rowsOf(file.bytes)).at(-2),
   });
 }
 

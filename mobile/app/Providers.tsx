@@ -5,14 +5,14 @@ import {
 } from '@react-navigation/native';
 import type { ReactNode, Ref } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { ThemeProvider } from 'react-native-paper';
+import { ThemeProvider, useTheme } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 import { ErrorBoundary, OverlayHost, ToastHost } from '@/components/common';
 import type { RootStack } from '@/components/common/routes';
 import { i18n } from '@/i18n';
 import type { AppStore } from '@/store';
-import { navigationTheme, paperTheme } from '@/theme/library-themes';
+import { navigationTheme, paperOverrides } from '@/theme/library-themes';
 import { GestureRoot } from './GestureRoot';
 
 interface Props {
@@ -23,6 +23,7 @@ interface Props {
 }
 
 export function Providers({ store, navigation, initialState, children }: Props) {
+  const paperTheme = useTheme(paperOverrides);
   return (
     <GestureRoot style={{ flex: 1 }}>
       <SafeAreaProvider>

@@ -5,11 +5,9 @@ import { OwnBrowserOffer } from '@/components/browser/OwnBrowserOffer';
 import type { RootScreenProps, RootStack } from '@/components/common/routes';
 import { JoinOffer } from '@/components/projects/JoinOffer';
 import { ProjectsScreen } from '@/components/projects/ProjectsScreen';
-import { SettingsScreen } from '@/components/settings/SettingsScreen';
 import { OfflineBanner } from '@/components/sync-status/OfflineBanner';
-import { SyncStatusScreen } from '@/components/sync-status/SyncStatusScreen';
 import { useUser } from '@/hooks/use-user';
-import { projectScreen, usePrefetchedScreens } from './project-screen';
+import { laterScreen, usePrefetchedScreens } from './later-screen';
 import { StackLayout } from './screen-layouts';
 import { useRestingScreens } from './use-resting-screens';
 
@@ -31,16 +29,16 @@ function Projects({ route, navigation }: RootScreenProps<'Projects'>) {
 const screens = (
   <>
     <Stack.Screen name="Projects" component={Projects} />
-    <Stack.Screen name="Settings" component={SettingsScreen} />
-    <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
-    <Stack.Screen name="Project" component={projectScreen('Project')} />
-    <Stack.Screen name="Import" component={projectScreen('Import')} />
-    <Stack.Screen name="Report" component={projectScreen('Report')} />
-    <Stack.Screen name="ProjectForm" component={projectScreen('ProjectForm')} />
-    <Stack.Screen name="NextRound" component={projectScreen('NextRound')} />
-    <Stack.Screen name="ParcelForm" component={projectScreen('ParcelForm')} />
-    <Stack.Screen name="Split" component={projectScreen('Split')} />
-    <Stack.Screen name="Members" component={projectScreen('Members')} />
+    <Stack.Screen name="Settings" component={laterScreen('Settings')} />
+    <Stack.Screen name="SyncStatus" component={laterScreen('SyncStatus')} />
+    <Stack.Screen name="Project" component={laterScreen('Project')} />
+    <Stack.Screen name="Import" component={laterScreen('Import')} />
+    <Stack.Screen name="Report" component={laterScreen('Report')} />
+    <Stack.Screen name="ProjectForm" component={laterScreen('ProjectForm')} />
+    <Stack.Screen name="NextRound" component={laterScreen('NextRound')} />
+    <Stack.Screen name="ParcelForm" component={laterScreen('ParcelForm')} />
+    <Stack.Screen name="Split" component={laterScreen('Split')} />
+    <Stack.Screen name="Members" component={laterScreen('Members')} />
   </>
 );
 

@@ -1,12 +1,11 @@
 import { DefaultTheme, type Theme } from '@react-navigation/native';
-import { configureFonts, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts } from 'react-native-paper';
 import { colors, fonts } from './tokens';
 
-export const paperTheme: MD3Theme = {
-  ...MD3LightTheme,
+/** What differs from Paper's default theme. Importing that one would bring every Paper part into the bundle. */
+export const paperOverrides = {
   fonts: configureFonts({ config: { fontFamily: fonts.regular, fontWeight: '400', letterSpacing: 0 } }),
   colors: {
-    ...MD3LightTheme.colors,
     primary: colors.brand,
     background: colors.page,
     surface: colors.page,

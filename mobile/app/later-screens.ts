@@ -5,4 +5,6 @@ export { ParcelFormScreen as ParcelForm } from '@/components/parcel-form/ParcelF
 export { NextRoundScreen as NextRound } from '@/components/project-form/NextRoundScreen';
 export { ProjectFormScreen as ProjectForm } from '@/components/project-form/ProjectFormScreen';
 export { ReportScreen as Report } from '@/components/report/ReportScreen';
+export { SettingsScreen as Settings } from '@/components/settings/SettingsScreen';
+export { SyncStatusScreen as SyncStatus } from '@/components/sync-status/SyncStatusScreen';
 export { ProjectTabs as Project } from './project-tabs';

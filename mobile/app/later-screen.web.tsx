@@ -1,20 +1,20 @@
 import { useEffect, type ComponentType } from 'react';
 import { ErrorState, Screen, Skeleton } from '@/components/common';
 import { useAttempt } from '@/hooks/use-attempt';
-import type * as Screens from './project-screens';
+import type * as Screens from './later-screens';
 
 let screens: typeof Screens | undefined;
 
 async function fetchScreens() {
-  screens = await import('./project-screens');
+  screens = await import('./later-screens');
 }
 
 /**
- * A project's screens come in a second script, which Sign-in and the projects list do not wait for.
+ * The screens beyond the projects list come in a second script, which the first screen does not wait for.
  * `React.lazy` would keep a failed download for good, and show its fallback even for a script that is here.
  */
-export const projectScreen = (name: keyof typeof Screens) =>
-  function ProjectScreen(props: object) {
+export const laterScreen = (name: keyof typeof Screens) =>
+  function LaterScreen(props: object) {
     const { attempt, failure } = useAttempt();
     const Fetched = screens?.[name] as ComponentType | undefined;
     useEffect(() => {

@@ -71,13 +71,13 @@ describe.runIf(databaseKinds.includes('postgres'))('two server processes on one 
 
   test('failed sign-ins and failed joins count toward one limit', async () => {
     const { owner, through } = await twoServers();
-    const tries = tryLimits.perAccount + 6;
+    const tries = tryLimits.perGuesser + 6;
     const signIn = (turn) => through(turn).signIn({ body: { email: owner.email, password: 'not the one' } });
     const join = (turn) => through(turn).joinProject({ body: { code: 'AAAAAA' } });
     expect(await outcomesOf(tries, signIn)).toEqual({
-      wrong_password: tryLimits.perAccount,
+      wrong_password: tryLimits.perGuesser,
       too_many_tries: 6,
     });
-    expect(await outcomesOf(tries, join)).toEqual({ invalid_code: tryLimits.perAccount, too_many_tries: 6 });
+    expect(await outcomesOf(tries, join)).toEqual({ invalid_code: tryLimits.perGuesser, too_many_tries: 6 });
   });
 });

@@ -30,6 +30,7 @@ export async function clearProject(database: Database, projectId: string) {
   const step = (remove: (tx: Sql, projectId: string) => Promise<boolean>, options: WriteOptions) =>
     database.write(async (tx) => (await condemnProject(tx, projectId)) && remove(tx, projectId), options);
   try {
+    if (!(await database.write((tx) => condemnProject(tx, projectId), { durable: false }))) return;
     for (const removeSlice of bulkRemovals) while (await step(removeSlice, { durable: false, slice: true }));
     await step(deleteProjectRow, { erases: true });
   } catch (error) {

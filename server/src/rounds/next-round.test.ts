@@ -40,7 +40,7 @@ describe.each(databaseKinds)('a next round in slices on %s', (kind) => {
     await move(mate, parcels[4], 'completed');
 
     async function workOn(done) {
-      expect(await shown()).toBe(1);
+      expect(await shown()).toBe(done < WRITES ? 1 : 2);
       if (done === 2) {
         await edit(0, { code: 'Renamed' });
         await edit(700, { code: parcels[0].code });

@@ -1,4 +1,4 @@
-import { addDays, koreanDay } from '@pestwork/core';
+import { addDays, koreanDay, parcelTitle } from '@pestwork/core';
 import type { Page } from '@playwright/test';
 import { applyChanges, changesFor, createJob, expect, mark, test } from './support';
 import { downloadWorkbook } from './support/files';
@@ -47,7 +47,7 @@ test('History follows new work, filters by member, action and date, and pages to
 
   await mark(pilot, windy, { status: 'interrupted', reason: 'wind too strong', lat: 35.78, lng: 126.8 });
   await expect(entries(page).filter({ hasText: 'wind too strong' })).toContainText(
-    /Lee.*A-001.*Interrupted.*35\.78000, 126\.80000/,
+    new RegExp(`Lee.*${parcelTitle(windy)}.*Interrupted.*35.78000, 126.80000`),
   );
   await page.mouse.move(200, 400);
   await expect(async () => {

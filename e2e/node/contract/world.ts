@@ -1,6 +1,13 @@
 import type { EndpointName, RefusalCode, Status, StatusChange } from '@pestwork/core';
 import { expect } from 'vitest';
-import { callByName, clientFrom, type ApiClient, type Credentials } from '@/services/api/api-client';
+import {
+  callByName,
+  clientFrom,
+  type ApiClient,
+  type Credentials,
+  type PickedFile,
+} from '@/services/api/api-client';
+import type { ParcelSheet } from '@/services/api/in-memory/workbooks';
 
 export const PASSWORD = 'paddy-field-7';
 export const JULY_JOB = {
@@ -17,6 +24,8 @@ export const expectRefusal = (call: Promise<unknown>, code: RefusalCode) =>
 export class World {
   readonly answered = new Set<EndpointName>();
   backend!: (credentials: Credentials) => ApiClient;
+  /** The sheet as a file that this backend can read. */
+  listFile!: (sheet: ParcelSheet) => PickedFile | Promise<PickedFile>;
   nowMs = Date.parse('2027-07-14T00:00:00Z');
   private lastNumber = 0;
 
@@ -33,6 +42,8 @@ export class World {
   }
 
   async signUp(displayName: string) {
+    // Everyone comes from one address, which may make only so many accounts an hour.
+    this.pass(40_000);
     const email = `person-${(this.lastNumber += 1)}@farm.example`;
     const { token, user } = await this.connect(null).signIn({
       body: { email, password: PASSWORD, createAccount: true },

@@ -1,6 +1,15 @@
-import { screen, within } from '@testing-library/react-native';
+import { FlashList } from '@shopify/flash-list';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { createInMemoryBackend } from '@/services/api/in-memory';
-import { createProject, press, renderApp, signUp } from '@/testing/render-app';
+import { createProject, press, renderApp, settle, signUp } from '@/testing/render-app';
+
+const PADDY = { code: '4715034021102140003', areaM2: 3000, lat: 35.78, lng: 126.8 };
+
+const noteOf = (note) => ({
+  actionId: note.replaceAll(' ', '-'),
+  note,
+  clientTime: new Date().toISOString(),
+});
 
 async function openHistory(prepare) {
   const backend = createInMemoryBackend();
@@ -33,4 +42,57 @@ test('a history that cannot be loaded says why, and loads on Retry', async () =>
   faults.clear();
   await press('Retry');
   expect(await screen.findByText('Project created')).toBeOnTheScreen();
+});
+
+test('notes, corrections and a deleted assignee are told in words, under the title of their parcel', async () => {
+  await openHistory(async ({ backend, owner, pilot, projectId }) => {
+    const [{ id, version }] = backend.seedParcels(projectId, [{ ...PADDY, address: '새들면 들녘리 214-3' }]);
+    await owner.api.assignParcels({ projectId, body: { parcelIds: [id], assigneeId: pilot.user.id } });
+    await pilot.api.addNote({ parcelId: id, body: noteOf('Gate is locked') });
+    const sprayed = {
+      status: 'completed',
+      completedBy: owner.user.id,
+      completedAt: new Date().toISOString(),
+    };
+    await owner.api.correctRecord({
+      projectId,
+      body: { requestId: 'r', reason: 'Phone died', parcels: [{ id, version }], ...sprayed },
+    });
+    await pilot.api.deleteAccount({});
+  });
+  await screen.findByText('들녘리 214-3 · Record corrected');
+  const cardOf = (title) =>
+    screen
+      .getAllByTestId('history-entry')
+      .find((card) => within(card).queryByText(`들녘리 214-3 · ${title}`));
+  expect(cardOf('Record corrected')).toHaveTextContent(
+    /^Kim.*Pending →.*Completed.*Sprayed by Kim.*Reason: Phone died/,
+  );
+  expect(cardOf('Note')).toHaveTextContent(/^Deleted account.*Gate is locked/);
+  expect(cardOf('Assignment changed')).toHaveTextContent(/^Kim.*Deleted account$/);
+});
+
+test('new entries still appear after older pages were read', async () => {
+  let addNote;
+  await openHistory(async ({ backend, pilot, projectId }) => {
+    const [{ id }] = backend.seedParcels(projectId, [PADDY]);
+    addNote = (text) => pilot.api.addNote({ parcelId: id, body: noteOf(text) });
+    for (let number = 1; number <= 60; number++) await addNote(`Note ${number}`);
+  });
+  const list = () => screen.UNSAFE_getByType(FlashList).props;
+  async function fire(event) {
+    const { data } = list();
+    await act(list()[event]);
+    await waitFor(() => expect(list().data).not.toBe(data));
+    await settle();
+  }
+  await screen.findByText('Note 60');
+  await settle();
+  await fire('onEndReached');
+  expect(list().data.at(-1).action).toBe('create_project');
+
+  await addNote('Note 61');
+  await fire('onRefresh');
+  expect(await screen.findByText('Note 61')).toBeOnTheScreen();
+  expect(list().data.filter(({ action }) => action === 'note')).toHaveLength(61);
 });

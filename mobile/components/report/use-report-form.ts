@@ -48,25 +48,34 @@ export function useReportForm(projectId: string, whole: SummaryQuery, initial: R
   const { data: summary, failure: summaryFailure, refresh: reloadSummary } = isDefault ? whole : chosen;
 
   const filing = useServerCall('createReport');
+  const checking = useServerCall('readReportSummary');
   const sharing = useShareWorkbook('readReportFile');
   const share = ({ id }: Report) => sharing.share({ reportId: id });
   useEffect(filing.clearFailure, [filing.clearFailure, periodStart, periodEnd]);
 
   // Kept until the file has arrived, so that trying again files the same content only once.
-  const unfinished = useRef<{ content: string; requestId: string }>(null);
+  const unfinished = useRef<{ content: string; requestId: string; isFiled?: boolean }>(null);
+
+  async function hasWorkMoved({ fingerprint }: ReportSummary) {
+    const latest = await checking.send({ projectId, query: period.data });
+    return latest.ok && latest.value.fingerprint !== fingerprint;
+  }
 
   async function file(header: ReportHeader) {
     if (!summary) return void (await reloadSummary());
     const body = { ...header, fingerprint: summary.fingerprint };
     const content = JSON.stringify(body);
-    if (unfinished.current?.content !== content) unfinished.current = { content, requestId: newId() };
+    const last = unfinished.current;
+    const isRepeat = last?.content === content && !(last.isFiled && (await hasWorkMoved(summary)));
+    const request = (unfinished.current = isRepeat ? last : { content, requestId: newId() });
 
     sharing.clearFailure();
     const filed = await filing.send({
       projectId,
-      body: { ...body, requestId: unfinished.current.requestId },
+      body: { ...body, requestId: request.requestId },
     });
     if (!filed.ok && filed.failure.code === 'summary_outdated') await reloadSummary();
+    request.isFiled ||= filed.ok;
     return filed.ok ? filed.value.report : undefined;
   }
 

@@ -1,6 +1,7 @@
-import { fillPath, isRefusalCode, Refusal, type Endpoint } from '@pestwork/core';
+import { endpoints, fillPath, isRefusalCode, Refusal, type Endpoint } from '@pestwork/core';
 import axios, { type AxiosResponse } from 'axios';
 import { Unreachable, type AnyCall, type Credentials } from './api-client';
+import { outlivePage } from './outlive-page';
 
 const DEFAULT_TIMEOUT_MS = 15_000;
 
@@ -64,6 +65,7 @@ export function createHttpTransport(
         headers: call.body === undefined ? { 'Content-Type': false } : {},
         timeout: timeoutMs,
         responseType: endpoint.download && 'arraybuffer',
+        ...(endpoint === endpoints.sendChanges && outlivePage(call.body)),
       })
       .catch((error: unknown) => {
         throw new Unreachable(String(error));

@@ -1,52 +1,24 @@
-import { limits, reportEndpoints, WORKBOOK_TYPE } from '@pestwork/core';
-import { getDocumentAsync } from 'expo-document-picker';
-import { shareAsync } from 'expo-sharing';
+import { limits, WORKBOOK_TYPE } from '@pestwork/core';
+import { phoneFiles } from '@/testing/fake-files';
+import { createHttpClient } from '../api/http-client';
 import { toFailure } from '../failure';
 import { pickFile } from './pick-file';
 import { shareFile } from './share-file';
-import { downloadFile, uploadList } from './transfers';
 
-const mockDisk = { files: new Map(), isFull: false };
+jest.mock('expo-document-picker', () => require('@/testing/fake-files').documentPicker);
+jest.mock('expo-file-system', () => require('@/testing/fake-files').fileSystem);
+jest.mock('expo-sharing', () => require('@/testing/fake-files').sharing);
 
-jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('expo-file-system', () => ({
-  Paths: { cache: 'file:///cache' },
-  File: class {
-    constructor(folder, name) {
-      this.uri = `${folder}/${encodeURIComponent(name)}`;
-    }
-    create({ overwrite } = {}) {
-      if (mockDisk.files.has(this.uri) && !overwrite) throw new Error('The file already exists');
-    }
-    write(bytes) {
-      if (mockDisk.isFull) throw new Error('No space left on device');
-      mockDisk.files.set(this.uri, bytes);
-    }
-  },
-}));
-
-beforeEach(() => {
-  jest.resetAllMocks();
-  mockDisk.files.clear();
-  mockDisk.isFull = false;
-});
-
-const choose = (size) =>
-  getDocumentAsync.mockResolvedValue({
-    canceled: false,
-    assets: [{ uri: 'file:///cache/1', name: '필지.xlsx', size }],
-  });
+const choose = (size) => (phoneFiles.picked = { uri: 'file:///cache/1', name: '필지.xlsx', size });
 
 test("a chosen file is uploaded as React Native's file part, with the mapping beside it", async () => {
   globalThis.FormData = jest.requireActual('react-native/Libraries/Network/FormData').default;
   choose(5000);
   const transport = jest.fn().mockResolvedValue({ data: {} });
-  await uploadList(transport, {
+  await createHttpClient(transport).importParcels({
     projectId: 'p',
     file: await pickFile(),
-    mapping: { sheet: '필지' },
-    commit: true,
+    form: { mapping: { sheet: '필지' }, commit: true },
   });
   expect(transport.mock.calls[0][1].body.getParts()).toMatchObject([
     { fieldName: 'mapping', string: '{"sheet":"필지"}' },
@@ -56,12 +28,13 @@ test("a chosen file is uploaded as React Native's file part, with the mapping be
 });
 
 test('cancelling gives no file, and one that is too large is never sent', async () => {
-  getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
   expect(await pickFile()).toBeNull();
 
   choose(limits.importBytes + 1);
   const transport = jest.fn();
-  await expect(uploadList(transport, { projectId: 'p', file: await pickFile() })).rejects.toMatchObject({
+  await expect(
+    createHttpClient(transport).importParcels({ projectId: 'p', file: await pickFile() }),
+  ).rejects.toMatchObject({
     code: 'file_too_large',
   });
   expect(transport).not.toHaveBeenCalled();
@@ -72,18 +45,15 @@ test('a download reaches the share sheet under its Korean name, replacing an ear
   const headers = { 'content-disposition': `attachment; filename="_ _.xlsx"; filename*=UTF-8''${name}` };
   for (const byte of [1, 2]) {
     const transport = async () => ({ headers, data: Uint8Array.of(byte).buffer });
-    await shareFile(await downloadFile(transport, reportEndpoints.readReportFile, { reportId: 'r' }));
+    await shareFile(await createHttpClient(transport).readReportFile({ reportId: 'r' }));
   }
-  expect([...mockDisk.files]).toEqual([[`file:///cache/${name}`, Uint8Array.of(2)]]);
-  expect(shareAsync).toHaveBeenLastCalledWith(
-    `file:///cache/${name}`,
-    expect.objectContaining({ mimeType: WORKBOOK_TYPE }),
-  );
+  expect([...phoneFiles.cache]).toEqual([[`file:///cache/${name}`, Uint8Array.of(2)]]);
+  expect(phoneFiles.shared.at(-1)).toMatchObject({ uri: `file:///cache/${name}`, mimeType: WORKBOOK_TYPE });
 });
 
 test('a full phone says so, and shares nothing', async () => {
-  mockDisk.isFull = true;
+  phoneFiles.isFull = true;
   const failure = await shareFile({ name: 'a.xlsx', bytes: Uint8Array.of(1) }).catch(toFailure);
   expect(failure).toMatchObject({ code: 'phone_storage' });
-  expect(shareAsync).not.toHaveBeenCalled();
+  expect(phoneFiles.shared).toEqual([]);
 });

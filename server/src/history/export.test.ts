@@ -49,6 +49,32 @@ describe.each(databaseKinds)('history export on %s', (kind) => {
     expect(row.slice(11, 14)).toEqual([35.8, 126.9, new Date('2026-07-15T12:00:00Z')]);
   });
 
+  test('a correction says who made it and whom it credits, also once that account is deleted', async () => {
+    const leaver = await server.signUp('박기사');
+    projectId = await server.createProject(owner, [pilot, leaver]);
+    const [{ id, version }] = await server.addParcels(owner, projectId, [{ address: '들녘리 214-3' }]);
+    await owner.call('assignParcels', { projectId, body: { parcelIds: [id], assigneeId: leaver.id } });
+    const sprayed = { status: 'completed', completedBy: leaver.id, completedAt: '2026-07-14T21:00:00Z' };
+    await owner.call('correctRecord', {
+      projectId,
+      body: { requestId: 'r', reason: '배터리 방전', parcels: [{ id, version }], ...sprayed },
+    });
+    const [row] = await dataRows();
+    expect([1, 2, 6, 9, 15, 16].map((at) => row[at])).toEqual([
+      '김팀장',
+      '기록 정정 Correction',
+      '배터리 방전',
+      '박기사',
+      '들녘리 214-3',
+      new Date('2026-07-15T06:00:00Z'),
+    ]);
+
+    await leaver.call('deleteAccount');
+    expect((await dataRows({ parcelId: id })).map((cells) => cells[9])).toEqual(
+      Array(2).fill('탈퇴한 사용자 Deleted account'),
+    );
+  });
+
   test('it follows the filter, and is logged after its rows are taken', async () => {
     await exclude({ clientTime: '2026-07-13T20:30:00Z' });
     expect(await dataRows()).toHaveLength(2);

@@ -56,6 +56,31 @@ describe.each(databaseKinds)('reports on %s', (kind) => {
   const allRows = async (made) => rowsOf((await download(made)).rawPayload);
   const tableOf = async (made) => (await allRows(made)).slice(9);
 
+  test('a new report follows a correction and names every aircraft, and an earlier one stays as filed', async () => {
+    await complete({ code: 'A-1' }, '2026-07-15T01:00:00Z', { aircraftId: 'T40-7' });
+    const { id, version } = await complete({ code: 'A-2' }, '2026-07-15T02:00:00Z', { aircraftId: 'T40-7' });
+    await owner.call('assignParcels', { projectId, body: { parcelIds: [id], assigneeId: owner.id } });
+    const earlier = await generate();
+    const filed = await allRows(earlier);
+
+    const sprayed = {
+      status: 'completed',
+      completedBy: owner.id,
+      completedAt: '2026-07-16T01:00:00Z',
+      aircraftId: 'T40-8',
+    };
+    await owner.call('correctRecord', {
+      projectId,
+      body: { requestId: 'r', reason: '대신 방제', parcels: [{ id, version }], ...sprayed },
+    });
+    const corrected = await allRows(await generate());
+    expect([filed, corrected].map((rows) => [rows[3][7], rows[10][1], rows[10][9]])).toEqual([
+      ['T40-7', new Date('2026-07-15'), '이기사'],
+      ['T40-7, T40-8', new Date('2026-07-16'), '김팀장'],
+    ]);
+    expect(await allRows(earlier)).toEqual(filed);
+  });
+
   test('it lists the completed parcels, each with its own aircraft or else the header’s, and their total', async () => {
     await complete({ code: '00123', address: '들녘리 1', areaM2: 2500.1 }, '2026-07-15T01:00:00Z', {
       aircraftId: 'T40-7',

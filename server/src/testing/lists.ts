@@ -1,3 +1,5 @@
+import { longitudeScale, METRES_PER_DEGREE, writeOutline, type Point } from '@pestwork/core';
+
 export const HEADINGS = ['필지번호', '소재지', '면적(㎡)', '위도', '경도'];
 
 export const codeOf = (index: number) => `A-${String(index + 1).padStart(3, '0')}`;
@@ -27,3 +29,13 @@ export const polygonList = (count: number) => [
   ['필지번호', '소재지', '면적(㎡)', 'geometry'],
   ...listRows(count).map(([code, address, area, lat, lng]) => [code, address, area, polygonAround(lat, lng)]),
 ];
+
+/** A square field of this area, as WKT. */
+export function squareAround({ lat, lng }: Point, areaM2: number) {
+  const half = Math.sqrt(areaM2) / 2 / METRES_PER_DEGREE;
+  const corners = [0, 1, 2, 3, 0].map((corner) => ({
+    lat: lat + (corner < 2 ? -half : half),
+    lng: lng + (corner % 3 ? half : -half) / longitudeScale(lat),
+  }));
+  return writeOutline([[corners]]);
+}

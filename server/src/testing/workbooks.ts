@@ -12,19 +12,23 @@ export async function workbookOf(
   return Buffer.from(await workbook.xlsx.writeBuffer());
 }
 
-export async function firstSheetOf(file: Uint8Array): Promise<ExcelJS.Worksheet> {
-  const workbook = await new ExcelJS.Workbook().xlsx.load(new Uint8Array(file).buffer);
-  return workbook.worksheets[0]!;
-}
+const loadSheets = async (file: Uint8Array) =>
+  (await new ExcelJS.Workbook().xlsx.load(new Uint8Array(file).buffer)).worksheets;
 
-/** The values on a workbook's first sheet, row by row, with null for an empty cell. */
-export async function rowsOf(file: Uint8Array): Promise<ExcelJS.CellValue[][]> {
-  const sheet = await firstSheetOf(file);
+export const firstSheetOf = async (file: Uint8Array) => (await loadSheets(file))[0]!;
+
+/** Row by row, with null for an empty cell. */
+function valuesOn(sheet: ExcelJS.Worksheet) {
   const width = sheet.columnCount;
   return (sheet.getRows(1, sheet.rowCount) ?? []).map((row) =>
     Array.from({ length: width }, (_, index) => row.getCell(index + 1).value),
   );
 }
+
+export const sheetsOf = async (file: Uint8Array) => (await loadSheets(file)).map(valuesOn);
+
+/** The values on a workbook's first sheet. */
+export const rowsOf = async (file: Uint8Array) => valuesOn(await firstSheetOf(file));
 
 /** The body of POST /projects/:id/import. */
 export function importForm(file: Uint8Array, fields: { commit?: boolean; mapping?: object } = {}) {

@@ -7,7 +7,9 @@ import { measureOutline } from './polygons';
 import type { Table } from './tables';
 import { agreedUnit, unitInLine, unitInText } from './unit-lines';
 
-const AGREES_WITHIN = 1.3;
+/** As a factor. Just under halfway from m² to pyeong, so that no row fits both. */
+const ROW_AGREES_WITHIN = 1.8;
+const TOTAL_AGREES_WITHIN = 1.5;
 const LEAST_SHARE_AGREEING = 0.7;
 
 export const areaColumnOf = ({ header, columns }: Table) =>
@@ -25,20 +27,25 @@ export function statedUnit(table: Table): StatedUnit | undefined {
   return agreedUnit([inHeading, ...besideHeadings, ...table.lines.map(unitInLine)]);
 }
 
-/** The unit that the outlines bear out, if they bear out no other. */
+const unitFitting = ({ listed, measured }: { listed: number; measured: number }, within: number) =>
+  areaUnits.find((unit) => Math.abs(Math.log(toM2(listed, unit) / measured)) < Math.log(within));
+
+/** The unit that most outlines and their total bear out, if none bears out another. */
 function measuredUnit({ columns }: Table, rows: readonly SheetRow[]): StatedUnit | undefined {
-  const fits = rows.flatMap((row) => {
+  const total = { listed: 0, measured: 0 };
+  const fits: (AreaUnit | undefined)[] = [];
+  for (const row of rows) {
     const [area, polygon] = [cellIn(row, columns.area), cellIn(row, columns.polygon)];
-    const [value, measured] = [
-      area?.number ?? readNumber(area?.text ?? ''),
-      polygon && measureOutline(polygon.text),
-    ];
-    if (!value || !measured) return [];
-    return [
-      areaUnits.find((unit) => Math.abs(Math.log(toM2(value, unit) / measured)) < Math.log(AGREES_WITHIN)),
-    ];
-  });
-  return fits.filter(Boolean).length >= fits.length * LEAST_SHARE_AGREEING ? agreedUnit(fits) : undefined;
+    const listed = area?.number ?? readNumber(area?.text ?? '');
+    const measured = polygon && measureOutline(polygon.text);
+    if (!listed || !measured) continue;
+    fits.push(unitFitting({ listed, measured }, ROW_AGREES_WITHIN));
+    total.listed += listed;
+    total.measured += measured;
+  }
+  if (fits.filter(Boolean).length <= fits.length * LEAST_SHARE_AGREEING) return undefined;
+  const unit = agreedUnit(fits);
+  return unit === 'unknown' || unit === unitFitting(total, TOTAL_AGREES_WITHIN) ? unit : undefined;
 }
 
 /** The unit of a table's bare numbers: undefined if nothing in the file tells, 'unknown' if it is in doubt. */

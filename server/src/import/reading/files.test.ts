@@ -36,6 +36,26 @@ describe('workbooks that exceljs alone cannot read', () => {
 
   test.each([
     ["Hancom Cell's prefixed XML", prefixed],
+    [
+      'other prefixes',
+      (xml, name) =>
+        prefixed(xml, name)
+          .replace(/(<\/?)x:/g, '$1ss-main:')
+          .replace(' r:id=', ' d3p1:id='),
+    ],
+    ['rows and cells with no reference', (xml) => xml.replace(/(<(?:row|c)) r="\w+"/g, '$1')],
+    [
+      'single quotes and line breaks',
+      (xml) => xml.replace(/ (\w+)="([^"']*)"/g, "\n$1='$2'").replaceAll('><c', '>\n<c'),
+    ],
+    [
+      'inline text in runs, with a pronunciation guide',
+      (xml) =>
+        xml.replace(
+          /<c r="B2".*?<\/c>/,
+          '<c r="B2" t="inlineStr"><is><t>가온군 </t><r><rPr><b/></rPr><t>새들면 </t></r><r><t><![CDATA[들녘리 210-1]]></t></r><rPh sb="0" eb="1"><t>ga</t></rPh></is></c>',
+        ),
+    ],
     ['whole-column names and rules', wholeColumns],
     ['formatting far below the list', (xml) => xml.replace('</sheetData>', `${emptyRows.join('')}$&`)],
     ['a sheet called History', (xml) => xml.replace('name="필지"', 'name="History"')],
@@ -50,6 +70,32 @@ describe('workbooks that exceljs alone cannot read', () => {
       parcels: (await readList(await workbookOf(table))).parcels,
       errors: [],
     });
+  });
+
+  test('parts are found through their relationships, whatever they are called', async () => {
+    const rename = (text) =>
+      text
+        .replace('worksheets/sheet1.xml', 'My%20Data/list.xml')
+        .replace('workbook.xml', 'book.xml')
+        .replace('sharedStrings.xml', 'texts.xml');
+    const parts = Object.entries(unzipSync(await rewritten(rename)));
+    const file = zipSync(
+      Object.fromEntries(parts.map(([name, bytes]) => [rename(name).toUpperCase(), bytes])),
+    );
+    expect((await readList(Buffer.from(file))).parcels.map(({ address }) => address)).toEqual(
+      table.slice(1).map((row) => row[1]),
+    );
+  });
+
+  test('an empty cell with no reference keeps its place, and an ISO date is no number', async () => {
+    const rows = ['<c t="str"><v>B-1</v></c><c/>', '<c t="d"><v>2027-03-01</v></c><c/>'].map(
+      (start) => `<row>${start}${[500, 35.8, 127].map((value) => `<c><v>${value}</v></c>`).join('')}</row>`,
+    );
+    const list = await readList(
+      await rewritten((xml) => xml.replace('</sheetData>', `<row/>${rows.join('')}$&`)),
+    );
+    expect(list.parcels.at(-1)).toMatchObject({ row: 6, code: 'B-1', address: undefined, areaM2: 500 });
+    expect(list.errors).toMatchObject([{ row: 7, code: 'became_date' }]);
   });
 
   test('a date in a built-in Korean format is not taken for a numeric code', async () => {

@@ -1,6 +1,7 @@
 import { unitNamed } from '@pestwork/core';
 import { matchHeading, type HeadingMatch } from './headings';
 import { ownCells, type Sheet, type SheetRow } from './load-sheets';
+import { unitInLine } from './unit-lines';
 
 const ROWS_SEARCHED = 50;
 
@@ -69,7 +70,7 @@ export function startsHeader(row: SheetRow, first: Header) {
   return (fields.has('area') && fields.size > 1) || (cells.length > 1 && cells.every(isRepeated));
 }
 
-const isTitle = (row: SheetRow) => ownCells(row).length < 2;
+const isTitle = (row: SheetRow) => ownCells(row).length < (unitInLine(row) ? 3 : 2);
 
 /** The first row that names the most fields; where none does, the first that is more than a title. */
 export function findHeader(sheet: Sheet): Header {

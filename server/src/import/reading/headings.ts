@@ -37,8 +37,8 @@ const HEADINGS: Record<ImportField, string[]> = {
   village: [`${OF_FIELD}(?:(?:법정|읍면)?(?:리동?|동리?)[명별]?|village|ri)`, '(?:행정리|마을|부락)명?'],
   mountain: ['산(?:여부|구분|번지)?|(?:대장|특지|지번|필지)구분|일반산|산일반'],
   lot: [
-    `${OF_FIELD}(?:지번)?(?:본번|본번지|주번)|main(?:lot)?(?:no|number)|mainlot`,
     `${OF_FIELD}(?:지번|번지|lot(?:no|number)?)`,
+    `${OF_FIELD}(?:지번)?(?:본번|본번지|주번)|main(?:lot)?(?:no|number)|mainlot`,
   ],
   subLot: [`${OF_FIELD}(?:지번)?(?:부번|부번지|부지번)|sub(?:lot)?(?:no|number)|sublot`],
   grower: [`${GROWER}${NAME}`, '성명|성함|이름', `(?:소유[자주]|지주|(?:land)?owner)${NAME}|name`],

@@ -24,6 +24,8 @@ const isLot = ({ text }: Cell) => /^(산 ?)?\d/.test(text.normalize('NFKC'));
 
 function fieldsHeld({ match }: Column, cells: Cell[], before?: Column): ImportField[] {
   if (mostly(cells, ({ text }) => unitNamed(text))) return ['unit'];
+  if (cells.some(({ text }) => text === '산') && cells.every(({ text }) => /^(산|일반|-)$/.test(text)))
+    return ['mountain'];
   if (!match) return [];
   const { field, rank } = match;
   const followsAssignee = before?.match?.field === 'assignee' && before.match.rank === 0;
@@ -83,18 +85,21 @@ function bestFor(field: ImportField, candidates: readonly Candidate[]): Column[]
   return withoutConversions(usable.filter((column) => rankOf(column) === best));
 }
 
-/** Beside columns for the village and the lot, a numbered address without that lot is where the grower lives. */
-const isHomeAddress = ({ address, village, lot }: Columns, rows: readonly SheetRow[]) =>
-  !!village &&
-  !!lot &&
-  mostly(
-    rows.filter((row) => cellIn(row, address)),
-    (row) => {
-      const [text = '', lotText = ''] = [cellIn(row, address)?.text, cellIn(row, lot)?.text];
-      const [own, listed] = [text, lotText].map((written) => readPlace(written).lot?.split('-')[0]);
-      return /\d/.test(text) && own !== listed;
-    },
-  );
+/** Beside columns for the village and the lot, an address that names other ones is where the grower lives. */
+function isHomeAddress(columns: Columns, rows: readonly SheetRow[]) {
+  if (!columns.village || !columns.lot) return false;
+  const filled = rows.filter((row) => cellIn(row, columns.address));
+  return filled.some((row) => {
+    const [address = '', village = '', lot = ''] = [columns.address, columns.village, columns.lot].map(
+      (letter) => cellIn(row, letter)?.text,
+    );
+    const [ownLot, listedLot] = [address, lot].map((text) => /\d+/.exec(readPlace(text).lot ?? '')?.[0]);
+    return (
+      (/\d/.test(address) && ownLot !== listedLot) ||
+      (!!readPlace(address).village && !address.includes(village))
+    );
+  });
+}
 
 /** The column of each field, and the fields that several columns fit equally. */
 export function suggestColumns({ header, body }: Section) {

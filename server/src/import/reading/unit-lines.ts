@@ -7,7 +7,7 @@ const ENDING = '(?:임|입니다|이다|으?로(?:기재|표기|표시|작성|�
 
 /** `(단위: 평, 원)`, `단위 평`, `Unit - ha`. */
 const LISTED = /(?:단위|\bunits?)(?:[은는:=([-]|is|are|ofarea)*([^\]]*)/;
-const LIST_ITEM = new RegExp(`^(?:면적|area)?[:=(-]?(.*?)${ENDING}\\.?(?:\\(.*)?$`);
+const LIST_ITEM = new RegExp(`^(?:면적|area)?[:=-]?(.*?)${ENDING}\\.?$`);
 /** `면적은 평 기준`, `Areas are in pyeong`, `(평 단위)`, and `(평)` on its own. */
 const SENTENCES = [
   `(?:면적|areas?)(?:[은는:=(]|are|is|given|in)*${UNIT}(?:단위|기준)?${ENDING}(?:$|[).,])`,
@@ -24,7 +24,7 @@ export function agreedUnit(stated: readonly (StatedUnit | undefined)[]) {
 /** The unit that a title or footnote plainly states. A price per pyeong or a conversion states none. */
 export function unitInText(text: string): StatedUnit | undefined {
   const line = fold(text.replace(/\s(?=units?\b)/gi, ','));
-  const listed = LISTED.exec(line)?.[1]?.split(/[,·;)]/) ?? [];
+  const listed = LISTED.exec(line)?.[1]?.split(/[,·;()]/) ?? [];
   const names = [
     ...listed.map((item) => LIST_ITEM.exec(item)),
     ...SENTENCES.map((pattern) => pattern.exec(line)),

@@ -42,6 +42,8 @@ describe('cells are read as the user sees them', () => {
     [{ area: '２，４７９．３５' }, {}, { areaM2: 2479.35 }],
     [{ area: '2 479.35 m²' }, {}, { areaM2: 2479.35 }],
     [{ lat: '35.8° N', lng: 'E126.9' }, {}, { position: { lat: 35.8, lng: 126.9 } }],
+    [{ lat: `35°48'12.5"N` }, {}, { position: { lat: 35.803472 } }],
+    [{ lat: 354_809 }, { lat: '00"°"00"′"00"″"' }, { position: { lat: 35.8025 } }],
     [{ assignee: ' Pilot@Example.com' }, {}, { assigneeEmail: 'pilot@example.com' }],
   ])('%j %j', async (cells, formats, parcel) => expect(await readRow(cells, formats)).toMatchObject(parcel));
 
@@ -78,6 +80,13 @@ describe('a row is refused with its cause', () => {
     ['area', '1983,48', 'ambiguous_number'],
     ['area', '1,250ha', 'ambiguous_number'],
     ['lat', null, 'required'],
+    ['lat', `35°61'00"`, 'position_unreadable'],
+    ['lat', `35.8°48'`, 'position_unreadable'],
+    ['lat', '35.48.12', 'ambiguous_number'],
+    ['lat', `35°48'12"S`, 'latitude_range'],
+    ['polygon', 'POINT(35.8 126.88)', 'swapped_position'],
+    ['polygon', 'POINT(944000 1756000)', 'projected_position'],
+    ['polygon', 'POINT(139.7 35.7)', 'outside_korea'],
     ['lat', 40, 'latitude_range'],
     ['lng', 12.688, 'longitude_range'],
     ['assignee', '이기사', 'not_email'],
@@ -94,7 +103,7 @@ describe('a row is refused with its cause', () => {
     ['polygon', `SRID=4162;${wkt([0, 0], [1, 0], [1, 1], [0, 0])}`, 'projected_position'],
     ['polygon', 'POLYGON((35 126,35.1 126,35.1 126.1,35 126))', 'swapped_position'],
   ])('%s %j: %s', async (field, value, code) => {
-    const error = await readRow({ [field]: value });
+    const error = await readRow({ ...(field === 'polygon' && { lat: null, lng: null }), [field]: value });
     expect(error).toMatchObject({ row: 2, field, code });
     expect(error.message).not.toMatch(/undefined|{{/);
   });

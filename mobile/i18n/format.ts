@@ -19,16 +19,16 @@ const wording = {
     of: ' of ',
     day: 'D MMM YYYY',
     shortDay: 'D MMM',
-    withinMonth: ['D', 'D MMM YYYY'],
-    withinYear: ['D MMM', 'D MMM YYYY'],
+    withinMonth: ['D', 'D MMM'],
+    inYear: (days: string, year: string) => `${days} ${year}`,
   },
   ko: {
     pyeong: '평',
     of: ' / ',
     day: 'YYYY년 M월 D일',
     shortDay: 'M월 D일',
-    withinMonth: ['YYYY년 M월 D일', 'D일'],
-    withinYear: ['YYYY년 M월 D일', 'M월 D일'],
+    withinMonth: ['M월 D일', 'D일'],
+    inYear: (days: string, year: string) => `${year}년 ${days}`,
   },
 } as const;
 
@@ -85,12 +85,16 @@ function createFormat(language: Language) {
     day,
     /** 14 Jul */
     shortDay,
-    /** 14 – 16 Jul 2027 */
-    dayRange(first: string, last: string) {
-      if (first === last) return day(first);
-      if (first.slice(0, 4) !== last.slice(0, 4)) return `${day(first)} – ${day(last)}`;
-      const [from, to] = first.slice(0, 7) === last.slice(0, 7) ? words.withinMonth : words.withinYear;
-      return `${dayjs(first).format(from)} – ${dayjs(last).format(to)}`;
+    /** 14 – 16 Jul 2027, without the year if it is that of `today` */
+    dayRange(first: string, last: string, today = '') {
+      const year = first.slice(0, 4);
+      if (!last.startsWith(year)) return `${day(first)} – ${day(last)}`;
+      const [from, to] = last.startsWith(first.slice(0, 7))
+        ? words.withinMonth
+        : [words.shortDay, words.shortDay];
+      const days =
+        first === last ? shortDay(first) : `${dayjs(first).format(from)} – ${dayjs(last).format(to)}`;
+      return today.startsWith(year) ? days : words.inYear(days, year);
     },
     /** 14 Jul 2027 06:12, Korean time */
     dayAndClock: (instant: Instant) => `${day(koreanDay(instant))} ${clock(instant)}`,

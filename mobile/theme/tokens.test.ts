@@ -1,4 +1,4 @@
-import { brandGradient, colors } from './tokens';
+import { brandGradient, colors, shareColor } from './tokens';
 
 function luminance(hex) {
   const [red, green, blue] = hex.match(/\w\w/g).map((pair) => {
@@ -29,4 +29,8 @@ it.each([
 
 it('white text can be read at both ends of the gradient', () => {
   for (const end of brandGradient) expect(contrast(colors.page, end)).toBeGreaterThanOrEqual(4.5);
+});
+
+it('each share of a crew of 30 has its own colour', () => {
+  expect(new Set(Array.from({ length: 30 }, (_, index) => shareColor(index))).size).toBe(30);
 });

@@ -33,7 +33,7 @@ export const statusColors = {
 } as const;
 
 /** Members' shares in a proposed split. None may be taken for a status or the brand. */
-export const shareColors = [
+const shareColors = [
   '#7C3AED',
   '#0E9AA7',
   '#D4AF0A',
@@ -45,6 +45,16 @@ export const shareColors = [
   '#701A75',
   '#B5C94C',
 ] as const;
+
+const channelsOf = (index: number) =>
+  [1, 3, 5].map((at) => parseInt(shareColors[index % shareColors.length]?.slice(at, at + 2) ?? '', 16));
+
+/** Past the tenth, each round of shares blends the colours with those a step further along. */
+export function shareColor(index: number) {
+  const other = channelsOf(index + Math.floor(index / shareColors.length));
+  const blend = channelsOf(index).map((channel, at) => Math.round((channel + (other[at] ?? 0)) / 2));
+  return `#${blend.map((channel) => channel.toString(16).padStart(2, '0')).join('')}`.toUpperCase();
+}
 
 export const brandGradient = [colors.ember, colors.brand] as const;
 

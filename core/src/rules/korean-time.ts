@@ -21,3 +21,10 @@ export const dayStart = (day: string) => new Date(Date.parse(day) - KOREA_OFFSET
 
 /** The first instant after a Korean day: the open end of a period that includes that day. */
 export const dayEnd = (day: string) => dayStart(addDays(day, 1));
+
+/** The Korean day and time of an instant, as `YYYY-MM-DDTHH:mm`. */
+export const koreanMinute = (instant: Instant) => koreanWallClock(instant).toISOString().slice(0, 16);
+
+/** The first instant of a Korean minute. */
+export const minuteStart = (minute: string) =>
+  new Date(Date.parse(`${minute}:00Z`) - KOREA_OFFSET_MS).toISOString();

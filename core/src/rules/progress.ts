@@ -1,8 +1,6 @@
 import type { Parcel } from '../api/parcels';
 import { fromHundredths, sumAreaM2, toHundredths } from './area';
-import { groupBy } from './group-by';
 import { groupParcels, type Groupable, type Grouping, type ParcelGroup } from './groupings';
-import { koreanDay } from './korean-time';
 import { isUnfinished, statuses, type Status } from './transitions';
 
 export * from './groupings';
@@ -74,17 +72,3 @@ export const progressBy = <T extends Counted & Groupable>(
   parcels: Iterable<T>,
 ): GroupProgress<T>[] =>
   groupParcels(by, parcels).map((group) => ({ ...group, progress: progressOf(group.parcels) }));
-
-/** Progress for each assignee; the key `null` holds the unassigned rest. */
-export function progressByAssignee(parcels: Iterable<Counted & Pick<Parcel, 'assigneeId'>>) {
-  const shares = groupBy(parcels, (parcel) => parcel.assigneeId);
-  return new Map([...shares].map(([assigneeId, share]) => [assigneeId, progressOf(share)]));
-}
-
-/** What was completed on each Korean day, earliest first. */
-export function completedByDay(parcels: Iterable<Counted & Pick<Parcel, 'completedAt'>>) {
-  const days = groupBy(parcels, (parcel) => parcel.completedAt && koreanDay(parcel.completedAt));
-  return [...days]
-    .flatMap(([day, done]) => (day ? [{ day, ...progressOf(done).byStatus.completed }] : []))
-    .sort((a, b) => (a.day < b.day ? -1 : 1));
-}

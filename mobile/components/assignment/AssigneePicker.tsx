@@ -1,12 +1,14 @@
-import { groupBy, sumAreaM2 } from '@pestwork/core';
+import { isUnfinished, sumAreaM2, unfinishedStatuses } from '@pestwork/core';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConnectionNotice, PickerSheet, Text, useToast } from '@/components/common';
+import { Button, ConnectionNotice, Notice, PickerSheet, Sheet, Text } from '@/components/common';
+import type { ParcelView } from '@/hooks/use-figures';
 import { useParcels } from '@/hooks/use-parcels';
 import { useProject } from '@/hooks/use-projects';
-import { useServerCall } from '@/hooks/use-server';
-import { failureText } from '@/i18n/messages';
+import { dotted } from '@/i18n/format';
 import { useFormat } from '@/i18n/use-format';
-import { useWorkloadText } from './use-workload-text';
+import { useAssign } from './use-assign';
+import { useMemberOptions } from './use-member-options';
 
 interface Props {
   projectId: string;
@@ -15,65 +17,87 @@ interface Props {
   title?: string;
   onClose: () => void;
   onAssigned?: () => void;
+  /** Offers to split the parcels among several instead. */
+  onSplit?: () => void;
 }
 
-/** Asks who gets these parcels, and assigns them. */
+/** Asks who does what is left of these parcels, and assigns that. */
 export function AssigneePicker({ visible = true, ...props }: Props) {
-  return visible && <OpenPicker {...props} />;
+  const { view } = useParcels(props.projectId);
+  return visible && view && <OpenPicker {...props} view={view} />;
 }
 
-function OpenPicker({ projectId, parcelIds, title, onClose, onAssigned }: Props) {
+function OpenPicker({
+  projectId,
+  parcelIds,
+  view,
+  onClose,
+  onAssigned,
+  onSplit,
+  ...props
+}: Props & { view: ParcelView }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const toast = useToast();
   const { members, nameOf } = useProject(projectId);
-  const { view } = useParcels(projectId);
-  const workloadOf = useWorkloadText(view);
-  const { send, failure, isBusy } = useServerCall('assignShares');
+  const memberOptions = useMemberOptions(projectId, view);
+  const { assign, failure } = useAssign(projectId, unfinishedStatuses);
+  const [saving, setSaving] = useState<string | null>();
 
-  const parcels = parcelIds.flatMap((id) => view?.find(id) ?? []);
-  const holders = [...groupBy(parcels, (parcel) => parcel.assigneeId)];
-  const soleHolder = holders.length === 1 ? holders[0]?.[0] : undefined;
+  const [chosen] = useState(() => parcelIds.flatMap((id) => view.find(id) ?? []));
+  const parcels = chosen.filter(({ status }) => isUnfinished(status));
+  const holders = [...new Set(parcels.map(({ assigneeId }) => assigneeId))];
+  const soleHolder = holders.length === 1 ? holders[0] : undefined;
 
-  async function undo() {
-    const shares = holders.map(([assigneeId, held]) => ({ assigneeId, parcelIds: held.map(({ id }) => id) }));
-    const result = await send({ projectId, body: { shares } });
-    if (!result.ok) toast({ kind: 'problem', message: failureText(t, result.failure) });
-  }
-
-  async function assignTo(assigneeId: string | null) {
-    if (isBusy) return;
-    if (assigneeId === soleHolder) return onClose();
-    const shares = [{ assigneeId, parcelIds: parcels.map(({ id }) => id) }];
-    if (!(await send({ projectId, body: { shares } })).ok) return;
-    const outcome = assigneeId ? 'assignment.assigned' : 'assignment.unassigned';
-    toast({
-      message: t(outcome, { count: parcels.length, name: nameOf(assigneeId) }),
-      action: parcels.length > 1 ? { label: t('assignment.undo'), onPress: () => void undo() } : undefined,
-    });
+  async function assignTo(userId: string | null) {
+    if (userId === soleHolder) return onClose();
+    setSaving(userId);
+    const isDone = await assign([{ userId, parcels }], (count) =>
+      t(userId ? 'assignment.assigned' : 'assignment.unassigned', { count, name: nameOf(userId) }),
+    );
+    setSaving(undefined);
+    if (!isDone) return;
     onAssigned?.();
     onClose();
   }
 
+  function split() {
+    onClose();
+    onSplit?.();
+  }
+
+  const title = props.title ?? t('assignment.title', { count: parcels.length });
+  const finished = chosen.length > parcels.length && (
+    <Notice message={t('assignment.finished', { count: chosen.length - parcels.length })} />
+  );
+  if (parcels.length === 0) {
+    return (
+      <Sheet title={t('assignment.nothingLeft')} onClose={onClose}>
+        {finished}
+      </Sheet>
+    );
+  }
+
   const options = [
-    ...members.map(({ userId, displayName }) => ({
-      value: userId,
-      label: displayName,
-      detail: workloadOf(userId),
-    })),
+    ...memberOptions,
     { value: null, label: t('assignment.nobody'), detail: t('assignment.nobodyDetail') },
   ];
+  const footer = onSplit && parcels.length > 1 && members.length > 1 && (
+    <Button variant="outline" icon="call-split" label={t('assignment.split')} onPress={split} />
+  );
   return (
     <PickerSheet
-      title={title ?? t('assignment.title', { count: parcels.length })}
+      title={title}
       options={options}
       value={soleHolder}
+      saving={saving}
       onPick={assignTo}
       onClose={onClose}
+      footer={footer}
     >
       <Text variant="detail" tone="secondary">
-        {t('common.parcels', { count: parcels.length })} · {format.areaWithPyeong(sumAreaM2(parcels))}
+        {dotted(t('common.parcels', { count: parcels.length }), format.areaWithPyeong(sumAreaM2(parcels)))}
       </Text>
+      {finished}
       <ConnectionNotice failure={failure} />
     </PickerSheet>
   );

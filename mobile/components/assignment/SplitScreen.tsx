@@ -1,71 +1,84 @@
-import { sumAreaM2 } from '@pestwork/core';
+import { searchParcels, sumAreaM2, type Member } from '@pestwork/core';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { RootScreenProps } from '@/components/common/routes';
 import {
   Button,
   CheckRow,
   ConnectionNotice,
-  FieldFrame,
   Header,
-  PillChoice,
+  Notice,
   Screen,
   SearchBox,
   SectionTitle,
   Text,
-  textFilter,
 } from '@/components/common';
+import type { RootScreenProps } from '@/components/common/routes';
 import { WithParcels } from '@/components/project-home/WithParcels';
-import { useProject } from '@/hooks/use-projects';
+import { useShares, type ParcelView } from '@/hooks/use-figures';
+import { useLiveProject } from '@/hooks/use-projects';
 import { useFormat } from '@/i18n/use-format';
-import type { ParcelView } from '@/store/project-figures';
-import { isInScope, planSplit, splitScopes, type Share, type SplitScope } from './split-plan';
+import { canBeSplit, planSplit } from './split-plan';
 import { SplitPreview } from './SplitPreview';
-import { useWorkloadText } from './use-workload-text';
+import { countToSplit, giverOf, SplitScope, unassigned, useScopedGroup, type Scope } from './SplitScope';
+import type { Share } from './use-assign';
+import { useMemberOptions } from './use-member-options';
 
 export function SplitScreen({ route }: RootScreenProps<'Split'>) {
   const { t } = useTranslation();
-  const { projectId } = route.params;
+  const { projectId, by, group } = route.params;
+  const opened = by && group !== undefined ? { by, key: group } : null;
   return (
     <WithParcels projectId={projectId} title={t('split.title')}>
-      {(view) => <SplitChoices projectId={projectId} view={view} />}
+      {(view) => <SplitChoices projectId={projectId} view={view} opened={opened} />}
     </WithParcels>
   );
 }
 
-function SplitChoices({ projectId, view }: { projectId: string; view: ParcelView }) {
+const namesOnlyIn = (some: Member[], others: Member[]) =>
+  some
+    .filter(({ userId }) => !others.some((other) => other.userId === userId))
+    .map(({ displayName }) => displayName)
+    .join(', ');
+
+function SplitChoices({ projectId, view, opened }: { projectId: string; view: ParcelView; opened: Scope }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { members } = useProject(projectId);
-  const workloadOf = useWorkloadText(view);
-  const [scope, setScope] = useState<SplitScope>(() =>
-    view.parcels.some((parcel) => isInScope(parcel, 'unassigned')) ? 'unassigned' : 'all',
-  );
+  const { members } = useLiveProject(projectId);
+  const memberOptions = useMemberOptions(projectId, view);
+  const hasUnassigned = countToSplit(useShares(view).get(null)) > 0;
+  const [scope, setScope] = useState(opened ?? (hasUnassigned ? unassigned : null));
   const [typed, setTyped] = useState('');
-  const [leftOut, setLeftOut] = useState<string[]>([]);
-  const [shares, setShares] = useState<Share[] | null>(null);
+  const [ticks, setTicks] = useState<Record<string, boolean>>({});
+  const [plan, setPlan] = useState<{ shares: Share[]; team: Member[] } | null>(null);
 
-  const byScope = useMemo(() => {
-    const matches = textFilter(typed);
-    const all = view.parcels.filter(
-      (parcel) => isInScope(parcel, 'all') && matches(parcel.code, parcel.address),
+  const group = useScopedGroup(view, scope);
+  const parcels = useMemo(() => {
+    const inScope = new Set(scope ? group?.parcels : view.parcels);
+    return searchParcels(view.parcels, typed).found.filter(
+      (parcel) => inScope.has(parcel) && canBeSplit(parcel),
     );
-    return { all, unassigned: all.filter((parcel) => isInScope(parcel, 'unassigned')) };
-  }, [view, typed]);
+  }, [view, scope, group, typed]);
 
-  if (shares)
-    return <SplitPreview projectId={projectId} view={view} shares={shares} onBack={() => setShares(null)} />;
+  // A plan holds only for the team that it was made for.
+  const left = plan && namesOnlyIn(plan.team, members);
+  const joined = plan && namesOnlyIn(members, plan.team);
+  if (plan && !left && !joined) {
+    return (
+      <SplitPreview projectId={projectId} view={view} shares={plan.shares} onBack={() => setPlan(null)} />
+    );
+  }
 
-  const parcels = byScope[scope];
-  const userIds = members.map(({ userId }) => userId).filter((userId) => !leftOut.includes(userId));
+  const userIds = members
+    .map(({ userId }) => userId)
+    .filter((userId) => ticks[userId] ?? userId !== giverOf(scope));
   const obstacle =
     (parcels.length === 0 && t('split.nothing')) || (userIds.length === 0 && t('split.nobody'));
 
   async function preview() {
     // Lets the button show that it is busy before the phone starts to compute.
     await new Promise((resolve) => setTimeout(resolve, 30));
-    setShares(planSplit(parcels, userIds));
+    setPlan({ shares: planSplit(parcels, userIds), team: members });
   }
 
   const footer = (
@@ -83,30 +96,18 @@ function SplitChoices({ projectId, view }: { projectId: string; view: ParcelView
   );
   return (
     <Screen header={<Header title={t('split.title')} />} footer={footer}>
-      <FieldFrame label={t('split.scope')} hint={t('split.scopeHint')}>
-        <PillChoice
-          label={t('split.scope')}
-          options={splitScopes.map((value) => ({
-            value,
-            label: t(`split.${value}`),
-            count: byScope[value].length,
-          }))}
-          value={scope}
-          onChange={setScope}
-        />
-      </FieldFrame>
+      {!!left && <Notice kind="warning" message={t('split.left', { names: left })} />}
+      {!!joined && <Notice message={t('split.joined', { names: joined })} />}
+      <SplitScope projectId={projectId} view={view} opened={opened} value={scope} onChange={setScope} />
       <SearchBox label={t('split.filter')} value={typed} onChangeText={setTyped} />
       <View>
         <SectionTitle title={t('split.among')} count={userIds.length} />
-        {members.map(({ userId, displayName }) => (
+        {memberOptions.map(({ value: userId, ...wording }) => (
           <CheckRow
             key={userId}
-            label={displayName}
-            detail={workloadOf(userId)}
+            {...wording}
             checked={userIds.includes(userId)}
-            onChange={(checked) =>
-              setLeftOut(checked ? leftOut.filter((id) => id !== userId) : [...leftOut, userId])
-            }
+            onChange={(checked) => setTicks({ ...ticks, [userId]: checked })}
           />
         ))}
       </View>

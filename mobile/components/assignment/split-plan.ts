@@ -1,16 +1,10 @@
-import { splitEvenly, sumAreaM2, groupBy, type Assignment, type Parcel } from '@pestwork/core';
-
-export const splitScopes = ['unassigned', 'all'] as const;
-export type SplitScope = (typeof splitScopes)[number];
-
-export interface Share {
-  userId: string;
-  parcels: Parcel[];
-}
+import { groupBy, splitEvenly, sumAreaM2, type Parcel, type Status } from '@pestwork/core';
+import type { Share } from './use-assign';
 
 /** A parcel in progress is left out: moving it would refuse its pilot's completion. */
-export const isInScope = ({ status, assigneeId }: Parcel, scope: SplitScope) =>
-  (status === 'pending' || status === 'interrupted') && (scope === 'all' || assigneeId === null);
+export const splitStatuses: Status[] = ['pending', 'interrupted'];
+
+export const canBeSplit = ({ status }: Parcel) => splitStatuses.includes(status);
 
 /** One share for each member. Each gets the group that holds most of what is theirs already. */
 export function planSplit(parcels: readonly Parcel[], userIds: readonly string[]): Share[] {
@@ -30,18 +24,3 @@ export function planSplit(parcels: readonly Parcel[], userIds: readonly string[]
   const rest = [...free];
   return userIds.map((userId) => ({ userId, parcels: kept.get(userId) ?? rest.shift() ?? [] }));
 }
-
-/** The crew works on while the owner looks at a plan: what was started, moved or removed since is left out. */
-export const assignmentsOf = (
-  shares: readonly Share[],
-  find: (id: string) => Parcel | undefined,
-): Assignment[] =>
-  shares.map(({ userId, parcels }) => ({
-    assigneeId: userId,
-    parcelIds: parcels.flatMap((planned) => {
-      const now = find(planned.id);
-      return now && isInScope(now, 'all') && [planned.assigneeId, userId].includes(now.assigneeId)
-        ? now.id
-        : [];
-    }),
-  }));

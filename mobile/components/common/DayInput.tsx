@@ -4,33 +4,33 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/i18n/use-format';
 import { colors } from '@/theme/tokens';
 import { Button } from './Button';
-import { fromCalendarDate, toCalendarDate, type DayInputProps } from './calendar-day';
+import { dayText, fromCalendarDate, toCalendarDate, type DayInputProps } from './calendar-day';
 import { FieldButton } from './FieldFrame';
 import { Sheet } from './Sheet';
 
 /** iOS reports a change on turning the month wheel too, so the choice waits for Done. */
-export function DayInput({ day, onPick, ...field }: DayInputProps) {
+export function DayInput({ day, withTime, onPick, ...field }: DayInputProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const [marked, setMarked] = useState<Date | null>(null);
 
   function finish(date: Date) {
     setMarked(null);
-    onPick(fromCalendarDate(date));
+    onPick(fromCalendarDate(date, withTime));
   }
 
   return (
     <>
       <FieldButton
         {...field}
-        text={day && format.day(day)}
+        text={dayText(day, format)}
         icon="calendar-blank"
         onPress={() => setMarked(toCalendarDate(day))}
       />
       {marked && (
         <Sheet title={field.label} onClose={() => setMarked(null)}>
           <DateTimePicker
-            mode="date"
+            mode={withTime ? 'datetime' : 'date'}
             display="inline"
             value={marked}
             onValueChange={(_, date) => setMarked(date)}

@@ -13,11 +13,18 @@ function useSpokenProgress(percent: number) {
   return { figure, spoken: { accessible: true, role: 'img', 'aria-label': label } as const };
 }
 
-export function ProgressRing({ percent, size = 68 }: { percent: number; size?: number }) {
+interface RingProps {
+  percent: number;
+  size?: number;
+  /** With nothing to spray, 0% would read as work not begun. */
+  allExcluded?: boolean;
+}
+
+export function ProgressRing({ percent, size = 68, allExcluded }: RingProps) {
   const { figure, spoken } = useSpokenProgress(percent);
   const fontSize = Math.round(size / 4.8);
   return (
-    <View {...spoken}>
+    <View {...(allExcluded ? { 'aria-hidden': true } : spoken)}>
       <CircularProgress
         size={size}
         width={Math.round(size / 11)}
@@ -29,7 +36,7 @@ export function ProgressRing({ percent, size = 68 }: { percent: number; size?: n
       >
         {() => (
           <Text bold allowFontScaling={false} style={{ fontSize, lineHeight: fontSize * 1.3 }}>
-            {figure}
+            {allExcluded ? '–' : figure}
           </Text>
         )}
       </CircularProgress>

@@ -1,22 +1,31 @@
-import type { Parcel } from '@pestwork/core';
-import { useFormContext, useWatch } from 'react-hook-form';
+import { readTypedArea, splitAmount, type AreaUnit, type Parcel } from '@pestwork/core';
+import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { FormTextField, Notice, PillChoice } from '@/components/common';
+import { Notice, PillChoice, TextField } from '@/components/common';
 import { useFormat } from '@/i18n/use-format';
-import { areaText, readArea, typedUnits, type ParcelValues, type TypedUnit } from './parcel-values';
+import { areaText, readArea, type ParcelValues } from './parcel-values';
+
+const offeredUnits = ['m2', 'pyeong'] as const;
 
 export function AreaField({ parcel }: { parcel?: Parcel }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { control, setValue } = useFormContext<ParcelValues>();
-  const [typed, unit] = useWatch({ control, name: ['areaM2', 'unit'] });
-  const areaM2 = readArea(typed, unit, parcel) ?? 0;
-  const isStored = areaM2 === parcel?.areaM2;
+  const { field, fieldState } = useController({ control, name: 'areaM2' });
+  const [unit, storedAreaM2] = useWatch({ control, name: ['unit', 'storedAreaM2'] });
+  const areaM2 = readArea({ areaM2: field.value, unit, storedAreaM2 }) ?? 0;
+  const typedUnit = readTypedArea(field.value).unit;
+
+  function type(text: string) {
+    setValue('storedAreaM2', null, { shouldDirty: true });
+    field.onChange(text);
+  }
 
   // The stored area is converted. A typed number stays, since its unit is often chosen after it.
-  function changeUnit(next: TypedUnit) {
-    if (isStored) setValue('areaM2', areaText(areaM2, next));
+  function changeUnit(next: AreaUnit) {
+    if (storedAreaM2 !== null) setValue('areaM2', areaText(storedAreaM2, next));
+    else if (typedUnit) setValue('areaM2', splitAmount(field.value).digits);
     setValue('unit', next);
   }
 
@@ -24,10 +33,12 @@ export function AreaField({ parcel }: { parcel?: Parcel }) {
     <View className="gap-2">
       <View className="flex-row flex-wrap items-start gap-2">
         <View className="min-w-36 flex-1">
-          <FormTextField
-            control={control}
-            name="areaM2"
+          <TextField
+            ref={field.ref}
             label={t('parcelForm.area')}
+            value={field.value}
+            onChangeText={type}
+            error={fieldState.error?.message}
             inputMode="decimal"
             hint={areaM2 > 0 ? format.parcelArea(areaM2) : undefined}
           />
@@ -35,13 +46,13 @@ export function AreaField({ parcel }: { parcel?: Parcel }) {
         <View className="pt-7">
           <PillChoice
             label={t('parcelForm.unit')}
-            options={typedUnits.map((value) => ({ value, label: t(`parcelForm.${value}`) }))}
-            value={unit}
+            options={offeredUnits.map((value) => ({ value, label: t(`parcelForm.${value}`) }))}
+            value={typedUnit ?? unit}
             onChange={changeUnit}
           />
         </View>
       </View>
-      {parcel?.status === 'completed' && !isStored && (
+      {parcel?.status === 'completed' && areaM2 !== parcel.areaM2 && (
         <Notice kind="warning" message={t('parcelForm.changesCompleted')} />
       )}
     </View>

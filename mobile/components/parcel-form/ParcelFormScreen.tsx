@@ -1,26 +1,26 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { parcelTitle } from '@pestwork/core';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { RootScreenProps } from '@/components/common/routes';
 import {
   Button,
   ConnectionNotice,
   EmptyState,
-  FormTextField,
   Header,
   Screen,
   useLeaveGuard,
   useToast,
 } from '@/components/common';
 import { WithParcels } from '@/components/project-home/WithParcels';
-import { useServerCall } from '@/hooks/use-server';
-import type { ParcelView } from '@/store/project-figures';
-import { AreaField } from './AreaField';
-import { editedFields, parcelFormSchema, startingValues } from './parcel-values';
-import { PositionFields } from './PositionFields';
+import type { ParcelView } from '@/hooks/use-figures';
+import { DetailFields } from './DetailFields';
+import { addingSchema, editingSchema, followingValues, startingValues } from './parcel-values';
 import { RemoveParcel } from './RemoveParcel';
+import { useSaveParcel } from './use-save-parcel';
 
 export function ParcelFormScreen({ route: { params } }: RootScreenProps<'ParcelForm'>) {
   const { t } = useTranslation();
@@ -43,13 +43,12 @@ function ParcelForm({ projectId, parcelId, title, view }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const toast = useToast();
-  const add = useServerCall('addParcel');
-  const edit = useServerCall('editParcel');
   const current = parcelId ? view.find(parcelId) : undefined;
   const [opened] = useState(current);
+  const { save, failure } = useSaveParcel(projectId, opened);
 
   const form = useForm({
-    resolver: zodResolver(parcelFormSchema(opened)),
+    resolver: zodResolver(opened ? editingSchema : addingSchema),
     defaultValues: startingValues(opened),
   });
   const { leaveDialog, allowLeaving } = useLeaveGuard(form.formState.isDirty);
@@ -61,11 +60,9 @@ function ParcelForm({ projectId, parcelId, title, view }: Props) {
 
   const saveAndThen = (next: () => void) =>
     form.handleSubmit(async (fields) => {
-      const result = opened
-        ? await edit.send({ projectId, parcelId: opened.id, body: editedFields(opened, fields) })
-        : await add.send({ projectId, body: fields });
+      const result = await save(fields);
       if (result.ok) {
-        toast({ message: t('parcelForm.saved', { code: fields.code }) });
+        toast({ message: t('parcelForm.saved', { name: parcelTitle(result.value.parcel) }) });
         next();
       } else if (result.failure.code === 'code_taken') {
         form.setError('code', { message: t('failures.code_taken') }, { shouldFocus: true });
@@ -73,7 +70,8 @@ function ParcelForm({ projectId, parcelId, title, view }: Props) {
     });
 
   function startAnother() {
-    form.reset({ ...startingValues(), unit: form.getValues('unit') });
+    form.setFocus('address');
+    form.reset(followingValues(form.getValues()));
   }
 
   const header = <Header title={title} />;
@@ -85,37 +83,28 @@ function ParcelForm({ projectId, parcelId, title, view }: Props) {
     );
   }
 
-  const failure = add.failure ?? edit.failure;
   const footer = (
     <>
       <ConnectionNotice failure={failure?.code === 'code_taken' ? null : failure} />
-      <Button label={t('common.save')} onPress={saveAndThen(leave)} />
+      <View className="flex-row flex-wrap gap-2">
+        {!opened && (
+          <Button
+            variant="outline"
+            className="grow"
+            label={t('parcelForm.saveAndAdd')}
+            onPress={saveAndThen(startAnother)}
+          />
+        )}
+        <Button className="grow" label={t('common.save')} onPress={saveAndThen(leave)} />
+      </View>
     </>
   );
   return (
     <Screen header={header} footer={footer}>
-      <FormTextField
-        control={form.control}
-        name="code"
-        label={t('parcelForm.code')}
-        autoCapitalize="characters"
-        autoCorrect={false}
-      />
-      <FormTextField control={form.control} name="address" label={t('parcelForm.address')} optional />
       <FormProvider {...form}>
-        <AreaField parcel={opened} />
-        <PositionFields parcel={opened} neighbours={view.parcels} />
+        <DetailFields parcel={opened} neighbours={view.parcels} />
       </FormProvider>
-      {opened ? (
-        <RemoveParcel parcel={current ?? opened} onRemoved={leave} />
-      ) : (
-        <Button
-          variant="link"
-          icon="plus"
-          label={t('parcelForm.saveAndAdd')}
-          onPress={saveAndThen(startAnother)}
-        />
-      )}
+      {opened && <RemoveParcel parcel={current ?? opened} onRemoved={leave} />}
       {leaveDialog}
     </Screen>
   );

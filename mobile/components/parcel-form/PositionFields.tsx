@@ -1,4 +1,4 @@
-import { isInKorea, roundDegrees, type Parcel, type Point } from '@pestwork/core';
+import { isInKorea, readNumber, roundDegrees, type Parcel, type Point } from '@pestwork/core';
 import { useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { Button, FormTextField, Notice, SectionTitle } from '@/components/common';
 import { LocationProblem } from '@/components/work-mode/LocationProblem';
 import { useWhereAmI } from '@/hooks/use-where-am-i';
-import { readNumber, type ParcelValues } from './parcel-values';
+import type { ParcelValues } from './parcel-values';
 import { PointSheet } from './PointSheet';
 
 const axes = ['lat', 'lng'] as const;

@@ -1,4 +1,4 @@
-import { untouchedWork, type Parcel } from '@pestwork/core';
+import { parcelTitle, untouchedWork, type Parcel } from '@pestwork/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ConfirmDialog, ConnectionNotice, Text, useToast } from '@/components/common';
@@ -9,15 +9,14 @@ export function RemoveParcel({ parcel, onRemoved }: { parcel: Parcel; onRemoved:
   const toast = useToast();
   const { send, failure } = useServerCall('removeParcel');
   const [isAsking, setAsking] = useState(false);
-  const { id, projectId, code } = parcel;
+  const { id, projectId } = parcel;
+  const name = parcelTitle(parcel);
   // An unsent change shows in the status before it moves the version.
   const hasWork = parcel.version !== untouchedWork.version || parcel.status !== untouchedWork.status;
 
   async function remove() {
-    const result = await send({ projectId, parcelId: id });
-    // Not found: an earlier try arrived, and only its answer was lost.
-    if (!result.ok && result.failure.code !== 'not_found') return;
-    toast({ message: t('parcelForm.removed', { code }) });
+    if (!(await send({ projectId, parcelId: id })).ok) return;
+    toast({ message: t('parcelForm.removed', { name }) });
     setAsking(false);
     onRemoved();
   }
@@ -40,7 +39,7 @@ export function RemoveParcel({ parcel, onRemoved }: { parcel: Parcel; onRemoved:
         danger
         visible={isAsking}
         icon="trash-can-outline"
-        title={t('parcelForm.removeTitle', { code })}
+        title={t('parcelForm.removeTitle', { name })}
         message={t('parcelForm.removeMessage')}
         confirmLabel={t('parcelForm.remove')}
         onConfirm={remove}

@@ -1,53 +1,66 @@
-import { fromM2, parcelFieldsSchema, toM2, type Parcel } from '@pestwork/core';
+import {
+  fromM2,
+  newParcelSchema,
+  parcelFieldsSchema,
+  perParcelText,
+  readNumber,
+  readPlace,
+  readTypedArea,
+  toM2,
+  type AreaUnit,
+  type Parcel,
+} from '@pestwork/core';
 import { z } from 'zod';
 
-export const typedUnits = ['m2', 'pyeong'] as const;
-export type TypedUnit = (typeof typedUnits)[number];
-
-type Fields = z.output<typeof parcelFieldsSchema>;
+const addedFieldsSchema = newParcelSchema.omit({ requestId: true });
+export type ParcelFields = z.output<typeof addedFieldsSchema>;
 
 /** The form as typed. `areaM2` is in `unit`; it has the field's name so that its errors land on it. */
-export type ParcelValues = Record<keyof Fields, string> & { unit: TypedUnit };
+export type ParcelValues = Record<keyof ParcelFields, string> & {
+  unit: AreaUnit;
+  /** The parcel's exact area, which the rounded text stands for until something is typed there. */
+  storedAreaM2: number | null;
+};
 
-/** Commas only group thousands: "12,5" is no number, rather than 125. */
-export function readNumber(typed: string) {
-  const text = typed.normalize('NFKC').trim();
-  if (text === '') return undefined;
-  return /^-?(\d{1,3}(,\d{3})+|\d*)(\.\d*)?$/.test(text) ? Number(text.replaceAll(',', '')) : NaN;
-}
-
-export const areaText = (areaM2: number, unit: TypedUnit) => String(Number(fromM2(areaM2, unit).toFixed(2)));
+export const areaText = (areaM2: number, unit: AreaUnit) => String(Number(fromM2(areaM2, unit).toFixed(2)));
 
 export const startingValues = (parcel?: Parcel): ParcelValues => ({
   code: parcel?.code ?? '',
-  address: parcel?.address ?? '',
+  ...perParcelText((name) => parcel?.[name] ?? ''),
   areaM2: parcel ? areaText(parcel.areaM2, 'm2') : '',
   unit: 'm2',
+  storedAreaM2: parcel?.areaM2 ?? null,
   lat: String(parcel?.lat ?? ''),
   lng: String(parcel?.lng ?? ''),
 });
 
-/** An area shown in pyeong is rounded, so an untouched one stands for the stored value, not for its digits. */
-export function readArea(typed: string, unit: TypedUnit, parcel?: Parcel) {
-  if (parcel && typed === areaText(parcel.areaM2, unit)) return parcel.areaM2;
-  const value = readNumber(typed);
-  return value && toM2(value, unit);
+/** The next parcel of an order is likely the same grower's, in the same village. */
+export function followingValues({ grower, growerPhone, address, unit }: ParcelValues): ParcelValues {
+  const { district, village } = readPlace(address);
+  const place = village ? `${district ?? ''} ${village} `.trimStart() : '';
+  return { ...startingValues(), grower, growerPhone, address: place, unit };
 }
 
-export const parcelFormSchema = (parcel?: Parcel) =>
+/** A unit that is typed, as in `300평`, counts over the chosen one. */
+export function readArea({
+  areaM2,
+  unit,
+  storedAreaM2,
+}: Pick<ParcelValues, 'areaM2' | 'unit' | 'storedAreaM2'>) {
+  const typed = readTypedArea(areaM2);
+  return storedAreaM2 ?? (typed.value && toM2(typed.value, typed.unit ?? unit));
+}
+
+const formSchema = (fields: z.ZodType<ParcelFields>) =>
   z.preprocess(
-    ({ code, address, areaM2, unit, lat, lng }: ParcelValues) => ({
-      code,
-      address,
-      areaM2: readArea(areaM2, unit, parcel),
-      lat: readNumber(lat),
-      lng: readNumber(lng),
+    (values: ParcelValues) => ({
+      ...values,
+      areaM2: readArea(values),
+      lat: readNumber(values.lat),
+      lng: readNumber(values.lng),
     }),
-    parcelFieldsSchema,
+    fields,
   );
 
-/** Only what was edited is sent, so that an import made meanwhile is not undone. */
-export function editedFields(parcel: Parcel, { lat, lng, ...details }: Fields): Partial<Fields> {
-  const edited = Object.entries(details).filter(([name, value]) => parcel[name as keyof Fields] !== value);
-  return { ...Object.fromEntries(edited), ...((lat !== parcel.lat || lng !== parcel.lng) && { lat, lng }) };
-}
+export const addingSchema = formSchema(addedFieldsSchema);
+export const editingSchema = formSchema(parcelFieldsSchema);

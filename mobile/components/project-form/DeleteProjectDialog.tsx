@@ -1,18 +1,18 @@
 import type { Project } from '@pestwork/core';
 import { useTranslation } from 'react-i18next';
 import { Button, ConfirmDialog, ConnectionNotice, Text } from '@/components/common';
-import { useAttempt } from '@/hooks/use-attempt';
 import { useProject } from '@/hooks/use-projects';
-import { useAppDispatch } from '@/hooks/use-store';
-import { callServer } from '@/store/server';
-import { shareHistory } from '@/store/workbooks';
+import { useServerCall } from '@/hooks/use-server';
+import { useShareResultList, useShareWorkbook } from '@/hooks/use-workbooks';
 
 /** It need not close itself: every screen of a project closes when the project is gone. */
 export function DeleteProjectDialog({ project, onCancel }: { project: Project; onCancel: () => void }) {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const { attempt, failure, isBusy } = useAttempt();
-  const { members } = useProject(project.id);
+  const projectId = project.id;
+  const deletion = useServerCall('deleteProject');
+  const results = useShareResultList(projectId);
+  const history = useShareWorkbook('exportHistory');
+  const { members } = useProject(projectId);
   const others = members.filter(({ role }) => role !== 'owner').map(({ displayName }) => displayName);
 
   return (
@@ -22,8 +22,8 @@ export function DeleteProjectDialog({ project, onCancel }: { project: Project; o
       title={t('projectDeletion.title', { name: project.name })}
       message={t('projectDeletion.lost', { count: project.parcelCount })}
       confirmLabel={t('projectDeletion.confirm')}
-      confirmDisabled={isBusy}
-      onConfirm={() => attempt(() => dispatch(callServer('deleteProject', { projectId: project.id })))}
+      confirmDisabled={results.isBusy || history.isBusy}
+      onConfirm={() => deletion.send({ projectId })}
       onCancel={onCancel}
     >
       {others.length > 0 && (
@@ -31,13 +31,22 @@ export function DeleteProjectDialog({ project, onCancel }: { project: Project; o
           {t('projectDeletion.forWhom', { names: others.join(', ') })}
         </Text>
       )}
+      {project.parcelCount > 0 && (
+        <Button
+          variant="outline"
+          icon="file-excel-outline"
+          label={t('projectDeletion.resultsFirst')}
+          onPress={results.share}
+        />
+      )}
       <Button
         variant="link"
-        icon="file-excel-outline"
+        size="small"
+        className="-my-2"
         label={t('projectDeletion.exportFirst')}
-        onPress={() => attempt(() => dispatch(shareHistory(project.id, {})))}
+        onPress={() => history.share({ projectId, query: {} })}
       />
-      <ConnectionNotice failure={failure} />
+      <ConnectionNotice failure={deletion.failure ?? results.failure ?? history.failure} />
     </ConfirmDialog>
   );
 }

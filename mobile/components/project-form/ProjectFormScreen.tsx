@@ -1,26 +1,17 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { koreanDay, newProjectSchema, projectTypes, type Project } from '@pestwork/core';
+import { newProjectSchema, type Project } from '@pestwork/core';
 import { useState } from 'react';
-import { FormProvider, useForm, useWatch } from 'react-hook-form';
+import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import type { RootScreenProps } from '@/components/common/routes';
-import {
-  Button,
-  ConnectionNotice,
-  FormSelectField,
-  FormTextField,
-  Header,
-  Screen,
-  useLeaveGuard,
-} from '@/components/common';
+import { Button, ConnectionNotice, FormTextField, Header, Screen, useLeaveGuard } from '@/components/common';
+import { editedFields } from '@/components/common/edited-fields';
+import { useToday } from '@/hooks/use-figures';
 import { useProject } from '@/hooks/use-projects';
 import { useServerCall } from '@/hooks/use-server';
-import { useAppDispatch } from '@/hooks/use-store';
-import { readServerClock } from '@/store/link';
-import { callServer } from '@/store/server';
 import { DeleteProjectDialog } from './DeleteProjectDialog';
-import { ProjectDates } from './ProjectDates';
+import { ProjectDates, ProjectTypeField } from './ProjectFields';
 import { useMakeProject } from './use-make-project';
 
 const startingValues = (project: Project | undefined, today: string): z.input<typeof newProjectSchema> => ({
@@ -34,25 +25,26 @@ const startingValues = (project: Project | undefined, today: string): z.input<ty
 
 export function ProjectFormScreen({ route, navigation }: RootScreenProps<'ProjectForm'>) {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
+  const today = useToday();
   const projectId = route.params?.projectId;
   const { project } = useProject(projectId ?? '');
-  const creation = useMakeProject();
+  const { make, failure } = useMakeProject();
+  const creation = useServerCall('createProject');
   const edit = useServerCall('editProject');
   const [isDeleting, setDeleting] = useState(false);
 
-  const [defaultValues] = useState(() => startingValues(project, koreanDay(dispatch(readServerClock()))));
-  const form = useForm({ resolver: zodResolver(newProjectSchema), defaultValues });
+  const [opened] = useState(project);
+  const form = useForm({
+    resolver: zodResolver(newProjectSchema),
+    defaultValues: startingValues(opened, today),
+  });
   const { control } = form;
-  const type = useWatch({ control, name: 'type' });
   const { leaveDialog, allowLeaving } = useLeaveGuard(form.formState.isDirty);
 
   const save = form.handleSubmit(async (body) => {
-    const result = projectId
-      ? await edit.send({ projectId, body })
-      : await creation.make(body, (requestId) =>
-          callServer('createProject', { body: { ...body, requestId } }),
-        );
+    const result = opened
+      ? await edit.send({ projectId: opened.id, body: editedFields(opened, body) })
+      : await make(body, (requestId) => creation.send({ body: { ...body, requestId } }));
     if (!result.ok) return;
     allowLeaving();
     if (projectId) navigation.goBack();
@@ -61,7 +53,7 @@ export function ProjectFormScreen({ route, navigation }: RootScreenProps<'Projec
 
   const footer = (
     <>
-      <ConnectionNotice failure={edit.failure ?? creation.failure} />
+      <ConnectionNotice failure={edit.failure ?? creation.failure ?? failure} />
       <Button label={t(projectId ? 'common.save' : 'projectForm.create')} onPress={save} />
     </>
   );
@@ -71,14 +63,8 @@ export function ProjectFormScreen({ route, navigation }: RootScreenProps<'Projec
       footer={footer}
     >
       <FormTextField control={control} name="name" label={t('projectForm.name')} />
-      <FormSelectField
-        control={control}
-        name="type"
-        label={t('projectForm.type')}
-        hint={t(`projectForm.${type}Hint`)}
-        options={projectTypes.map((value) => ({ value, label: t(`projectType.${value}`) }))}
-      />
       <FormProvider {...form}>
+        <ProjectTypeField />
         <ProjectDates />
       </FormProvider>
       <FormTextField control={control} name="crop" label={t('projectForm.crop')} optional />

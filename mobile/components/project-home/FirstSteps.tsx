@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, EmptyState, MenuRow, SectionTitle } from '@/components/common';
 import { ShareCodeSheet } from '@/components/members/ShareCodeSheet';
-import { useHomeLinks } from './use-home-links';
+import { useOpen } from './use-open';
 
 const stepsByType = {
   joint: ['import', 'invite', 'assign'],
@@ -13,7 +13,7 @@ const stepsByType = {
 /** What an empty project offers. */
 export function FirstSteps({ project }: { project: Project }) {
   const { t } = useTranslation();
-  const { open } = useHomeLinks(project.id);
+  const open = useOpen(project.id);
   const [isInviting, setInviting] = useState(false);
   if (project.role !== 'owner') return <EmptyState icon="map-outline" message={t('projectStart.waiting')} />;
 

@@ -1,50 +1,41 @@
 import type { Parcel } from '@pestwork/core';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, SectionTitle } from '@/components/common';
 import { ParcelRow } from '@/components/parcels/ParcelRow';
-import { ParcelSheet } from '@/components/parcels/ParcelSheet';
-import { useParcelsById } from '@/hooks/use-parcels';
 import { useProject } from '@/hooks/use-projects';
-import type { ParcelFilter } from '@/store/work-view';
-import type { SectionProps } from './section-props';
-import { useHomeLinks } from './use-home-links';
+import { useShowParcels, type ParcelFilter } from '@/hooks/use-work-view';
 
-interface Props extends SectionProps {
+interface Props {
+  projectId: string;
   title: string;
   parcels: readonly Parcel[];
-  /** How many parcels `filter` shows on the Parcels tab. */
-  total: number;
-  filter: Partial<ParcelFilter>;
+  most: number;
+  /** Shows the same parcels on the Parcels tab. */
+  filter?: Partial<ParcelFilter>;
+  onOpen: (parcel: Parcel) => void;
 }
 
 /** The first parcels of a list, which can be worked from here. */
-export function ParcelExcerpt({ project, title, parcels, total, filter }: Props) {
+export function ParcelExcerpt({ projectId, title, parcels, most, filter, onOpen }: Props) {
   const { t } = useTranslation();
-  const { nameOf } = useProject(project.id);
-  const { showParcels } = useHomeLinks(project.id);
-  const [openId, setOpenId] = useState('');
-  const [opened] = useParcelsById(project.id, [openId]);
+  const { nameOf } = useProject(projectId);
+  const showParcels = useShowParcels(projectId);
+  if (parcels.length === 0) return null;
   return (
-    <>
-      {total > 0 && (
-        <View className="gap-2">
-          <SectionTitle title={title} count={total} />
-          {parcels.map((parcel) => (
-            <ParcelRow key={parcel.id} parcel={parcel} nameOf={nameOf} onPress={({ id }) => setOpenId(id)} />
-          ))}
-          {total > parcels.length && (
-            <Button
-              variant="link"
-              size="small"
-              label={t('projectHome.showAll', { count: total })}
-              onPress={() => showParcels(filter)}
-            />
-          )}
-        </View>
+    <View className="gap-2">
+      <SectionTitle title={title} count={parcels.length} />
+      {parcels.slice(0, most).map((parcel) => (
+        <ParcelRow key={parcel.id} parcel={parcel} nameOf={nameOf} onPress={onOpen} />
+      ))}
+      {parcels.length > most && (
+        <Button
+          variant="link"
+          size="small"
+          label={t('projectHome.showAll', { count: parcels.length })}
+          onPress={() => showParcels(filter)}
+        />
       )}
-      <ParcelSheet projectId={project.id} parcel={opened} onClose={() => setOpenId('')} />
-    </>
+    </View>
   );
 }

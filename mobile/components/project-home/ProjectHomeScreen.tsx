@@ -1,36 +1,27 @@
-import { POLL_INTERVAL_MS } from '@pestwork/core';
-import { useIsFocused } from '@react-navigation/native';
 import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TabScreenProps } from '@/components/common/routes';
+import { View } from 'react-native';
+import { InstallHint } from '@/components/browser/InstallHint';
 import { Button, FailureNotice, Header, Screen } from '@/components/common';
+import type { TabScreenProps } from '@/components/common/routes';
 import { NotOfflineNotice, ParcelsLoading } from '@/components/parcels/ParcelStates';
-import { useParcels } from '@/hooks/use-parcels';
-import { usePolling } from '@/hooks/use-polling';
-import { useProject } from '@/hooks/use-projects';
-import { useAppDispatch } from '@/hooks/use-store';
-import { refreshProject } from '@/store/projects';
-import { refreshAfterWrite } from '@/store/server';
-import { Checklist } from './Checklist';
-import { DailyAreas } from './DailyAreas';
+import { useParcels, useProjectRefresh } from '@/hooks/use-parcels';
+import { useLiveProject } from '@/hooks/use-projects';
 import { FirstSteps } from './FirstSteps';
-import { InterruptedParcels } from './InterruptedParcels';
+import { LowerSections } from './LowerSections';
+import { OwnerNews } from './OwnerNews';
 import { ProjectMenu } from './ProjectMenu';
-import { RefusedCompletions } from './RefusedCompletions';
 import type { SectionProps } from './section-props';
 import { Shortcuts } from './Shortcuts';
 import { StatusTable } from './StatusTable';
 import { Summary } from './Summary';
-import { TeamProgress } from './TeamProgress';
-import { useHomeLinks } from './use-home-links';
+import { useOpen } from './use-open';
 
 export function ProjectHomeScreen({ route, navigation }: TabScreenProps<'Home'>) {
-  const dispatch = useAppDispatch();
-  const isFocused = useIsFocused();
   const { projectId } = route.params;
-  const { project, isOwner } = useProject(projectId);
+  const { project, isOwner } = useLiveProject(projectId);
   const { view, failure, refresh } = useParcels(projectId);
-  usePolling(() => dispatch(refreshProject(projectId)), POLL_INTERVAL_MS, isFocused, projectId);
+  const { everything } = useProjectRefresh();
 
   if (!project) return null;
   const header = (
@@ -41,26 +32,28 @@ export function ProjectHomeScreen({ route, navigation }: TabScreenProps<'Home'>)
     />
   );
   return (
-    <Screen header={header} onRefresh={() => dispatch(refreshAfterWrite(projectId))}>
-      <NotOfflineNotice projectId={projectId} />
-      {view && failure?.code !== 'offline' && <FailureNotice failure={failure} onRetry={refresh} />}
-      {view ? <Sections project={project} view={view} /> : <ParcelsLoading projectId={projectId} />}
+    <Screen header={header} onRefresh={() => everything(projectId)}>
+      <View className="-mt-2 gap-3">
+        {isOwner && <OwnerNews project={project} />}
+        <NotOfflineNotice projectId={projectId} />
+        {view && failure?.code !== 'offline' && <FailureNotice failure={failure} onRetry={refresh} />}
+        {view ? <Sections project={project} view={view} /> : <ParcelsLoading projectId={projectId} />}
+        <InstallHint />
+      </View>
     </Screen>
   );
 }
 
-/** Memoised, or leaving for another tab would draw it all again. */
 const Sections = memo(function Sections(props: SectionProps) {
   const { t } = useTranslation();
   const { project, view } = props;
-  const { open } = useHomeLinks(project.id);
-  const isEmpty = view.parcels.length === 0;
+  const open = useOpen(project.id);
   // What starts below the edge of a phone is drawn after the rest has been painted.
   const laterView = useDeferredValue<typeof view | null>(view, null);
   return (
     <>
       <Summary {...props} />
-      {isEmpty ? (
+      {view.parcels.length === 0 ? (
         <FirstSteps project={project} />
       ) : (
         <>
@@ -70,19 +63,6 @@ const Sections = memo(function Sections(props: SectionProps) {
       )}
       <Shortcuts project={project} />
       {laterView && <LowerSections project={project} view={laterView} />}
-    </>
-  );
-});
-
-const LowerSections = memo(function LowerSections(props: SectionProps) {
-  const { project, view } = props;
-  return (
-    <>
-      {project.role === 'owner' && <RefusedCompletions {...props} />}
-      {project.type === 'individual' && view.parcels.length > 0 && <Checklist {...props} />}
-      <TeamProgress {...props} />
-      <InterruptedParcels {...props} />
-      <DailyAreas {...props} />
     </>
   );
 });

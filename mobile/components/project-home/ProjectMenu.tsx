@@ -5,16 +5,18 @@ import { View } from 'react-native';
 import { ConnectionNotice, IconButton, MenuRow, Sheet } from '@/components/common';
 import { ShareCodeSheet } from '@/components/members/ShareCodeSheet';
 import { DeleteProjectDialog } from '@/components/project-form/DeleteProjectDialog';
-import { useHomeLinks, type Place } from './use-home-links';
+import { useShareResultList } from '@/hooks/use-workbooks';
+import { useOpen, type Destination } from './use-open';
 
 /** All of the owner's actions, whatever the project's type. */
 export function ProjectMenu({ project }: { project: Project }) {
   const { t } = useTranslation();
-  const { open } = useHomeLinks(project.id);
+  const open = useOpen(project.id);
+  const results = useShareResultList(project.id);
   const [showing, show] = useState<'menu' | 'code' | 'deletion' | null>(null);
   const close = () => show(null);
 
-  const leaveFor = (place: Place) => () => {
+  const leaveFor = (place: Destination) => () => {
     close();
     open(place);
   };
@@ -23,7 +25,7 @@ export function ProjectMenu({ project }: { project: Project }) {
     <>
       <IconButton icon="dots-horizontal" label={t('projectHome.menu')} onPress={() => show('menu')} />
       <Sheet visible={showing === 'menu'} title={t('projectHome.menu')} onClose={close}>
-        <ConnectionNotice />
+        <ConnectionNotice failure={results.failure} />
         <View>
           <MenuRow icon="key-variant" label={t('projectStart.invite')} onPress={() => show('code')} />
           <MenuRow
@@ -32,6 +34,11 @@ export function ProjectMenu({ project }: { project: Project }) {
             onPress={leaveFor('ParcelForm')}
           />
           <MenuRow icon="call-split" label={t('split.title')} onPress={leaveFor('Split')} />
+          <MenuRow
+            icon="file-excel-outline"
+            label={t('projectHome.resultList')}
+            onPress={() => results.share().then(({ ok }) => ok && close())}
+          />
           <MenuRow
             icon="calendar-refresh-outline"
             label={t('nextRound.title')}

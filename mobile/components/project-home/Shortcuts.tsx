@@ -2,7 +2,7 @@ import type { Project } from '@pestwork/core';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Icon, Text } from '@/components/common';
-import { useHomeLinks } from './use-home-links';
+import { useOpen } from './use-open';
 
 const shortcuts = [
   { place: 'Import', word: 'import', icon: 'file-excel', ownerOnly: true },
@@ -13,7 +13,7 @@ const shortcuts = [
 
 export function Shortcuts({ project }: { project: Project }) {
   const { t } = useTranslation();
-  const { open } = useHomeLinks(project.id);
+  const open = useOpen(project.id);
   const offered = shortcuts.filter(({ ownerOnly }) => !ownerOnly || project.role === 'owner');
   return (
     <View className="flex-row flex-wrap justify-around gap-y-2">

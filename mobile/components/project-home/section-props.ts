@@ -1,5 +1,5 @@
 import type { Project } from '@pestwork/core';
-import type { ParcelView } from '@/store/project-figures';
+import type { ParcelView } from '@/hooks/use-figures';
 
 export interface SectionProps {
   project: Project;

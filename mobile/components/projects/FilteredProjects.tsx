@@ -1,17 +1,16 @@
-import { koreanDay, projectTypes, type ProjectType } from '@pestwork/core';
+import { projectTypes, type ProjectType } from '@pestwork/core';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, EmptyState, PillChoice, SearchBox, SectionTitle, textFilter } from '@/components/common';
-import { useAppDispatch } from '@/hooks/use-store';
-import { readServerClock } from '@/store/link';
-import type { ListedProject } from '@/store/projects';
+import { useToday } from '@/hooks/use-figures';
+import type { ListedProject } from '@/hooks/use-projects';
 import { byPhase } from './project-phases';
 import { ProjectCard } from './ProjectCard';
 
 export const FilteredProjects = memo(function FilteredProjects({ projects }: { projects: ListedProject[] }) {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
+  const today = useToday();
   const [type, setType] = useState<ProjectType | null>(null);
   const [typed, setTyped] = useState('');
 
@@ -36,11 +35,11 @@ export const FilteredProjects = memo(function FilteredProjects({ projects }: { p
         <PillChoice label={t('projects.type')} options={pills} value={type} onChange={setType} />
         <SearchBox label={t('projects.search')} value={typed} onChangeText={setTyped} />
       </View>
-      {byPhase(shown, koreanDay(dispatch(readServerClock()))).map(({ phase, projects: inPhase }) => (
+      {byPhase(shown, today).map(({ phase, projects: inPhase }) => (
         <View key={phase} className="gap-2.5">
           <SectionTitle title={t(`projects.${phase}`)} count={inPhase.length} />
           {inPhase.map((project) => (
-            <ProjectCard key={project.id} project={project} finished={phase === 'finished'} />
+            <ProjectCard key={project.id} project={project} phase={phase} />
           ))}
         </View>
       ))}

@@ -1,8 +1,9 @@
 import type { ReceivedInvitation } from '@pestwork/core';
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { InstallHint } from '@/components/browser/InstallHint';
 import {
   AddButton,
   Button,
@@ -15,6 +16,7 @@ import {
 } from '@/components/common';
 import { usePolling } from '@/hooks/use-polling';
 import { useProjects } from '@/hooks/use-projects';
+import { DeletedProjects } from './DeletedProjects';
 import { FilteredProjects } from './FilteredProjects';
 import { Greeting } from './Greeting';
 import { InvitationCard } from './InvitationCard';
@@ -26,9 +28,9 @@ const LIST_INTERVAL_MS = 15_000;
 export function ProjectsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { projects, invitations, isLoaded, failure, refresh } = useProjects();
+  const { projects, invitations, deletedProjects, isLoaded, failure, refresh } = useProjects();
   const [joining, setJoining] = useState<{ invitation?: ReceivedInvitation } | null>(null);
-  usePolling(refresh, LIST_INTERVAL_MS, useIsFocused());
+  usePolling(refresh, LIST_INTERVAL_MS);
 
   const create = () => navigation.navigate('ProjectForm');
   const joinButton = (
@@ -56,6 +58,7 @@ export function ProjectsScreen() {
     >
       {/* The banner above every screen already says when the phone is offline. */}
       {failure?.code !== 'offline' && <FailureNotice failure={failure} onRetry={refresh} />}
+      <DeletedProjects projects={deletedProjects} />
       {invitations.length > 0 && (
         <View className="gap-2.5">
           <SectionTitle title={t('joining.invitations')} count={invitations.length} />
@@ -72,6 +75,7 @@ export function ProjectsScreen() {
         <>
           <FilteredProjects projects={projects} />
           <View className="items-start">{joinButton}</View>
+          <InstallHint />
         </>
       ) : (
         <View className="grow justify-center">

@@ -1,16 +1,16 @@
-import { addDays, groupBy, type Project } from '@pestwork/core';
+import { groupBy, type Project } from '@pestwork/core';
 
-const phases = ['current', 'upcoming', 'finished'] as const;
+const phases = ['current', 'overdue', 'upcoming', 'finished'] as const;
 export type Phase = (typeof phases)[number];
 
-// Rain and wind often push a job past its last day.
-const OVERRUN_DAYS = 7;
+type Dated = Pick<Project, 'startDate' | 'endDate' | 'percentCompleted' | 'parcelCount' | 'unfinishedCount'>;
 
-type Dated = Pick<Project, 'startDate' | 'endDate' | 'percentCompleted' | 'parcelCount'>;
-
-function phaseOf({ startDate, endDate, percentCompleted, parcelCount }: Dated, today: string): Phase {
-  const lastDay = parcelCount > 0 ? addDays(endDate, OVERRUN_DAYS) : endDate;
-  if (percentCompleted === 100 || lastDay < today) return 'finished';
+function phaseOf(
+  { startDate, endDate, percentCompleted, parcelCount, unfinishedCount }: Dated,
+  today: string,
+): Phase {
+  if (parcelCount > 0 && unfinishedCount === 0) return 'finished';
+  if (endDate < today) return unfinishedCount > 0 ? 'overdue' : 'finished';
   return startDate > today && percentCompleted === 0 ? 'upcoming' : 'current';
 }
 
@@ -18,6 +18,7 @@ const daysApart = (later: string, earlier: string) => Date.parse(later) - Date.p
 
 const orders: Record<Phase, (a: Dated, b: Dated) => number> = {
   current: (a, b) => daysApart(b.startDate, a.startDate),
+  overdue: (a, b) => daysApart(b.endDate, a.endDate),
   upcoming: (a, b) => daysApart(a.startDate, b.startDate),
   finished: (a, b) => daysApart(b.endDate, a.endDate),
 };

@@ -1,6 +1,22 @@
+import { projectTypes, type Project } from '@pestwork/core';
+import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useController, useFormContext } from 'react-hook-form';
-import { DateField, FormDateField } from '@/components/common';
+import { DateField, FormDateField, FormSelectField } from '@/components/common';
+
+export function ProjectTypeField() {
+  const { t } = useTranslation();
+  const { control } = useFormContext<Pick<Project, 'type'>>();
+  const type = useWatch({ control, name: 'type' });
+  return (
+    <FormSelectField
+      control={control}
+      name="type"
+      label={t('projectForm.type')}
+      hint={t(`projectForm.${type}Hint`)}
+      options={projectTypes.map((value) => ({ value, label: t(`projectType.${value}`) }))}
+    />
+  );
+}
 
 export function ProjectDates() {
   const { t } = useTranslation();

@@ -4,6 +4,7 @@ export * from './refusals';
 export * from './rules/actions';
 export * from './rules/area';
 export * from './rules/code-order';
+export * from './rules/format-number';
 export * from './rules/geography';
 export * from './rules/group-by';
 export * from './rules/join-code';

@@ -1,3 +1,3 @@
 export type RefusalEntries = Record<string, readonly [status: number, message: string]>;
 
-export const count = (value: number) => value.toLocaleString('en-US');
+export { formatNumber as count } from '../rules/format-number';

@@ -26,18 +26,18 @@ export const villageName = (village: number) =>
   `${inTurn(NAME_ENDS, Math.floor(village / NAME_STARTS.length))}${inTurn(NAME_STARTS, village)}리`;
 
 /** Villages fill a growing square, so that any number of them lie close together. */
-function villageCell(village: number): Corner {
+function villageCorner(village: number): Corner {
   const side = Math.floor(Math.sqrt(village));
   const step = village - side * side;
-  return step < side ? [side, step] : [step - side, side];
+  const [column, row] = step < side ? [side, step] : [step - side, side];
+  return [column * VILLAGE_SPACING_METRES, row * VILLAGE_SPACING_METRES];
 }
 
-function villageGround(village: number, random: Random) {
-  const [column, row] = villageCell(village);
+function villageGround([west, south]: Corner, random: Random) {
   const turn = random(-0.22, 0.22);
   return ([across, along]: Corner): Point => {
-    const east = column * VILLAGE_SPACING_METRES + across * Math.cos(turn) - along * Math.sin(turn);
-    const north = row * VILLAGE_SPACING_METRES + across * Math.sin(turn) + along * Math.cos(turn);
+    const east = west + across * Math.cos(turn) - along * Math.sin(turn);
+    const north = south + across * Math.sin(turn) + along * Math.cos(turn);
     return {
       lat: roundDegrees(PLAIN.lat + north / METRES_PER_DEGREE),
       lng: roundDegrees(PLAIN.lng + east / METRES_PER_DEGREE / longitudeScale(PLAIN.lat)),
@@ -64,8 +64,8 @@ const kindOf = (number: number): PaddyKind =>
   number % 100 === 23 ? 'two_part' : number % 100 === 47 ? 'holed' : 'plain';
 
 /** Ten-cornered paddies. In each hundred, number 23 has two parts, 47 has a hole and 71 is only a point. */
-export function villagePaddies(village: number, size: number, random: Random) {
-  const ground = villageGround(village, random);
+export function villagePaddies(corner: Corner, size: number, random: Random) {
+  const ground = villageGround(corner, random);
   return [...villagePlots(size, random)].slice(0, size).map((plot, index) => {
     const number = index + 1;
     const { parts, inside, areaM2 } = paddyShape(kindOf(number), plot, random);
@@ -80,7 +80,7 @@ export function samplePaddies(count: number, seed = 1): SampleParcel[] {
   const parcels: SampleParcel[] = [];
   for (let village = 0; parcels.length < count; village++) {
     const prefix = `${String.fromCharCode(65 + (village % 26))}${Math.floor(village / 26) || ''}`;
-    villagePaddies(village, FIELDS_PER_VILLAGE, random).forEach((ground, index) => {
+    villagePaddies(villageCorner(village), FIELDS_PER_VILLAGE, random).forEach((ground, index) => {
       const lot = `${101 + Math.floor(index / FIELDS_PER_BLOCK)}-${(index % FIELDS_PER_BLOCK) + 1}`;
       parcels.push({
         code: `${prefix}-${String(index + 1).padStart(3, '0')}`,

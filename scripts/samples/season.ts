@@ -1,5 +1,6 @@
 import { limits } from '@pestwork/core';
 import { villageName, villagePaddies, type SampleParcel } from './paddies';
+import type { Corner } from './paddy-shape';
 import { inTurn, seededRandom } from './random';
 
 export interface SeasonParcel extends SampleParcel {
@@ -23,6 +24,7 @@ const FIRST_VILLAGES = [
 ];
 const TOWNS = ['새들면', '너른면'];
 const VILLAGES_PER_TOWN = 5;
+const SPACING_METRES = { east: 1500, north: 1600 };
 
 const SURNAMES = ['김', '이', '박', '최', '정', '강', '조', '윤', '장', '임', '한'];
 const GIVEN_STARTS = ['영', '순', '정', '병', '종', '상', '옥', '기', '춘', '재', '명', '경', '동'];
@@ -68,11 +70,16 @@ const growerOf = (number: number) => ({
 export function seasonParcels(count: number = limits.importRows, seed = 1): SeasonParcel[] {
   const random = seededRandom(seed);
   const parcels: SeasonParcel[] = [];
+  const columns = Math.ceil(Math.sqrt(count / 320));
   let grower = 0;
   for (let village = 0; parcels.length < count; village++) {
     const town = Math.floor(village / VILLAGES_PER_TOWN) % TOWNS.length;
     const name = FIRST_VILLAGES[village] ?? villageName(village);
-    villagePaddies(village, inTurn(VILLAGE_SIZES, village), random).forEach((ground, index) => {
+    const corner: Corner = [
+      (village % columns) * SPACING_METRES.east,
+      Math.floor(village / columns) * SPACING_METRES.north,
+    ];
+    villagePaddies(corner, inTurn(VILLAGE_SIZES, village), random).forEach((ground, index) => {
       const [main, sub] = [101 + Math.floor(index / 5), index % 5];
       if (index === 0 || random() < 0.25) grower++;
       parcels.push({

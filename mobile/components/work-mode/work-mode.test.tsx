@@ -1,5 +1,5 @@
 import { PRESENCE_MS, writeOutline } from '@pestwork/core';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { openSettings } from 'expo-linking';
 import { saveProfile } from '@/store/session';
 import { putAppIn } from '@/testing/fake-app-state';
@@ -7,21 +7,25 @@ import { expoLocation, gps } from '@/testing/fake-location';
 import { animateCamera, nativeMap } from '@/testing/fake-maps';
 import { openJob } from '@/testing/open-job';
 import { press, settle } from '@/testing/render-app';
-import { loggedChanges, openTab, steady } from '@/testing/work-screens';
+import {
+  loggedChanges,
+  mapView as map,
+  moveTheClock,
+  openTab,
+  pass,
+  steady,
+  tapMap,
+} from '@/testing/work-screens';
 import { statusColors } from '@/theme/tokens';
 
 jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
 
+moveTheClock();
+
 const HERE = { lat: 36.0001, lng: 127.0002 };
 
-const map = () => screen.UNSAFE_getByType('MapView');
 const polygons = () => screen.UNSAFE_queryAllByType('Polygon').map(({ props }) => props);
 const positions = async ({ kim, projectId }) => (await kim.api.listPositions({ projectId })).locations;
-
-async function tapMap({ lat, lng }) {
-  fireEvent(map(), 'press', { nativeEvent: { coordinate: { latitude: lat, longitude: lng } } });
-  await steady();
-}
 
 async function moveTo(point) {
   await settle();
@@ -32,8 +36,6 @@ async function moveTo(point) {
 async function completeFirst(job) {
   await tapMap(job.parcels[0]);
   await press('Complete');
-  await act(async () => job.park.phone.runTimers());
-  await settle();
 }
 
 async function sharingJob() {
@@ -228,6 +230,7 @@ describe('positions', () => {
 
     job.backend.faults.fail('offline', { times: Infinity });
     job.park.phone.clockSkewMs += PRESENCE_MS;
-    await waitFor(() => expect(screen.queryByTestId('map-teammate')).toBeNull(), { timeout: 10_000 });
+    await pass(1000);
+    expect(screen.queryByTestId('map-teammate')).toBeNull();
   });
 });

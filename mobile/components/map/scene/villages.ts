@@ -3,9 +3,11 @@ import { sizes } from '@/theme/tokens';
 import { badgeText, collide, textWidth, type Box } from './boxes';
 import {
   boundsInView,
+  boundsOf,
   cameraFitting,
   contains,
   isCloser,
+  latPerPixel,
   offsetOf,
   type Camera,
   type Insets,
@@ -51,22 +53,34 @@ export function isOnVillageBadge(village: VillageGroup, tap: Camera) {
   return Math.abs(x) <= Math.max(width, sizes.target) / 2 && Math.abs(y) <= sizes.target / 2;
 }
 
-/** A village whose badge would lie on a larger one's is counted with it. */
+/** Where a badge may stand, best first: amid a village that shows around it, or else just clear of it. */
+function spotsFor(village: VillageGroup, camera: Camera) {
+  const { north, south } = boundsOf(village.members);
+  const height = boxOf(village, camera).height * latPerPixel(camera);
+  const [amid, above, below] = [(north + south) / 2, north + 0.6 * height, south - 0.6 * height];
+  const lats = north - south > 1.5 * height ? [amid, north, south] : [above, amid, below];
+  return lats.map((lat) => ({ ...village, lat }));
+}
+
+/** A village whose badge finds no room beside a larger one's is counted with it. */
 function mergeTouching(villages: VillageGroup[], camera: Camera, spread = 1): VillageGroup[] {
-  const placed: { group: VillageGroup; box: Box }[] = [];
+  const placed: VillageGroup[] = [];
+  const under = (spot: VillageGroup) =>
+    placed.find((other) => collide(boxOf(other, camera, spread), boxOf(spot, camera, spread)));
   for (const village of villages) {
-    const box = boxOf(village, camera, spread);
-    const host = placed.find((other) => collide(other.box, box))?.group;
-    if (host) {
+    const spots = spotsFor(village, camera);
+    const free = spots.find((spot) => !under(spot));
+    const [host] = spots.map(under);
+    if (free) placed.push(free);
+    else if (host) {
       host.neighbours += village.neighbours + 1;
       host.members = host.members.concat(village.members);
       host.whole = host.whole.concat(village.whole);
-    } else placed.push({ group: { ...village }, box });
+    }
   }
-  const groups = placed.map(({ group }) => group);
   // Counting its neighbours makes a badge wider.
-  if (groups.length < villages.length) return mergeTouching(groups, camera, spread);
-  return groups.length > budget.villages ? mergeTouching(groups, camera, spread * 1.3) : groups;
+  if (placed.length < villages.length) return mergeTouching(placed, camera, spread);
+  return placed.length > budget.villages ? mergeTouching(placed, camera, spread * 1.3) : placed;
 }
 
 /** A badge for each village in view that a tap would zoom in on: wide while all have room, or else compact. */

@@ -1,4 +1,5 @@
 export { SplitScreen as Split } from '@/components/assignment/SplitScreen';
+export { CorrectionScreen as Correction } from '@/components/correction/CorrectionScreen';
 export { ImportScreen as Import } from '@/components/import/ImportScreen';
 export { MembersScreen as Members } from '@/components/members/MembersScreen';
 export { ParcelFormScreen as ParcelForm } from '@/components/parcel-form/ParcelFormScreen';
@@ -7,4 +8,5 @@ export { ProjectFormScreen as ProjectForm } from '@/components/project-form/Proj
 export { ReportScreen as Report } from '@/components/report/ReportScreen';
 export { SettingsScreen as Settings } from '@/components/settings/SettingsScreen';
 export { SyncStatusScreen as SyncStatus } from '@/components/sync-status/SyncStatusScreen';
+export { ToDecideScreen as ToDecide } from '@/components/to-decide/ToDecideScreen';
 export { ProjectTabs as Project } from './project-tabs';

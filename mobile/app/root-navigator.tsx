@@ -39,6 +39,8 @@ const screens = (
     <Stack.Screen name="ParcelForm" component={laterScreen('ParcelForm')} />
     <Stack.Screen name="Split" component={laterScreen('Split')} />
     <Stack.Screen name="Members" component={laterScreen('Members')} />
+    <Stack.Screen name="Correction" component={laterScreen('Correction')} />
+    <Stack.Screen name="ToDecide" component={laterScreen('ToDecide')} />
   </>
 );
 

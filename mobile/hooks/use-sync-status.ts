@@ -11,6 +11,7 @@ import {
   retryReview,
   selectAttentionCount,
   selectDecided,
+  selectIsAllSent,
   selectPendingCount,
   selectRetryObstacle,
   selectSendFailure,
@@ -27,6 +28,8 @@ export type { UnreadableChange } from '@/storage/change-store';
 export type { Review, SavedChange } from '@/store/queue';
 
 export const useLastSyncedAt = () => useAppSelector(selectLastSyncedAt);
+
+export const useIsAllSent = () => useAppSelector(selectIsAllSent);
 
 /** Why the waiting changes could not be sent at the last try. */
 export const useSendFailure = () => useAppSelector(selectSendFailure);

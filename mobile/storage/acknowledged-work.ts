@@ -73,10 +73,9 @@ export class AcknowledgedWork {
     }));
   }
 
-  /** For bundles whose changes wait again. Unless the queue could store those, they stay for the next launch. */
-  async putAside(bundles: readonly Bundle[], areRequeuedForGood: boolean) {
-    if (areRequeuedForGood && (await succeeds(this.remove(bundles)))) return;
-    for (const bundle of bundles) this.unpacked.add(this.key(bundle));
+  /** For a bundle whose changes wait again. Unless the queue could store those, it stays for the next launch. */
+  async putAside(bundle: Bundle, areChangesStored: boolean) {
+    if (!areChangesStored || !(await succeeds(this.remove([bundle])))) this.unpacked.add(this.key(bundle));
   }
 
   remove(bundles: readonly Bundle[]) {

@@ -57,22 +57,22 @@ export class ParcelCache {
   }
 
   /** Answers whether the project is kept. One that is not is tried again at its next full load, not at every poll. */
-  write(projectId: string, { parcels, ...position }: ServerCopy, delta?: Delta) {
+  write(projectId: string, { parcels, cursor, databaseId, pulledAt }: ServerCopy, delta?: Delta) {
     return this.room.inTurn(async () => {
       const stored = await this.readHeader(projectId);
       if (delta && !stored) return false;
 
       const folder = this.folder(projectId);
       const chunks = groupBy(parcels, ({ id }) => chunkOf(id));
-      const header: Header = { ...position, stamps: { ...stored?.stamps } };
+      const header: Header = { cursor, databaseId, pulledAt, stamps: { ...stored?.stamps } };
       const changed =
         delta && delta.after === stored?.cursor
           ? delta.changedIds.map(chunkOf)
           : [...chunks.keys(), ...Object.keys(header.stamps)];
       const entries: Entry[] = [];
       for (const name of new Set(changed)) {
-        header.stamps[name] = header.cursor;
-        entries.push([folder + name, encode(toChunk(chunks.get(name) ?? [], header.cursor))]);
+        header.stamps[name] = cursor;
+        entries.push([folder + name, encode(toChunk(chunks.get(name) ?? [], cursor))]);
       }
       entries.push([headerKey(folder), encode(header)]);
 
@@ -83,19 +83,13 @@ export class ParcelCache {
     });
   }
 
-  /** Whether a launch would now open with another copy than this one. */
-  async differsFrom(projectId: string, { cursor }: ServerCopy) {
-    const header = await this.room.inTurn(() => this.readHeader(projectId));
-    return !!header && header.cursor !== cursor;
-  }
-
   keepOnly(projectIds: readonly string[]) {
     const { store, userId, inTurn } = this.room;
     const isUnwanted = (key: string) => !projectIds.includes(readCacheKey(key).projectId);
     return inTurn(async () => erase(store, (await keysUnder(store, cacheRoot(userId))).filter(isUnwanted)));
   }
 
-  private async readHeader(projectId: string) {
+  async readHeader(projectId: string) {
     const [entry] = await readEntries(this.room.store, [headerKey(this.folder(projectId))]);
     return decode(headerKind, entry?.[1]);
   }

@@ -9,6 +9,7 @@ import { singleFlights } from '@/services/sync/single-flight';
 import { openAccountStorage } from '@/storage/account-storage';
 import { Room } from '@/storage/room';
 import type { Session } from '@/storage/session-vault';
+import { listBundles } from './acknowledged';
 import { inBackground, type Account, type AppState } from './context';
 import { sendNow } from './holds';
 import { readLink, watchRequest } from './link';
@@ -17,10 +18,9 @@ import { readPreferences } from './preferences';
 import { closeProject, readProjects } from './projects';
 import { selectSyncLists } from './queue-lists';
 import { readQueue } from './queue-steps';
-import { listBundles } from './restores';
 import { drainQueue } from './sending';
 import { serverMissed } from './slices/link';
-import { cacheChanged } from './slices/parcels';
+import { cachePushedOut } from './slices/parcels';
 
 interface Host {
   services: AppServices;
@@ -43,7 +43,7 @@ export function createAccount({ token, user }: Session, host: Host): Account {
     services.keyValue,
     user.id,
     () => Date.parse(host.getState().link.lastSyncedAt ?? ''),
-    (projectId) => account.dispatch(cacheChanged({ projectId, availableOffline: false })),
+    (projectId) => account.dispatch(cachePushedOut(projectId)),
   );
 
   async function followRefusal(refusal: Refusal, projectId: unknown) {

@@ -3,10 +3,10 @@ import type { ApiCall, ApiReply } from '@/services/api/api-client';
 import { outcomeOf } from '@/services/sync/batches';
 import { succeeds } from '@/storage/key-value';
 import type { OwnerAct } from '@/storage/saved-change';
+import { listBundles } from './acknowledged';
 import type { Account } from './context';
 import { selectParcelView } from './parcels';
 import { nextSequence, queueStep } from './queue-steps';
-import { listBundles } from './restores';
 import { selectProject } from './slices/projects';
 
 const keep = (

@@ -1,13 +1,17 @@
 import { progressOf, type ParcelPage } from '@pestwork/core';
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { toFailure } from '@/services/failure';
+import { isAnswered, isPending } from '@/services/sync/chains';
 import { deriveView, type ParcelView } from '@/services/sync/parcel-view';
 import { changesIn, indexed, withChanges, type IndexedCopy } from '@/services/sync/server-copy';
 import { succeeds } from '@/storage/key-value';
+import type { Delta } from '@/storage/parcel-cache';
+import { packApplied } from './acknowledged';
 import { inBackground, refreshThunk, type Account, type AppState } from './context';
 import { learnDecisions } from './decisions';
-import { packApplied, resendAnswered, selectLastReceipt } from './restores';
-import { cacheChanged, copyReceived, pullEnded, selectCopy } from './slices/parcels';
+import { backToWaiting, revise } from './queue-steps';
+import { selectLastReceipt } from './restores';
+import { cacheWritten, copyReceived, pullEnded, selectCopy } from './slices/parcels';
 import { selectProject } from './slices/projects';
 import { selectChanges } from './slices/queue';
 
@@ -31,9 +35,12 @@ async function fetchPages(account: Account, projectId: string, mine: IndexedCopy
     };
     last = await account.api.listParcels({ projectId, query });
     if (last.reset) {
-      // The same database has gone back in time, unknown to the server.
+      // The same database has gone back in time, and a cursor from 0.1.0 could not prove so to the server.
       if (last.databaseId === base?.databaseId) {
-        await resendAnswered(account, (origin) => origin.projectId === projectId);
+        await revise(
+          account,
+          (change) => change.projectId === projectId && isAnswered(change) && backToWaiting,
+        );
         void account.sender.run();
       }
       [base, pages] = [null, []];
@@ -41,6 +48,14 @@ async function fetchPages(account: Account, projectId: string, mine: IndexedCopy
     pages.push(last);
   } while (last.more);
   return { base, last, changed: changesIn(pages) };
+}
+
+async function writeCache(account: Account, projectId: string, copy: IndexedCopy, delta?: Delta) {
+  if (!delta) await account.services.afterPaint();
+  const shown = account.getState().parcels[projectId];
+  if (shown?.copy !== copy || (delta && shown.wasPushedOut)) return;
+  const availableOffline = await account.storage.cache.write(projectId, copy, delta).catch(() => false);
+  account.dispatch(cacheWritten({ projectId, availableOffline }));
 }
 
 async function fetchChanges(account: Account, projectId: string): Promise<void> {
@@ -59,15 +74,19 @@ async function fetchChanges(account: Account, projectId: string): Promise<void> 
     const copy = withChanges(base, changed, last);
     account.dispatch(copyReceived({ projectId, copy }));
     inBackground(learnDecisions(account));
-    if (!base) await account.services.afterPaint();
-    if (selectCopy(account.getState(), projectId) !== copy) return;
-
-    const { positions, ...stored } = copy;
-    const delta = base ? { after: base.cursor, changedIds: [...changed.keys()] } : undefined;
-    const availableOffline = await account.storage.cache.write(projectId, stored, delta).catch(() => false);
-    account.dispatch(cacheChanged({ projectId, availableOffline }));
+    await writeCache(
+      account,
+      projectId,
+      copy,
+      base ? { after: base.cursor, changedIds: [...changed.keys()] } : undefined,
+    );
   }
   await succeeds(packApplied(account, projectId, selectChanges(before)));
+
+  // A backlog that pushed the cache out has made room for it again once it is sent and packed.
+  const { copy, wasPushedOut } = account.getState().parcels[projectId] ?? {};
+  if (copy && wasPushedOut && !selectChanges(before).some(isPending))
+    await writeCache(account, projectId, copy);
 }
 
 /** Fetches what has changed. A failure goes into the state. */

@@ -5,6 +5,7 @@ import { retryOf } from '@/services/sync/plan-retry';
 import { idOf, type SavedChange } from '@/storage/saved-change';
 import type { AppState } from './context';
 import { selectParcelView } from './parcels';
+import { selectHasLostWork } from './restores';
 import { selectProject } from './slices/projects';
 import { selectChanges } from './slices/queue';
 
@@ -83,3 +84,14 @@ export function selectRetryObstacle(state: AppState, review: Review): RetryObsta
 
 export const selectSendFailure = (state: AppState) =>
   selectSyncLists(state).waiting.length > 0 ? state.link.sendFailure : null;
+
+/** Changes saved on this phone that the server has not applied, in one project or in all. */
+export function selectUnappliedCount(state: AppState, projectId?: string) {
+  const listed = Object.values(selectSyncLists(state)).flat();
+  return projectId === undefined
+    ? listed.length + state.queue.unreadable.length
+    : listed.filter((item) => item.projectId === projectId).length;
+}
+
+export const selectIsAllSent = (state: AppState) =>
+  selectUnappliedCount(state) === 0 && !selectHasLostWork(state);

@@ -4,6 +4,7 @@ import { afterFailure, isCircumstance, nextBatch, sendBatch } from '@/services/s
 import { WRONG_CLOCK_MS } from '@/services/sync/server-clock';
 import { succeeds } from '@/storage/key-value';
 import { idOf, type SavedChange } from '@/storage/saved-change';
+import { forgetSettled, listBundles, packApplied } from './acknowledged';
 import { inBackground, type Account, type AppState } from './context';
 import { learnDecisions } from './decisions';
 import { isHeld } from './holds';
@@ -12,12 +13,16 @@ import { pull } from './parcels';
 import { sendSharingOff } from './profile';
 import { strand } from './projects';
 import { queueStep, revise } from './queue-steps';
-import { forgetSettled, resendAnswered, selectLastReceipt, showReceipts } from './restores';
+import { requeueLostWork, selectHasLostWork, selectLastReceipt, showReceipts } from './restores';
 import { sendingEnded } from './slices/link';
 import { changesPut } from './slices/queue';
 
-const selectNextBatch = (state: AppState) =>
-  nextBatch(state.queue.changes, (change) => isHeld(state, change));
+/** New changes may build on what a restore has lost, so that goes first. */
+function selectNextBatch(state: AppState) {
+  const { changes } = state.queue;
+  const due = selectHasLostWork(state) ? changes.filter(({ outcome }) => outcome) : changes;
+  return nextBatch(due, (change) => isHeld(state, change));
+}
 
 /** A tap cannot lie ahead of the server: the phone's slow clock had been put right, and its own time is true. */
 async function correctTimes(account: Account) {
@@ -79,6 +84,7 @@ async function send(account: Account, batch: readonly SavedChange[], databaseId:
   account.sender.noteProgress();
   account.receiptsShownMs.set(projectId, account.services.now());
   if (account.getState().parcels[projectId]) inBackground(pull(account, projectId));
+  else await succeeds(packApplied(account, projectId, account.getState().queue.changes));
 }
 
 async function sendWaiting(account: Account) {
@@ -91,9 +97,11 @@ async function sendWaiting(account: Account) {
 
     const { databaseId } = account.getState().link;
     if (databaseId === null) return;
-    await resendAnswered(account, (origin) => origin.databaseId !== databaseId);
-    if (selectNextBatch(account.getState()).length === 0) return;
-    if (mustAsk || hasFreshContact(account)) await send(account, await takeBatch(account), databaseId);
+    if (account.services.otherTabs) await queueStep(account, () => listBundles(account));
+    if (selectNextBatch(account.getState()).length === 0) {
+      if (!selectHasLostWork(account.getState())) return;
+      await requeueLostWork(account);
+    } else if (mustAsk || hasFreshContact(account)) await send(account, await takeBatch(account), databaseId);
   }
 }
 

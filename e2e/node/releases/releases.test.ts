@@ -85,16 +85,19 @@ async function expectWholeAndWorking({ url, phone, expected }) {
 describe.each(readdirSync(samples))('what version %s stored', (version) => {
   const files = sampleFiles(join(samples, version));
 
-  test.each(databaseKinds)('opens whole on %s, and the queue drains into it once', async (kind) => {
+  async function storageOfRelease(kind) {
     const storage = await emptyStorage(kind);
     if (kind === 'sqlite') await copyFile(files.sqlite, sqliteFile(storage.dataDir));
     else await administerPostgres(readFileSync(files.postgres, 'utf8'), storage.databaseUrl);
-    await expectWholeAndWorking(await open(files, storage));
+    return storage;
+  }
+
+  test.each(databaseKinds)('opens whole on %s, and the queue drains into it once', async (kind) => {
+    await expectWholeAndWorking(await open(files, await storageOfRelease(kind)));
   });
 
   test('opens on a full phone without a single write, so that no kill can leave it half upgraded', async () => {
-    const storage = await emptyStorage('sqlite');
-    await copyFile(files.sqlite, sqliteFile(storage.dataDir));
+    const storage = await storageOfRelease('sqlite');
     const written = [];
     const opened = await open(files, storage, (disk) => {
       disk.fill();
@@ -105,7 +108,7 @@ describe.each(readdirSync(samples))('what version %s stored', (version) => {
   });
 
   test.each(databaseKinds)('restores as a backup into %s', async (kind) => {
-    const storage = await emptyStorage(kind);
+    const storage = await storageOfRelease(kind);
     const backup = join(storage.dataDir, 'backup.sqlite');
     await copyFile(files.sqlite, backup);
     await restore(storage, backup);

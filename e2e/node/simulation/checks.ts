@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { isTransition, sortByCode } from '@pestwork/core';
 import { wentToOwner } from '@/services/sync/chains';
 import { pullParcels, selectParcelView } from '@/store/parcels';
-import { selectSyncLists } from '@/store/queue';
+import { selectIsAllSent, selectSyncLists } from '@/store/queue';
 import { rollBack } from './faults';
 import { isReleased, keyOf } from './ledger';
 
@@ -88,7 +88,7 @@ function checkPromise(world, { entries, movesOf }, count = () => {}) {
 }
 
 export function checkAllSentIsTrue({ ledger }, { state, pilot }) {
-  if ([...Object.values(selectSyncLists(state)), state.queue.unreadable].flat().length > 0) return;
+  if (!selectIsAllSent(state)) return;
   for (const line of ledger.lines.values()) {
     if (line.pilot !== pilot || !line.shownAsSaved || line.kind === 'correction') continue;
     assert(ledger.arrived.has(line.key) || isReleased(line), `"Everything is sent" without ${line.key}`);

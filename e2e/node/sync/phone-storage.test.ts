@@ -143,3 +143,15 @@ test('a kill between a chunk and its header leaves a cache that opens with no si
   await phone.pull();
   expect(parcels.map((parcel) => phone.shown(parcel).status)).toEqual(['completed', 'pending', 'pending']);
 });
+
+test('a cache that a bulk change has pushed out comes back once that is sent', async () => {
+  const { phone, parcels, projectId } = await openCrew(20);
+  phone.disk.fill();
+  await phone.mark(parcels.slice(0, 2), 'completed');
+  expect(isCached(phone, projectId)).toBe(false);
+
+  phone.disk.capacity = Infinity;
+  await phone.flush();
+  await phone.pull();
+  expect([isCached(phone, projectId), phone.state.parcels[projectId].availableOffline]).toEqual([true, true]);
+});

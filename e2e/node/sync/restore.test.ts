@@ -2,6 +2,7 @@ import { copyFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { DAY_MS, workStateOf } from '@pestwork/core';
 import { describe, expect, test, vi } from 'vitest';
+import { refreshProjects } from '@/store/projects';
 import { callServer } from '@/store/server';
 import { backUp } from '../../../server/src/cli/backups/back-up';
 import { restore } from '../../../server/src/cli/backups/restore';
@@ -201,4 +202,27 @@ test('work comes back into a backup that is 29 days old, and the owner is told i
     parcels.map(() => ({ completedAt })),
   );
   expect((await owner.api.readProject({ projectId })).restore).toMatchObject({ backupAt });
+});
+
+test('a nearly full phone gives back more work than it could unpack at once, and keeps its cache', async () => {
+  const crew = await openCrew(100);
+  const { phone, parcels, owner, projectId } = crew;
+  const putBack = await takeBackup(crew);
+  for (const status of ['in_progress', 'interrupted', 'in_progress', 'interrupted', 'completed']) {
+    await phone.mark(parcels, status, { reason: 'wind' });
+    await comeBack(phone);
+  }
+  phone.kill();
+  phone.disk.fill(200_000);
+  await putBack();
+  await phone.launch();
+  await phone.dispatch(refreshProjects());
+  await phone.flush();
+
+  expect((await owner.api.listParcels({ projectId })).parcels).toMatchObject(
+    parcels.map(() => ({ version: 6 })),
+  );
+  expect(['/change/', '/acknowledged/', '/header'].map((part) => phone.disk.keysWith(part).length)).toEqual([
+    0, 5, 1,
+  ]);
 });

@@ -15,6 +15,7 @@ import {
 import { Settling } from '@/components/parcels/Settling';
 import { useAttempt } from '@/hooks/use-attempt';
 import {
+  useIsAllSent,
   useLastSyncedAt,
   useQueueActions,
   useSendFailure,
@@ -50,11 +51,12 @@ const rowsOf = (lists: Record<Section, readonly Item[]>) =>
     return rows.length > 0 ? [{ key: section, section }, ...rows] : [];
   });
 
-function Overview({ isAllSent }: { isAllSent: boolean }) {
+function Overview() {
   const { t } = useTranslation();
   const format = useFormat();
   const lastSyncedAt = useLastSyncedAt();
   const failure = useSendFailure();
+  const isAllSent = useIsAllSent();
   return (
     <View className="gap-2 px-4 pb-2">
       <Text variant="detail" tone="secondary" className="text-center">
@@ -138,7 +140,7 @@ export function SyncStatusScreen() {
           keyExtractor={(row) => row.key}
           getItemType={({ section, item }) => (item ? section : 'title')}
           maintainVisibleContentPosition={{ disabled: true }}
-          ListHeaderComponent={<Overview isAllSent={rows.every(({ section }) => section === 'decided')} />}
+          ListHeaderComponent={Overview}
           renderItem={({ item }) => <View className="px-4 pb-2.5">{content(item)}</View>}
         />
       </Settling>

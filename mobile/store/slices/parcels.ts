@@ -9,6 +9,8 @@ interface ProjectParcels {
   /** Why the last pull failed. */
   failure: Failure | null;
   availableOffline: boolean;
+  /** Its cache fitted, but had to give way to something worth more. */
+  wasPushedOut: boolean;
 }
 
 type ParcelsState = Partial<Record<string, ProjectParcels>>;
@@ -19,7 +21,7 @@ type About<Field extends keyof ProjectParcels> = PayloadAction<
 const initialState: ParcelsState = {};
 
 const of = (state: ParcelsState, projectId: string) =>
-  (state[projectId] ??= { copy: null, failure: null, availableOffline: true });
+  (state[projectId] ??= { copy: null, failure: null, availableOffline: true, wasPushedOut: false });
 
 export const parcelsSlice = createSlice({
   name: 'parcels',
@@ -31,9 +33,11 @@ export const parcelsSlice = createSlice({
     pullEnded(state, { payload: { projectId, failure } }: About<'failure'>) {
       if (failure?.code !== state[projectId]?.failure?.code) of(state, projectId).failure = failure;
     },
-    cacheChanged(state, { payload }: About<'availableOffline'>) {
-      const parcels = state[payload.projectId];
-      if (parcels) parcels.availableOffline = payload.availableOffline;
+    cacheWritten(state, { payload: { projectId, availableOffline } }: About<'availableOffline'>) {
+      Object.assign(state[projectId] ?? {}, { availableOffline, wasPushedOut: false });
+    },
+    cachePushedOut(state, { payload: projectId }: PayloadAction<string>) {
+      Object.assign(state[projectId] ?? {}, { availableOffline: false, wasPushedOut: true });
     },
   },
   extraReducers: (builder) =>
@@ -45,5 +49,5 @@ export const parcelsSlice = createSlice({
   selectors: { selectCopy: (state, projectId: string) => state[projectId]?.copy ?? null },
 });
 
-export const { copyReceived, pullEnded, cacheChanged } = parcelsSlice.actions;
+export const { copyReceived, pullEnded, cacheWritten, cachePushedOut } = parcelsSlice.actions;
 export const { selectCopy } = parcelsSlice.selectors;

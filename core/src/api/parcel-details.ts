@@ -52,7 +52,7 @@ export const detailsOf = (given: GivenDetails): ParcelDetails => ({
 
 /** An edit keeps what it leaves out, except that a new position drops the outline. */
 export function editedDetails(before: ParcelDetails, edit: Partial<z.output<typeof parcelFieldsSchema>>) {
-  const sent = Object.entries(edit).filter(([, value]) => value !== undefined);
+  const sent = Object.entries<unknown>(edit).filter(([, value]) => value !== undefined);
   const after = detailsOf({ ...before, ...Object.fromEntries(sent) });
   return after.lat === before.lat && after.lng === before.lng ? after : { ...after, polygonWkt: null };
 }

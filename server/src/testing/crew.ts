@@ -65,7 +65,11 @@ export async function backUp(server: TestServer) {
 }
 
 /** Runs `work`, and `step` before each of its writes. A step that throws is a server dying at that point. */
-export async function betweenWrites({ database }: TestServer, step: (done: number) => unknown, work) {
+export async function betweenWrites<Result>(
+  { database }: TestServer,
+  step: (done: number) => unknown,
+  work: () => Promise<Result>,
+) {
   const write = database.write.bind(database);
   let [done, isInStep] = [0, false];
   const spy = vi.spyOn(database, 'write').mockImplementation(async (...args) => {

@@ -23,7 +23,6 @@ import {
   found,
   markWritten,
   saveParcel,
-  sentFields,
   writeLog,
   type Handlers,
   type InProject,

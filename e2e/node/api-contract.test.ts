@@ -12,6 +12,7 @@ import { accountContract } from './contract/accounts';
 import { changeContract } from './contract/changes';
 import { fileContract } from './contract/files';
 import { parcelContract } from './contract/parcels';
+import { positionContract } from './contract/positions';
 import { projectContract } from './contract/projects';
 import { teamContract } from './contract/team';
 import { World } from './contract/world';
@@ -51,6 +52,7 @@ describe.each(backends)('%s', (_, open) => {
   parcelContract(world);
   changeContract(world);
   teamContract(world);
+  positionContract(world);
   fileContract(world);
 
   test('every endpoint has answered in the tests above', () => {

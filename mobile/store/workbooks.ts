@@ -1,4 +1,4 @@
-import type { Download, EndpointName, HistoryFilter } from '@pestwork/core';
+import type { Download, EndpointName } from '@pestwork/core';
 import type { ApiCall, ApiReply } from '@/services/api/api-client';
 import { shareFile } from '@/services/files/share-file';
 import type { AppThunk } from './context';
@@ -13,6 +13,3 @@ export const shareWorkbook =
   <Name extends WorkbookName>(name: Name, call: ApiCall<Name>): AppThunk =>
   async (dispatch) =>
     shareFile(await dispatch(callServer(name, call)));
-
-export const shareHistory = (projectId: string, query: HistoryFilter = {}) =>
-  shareWorkbook('exportHistory', { projectId, query });

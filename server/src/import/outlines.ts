@@ -7,9 +7,11 @@ const factory = new GeometryFactory();
 
 const toCoordinate = ({ lat, lng }: Point) => new Coordinate(lng, lat);
 
+export const toRing = (ring: readonly Point[]): unknown => factory.createLinearRing(ring.map(toCoordinate));
+
 export function toGeometry(parts: readonly OutlinePart[]) {
   const polygons = parts.map((part): unknown => {
-    const [shell, ...holes] = part.map((ring): unknown => factory.createLinearRing(ring.map(toCoordinate)));
+    const [shell, ...holes] = part.map(toRing);
     return factory.createPolygon(shell, holes);
   });
   return factory.createMultiPolygon(polygons);

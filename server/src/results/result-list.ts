@@ -1,5 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { groupByVillage, koreanDay, sortByTitle } from '@pestwork/core';
+import { groupByVillage, koreanDay, placeOf, sortByTitle } from '@pestwork/core';
 import type { ProjectContext } from '../access/context';
 import { inChunks } from '../database/bulk';
 import { readTeamNames } from '../history/team-names';
@@ -20,7 +20,11 @@ export async function resultList({
   const parcels = await selectResults(db, projectId);
   const names = await readTeamNames(db, projectId);
   const nameOf: NameOf = (userId) => userId && (names.get(userId) ?? DELETED_ACCOUNT);
-  await nextTurn();
+  // Each address is read once and remembered. Doing that in slices lets other requests in.
+  for (const slice of inChunks(parcels)) {
+    await nextTurn();
+    slice.forEach(placeOf);
+  }
 
   async function* byVillageAndLot() {
     for (const village of groupByVillage(parcels)) {

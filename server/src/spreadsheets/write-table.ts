@@ -45,6 +45,7 @@ const ON_A4: object = { paperSize: 9 };
 export const ROWS_PER_BATCH = 100;
 /** exceljs never waits for its zip stream, which takes 64 KB a turn. With fewer turns, the XML piles up. */
 const CHARACTERS_PER_TURN = 10_000;
+const QUICK_ZIP = { zlib: { level: 2 } };
 const CHARACTERS_AROUND_A_VALUE = 40;
 
 /** Gives a function that adds a row, and tells about how much XML that made. */
@@ -128,7 +129,7 @@ export const tableSheet =
 export async function writeWorkbook(...sheets: SheetWriter[]) {
   const stream = new PassThrough();
   const chunks = stream.toArray();
-  const workbook = new ExcelJS.stream.xlsx.WorkbookWriter({ stream, useStyles: true });
+  const workbook = new ExcelJS.stream.xlsx.WorkbookWriter({ stream, useStyles: true, zip: QUICK_ZIP });
   workbook.creator = workbook.lastModifiedBy = 'Pest Control Work Manager';
   for (const writeSheet of sheets) await writeSheet(workbook);
   await workbook.commit();

@@ -9,6 +9,7 @@ const TOTAL_WORD = '(?:소계|합계|총계|누계|총합계?|계|요약|(?:sub-
 const TOTAL_LABEL = new RegExp(`^[[(<]?${TOTAL_WORD}[\\])>:]*(?:\\(.*\\))?$`);
 const COUNTED_TOTAL_LABEL = new RegExp(`^${TOTAL_WORD}:?\\d[\\d,]*(?:필지|건|개|parcels|rows)$`);
 const GROUP_TOTAL_LABEL = /(?:소계|합계|총계|\s계|\s요약|\b(?:sub-?)?total)$/i;
+const LONGEST_LABEL = 60;
 const NOTE = /^(?:[※*#]|주\)|(?:비고|참고|출처|자료|작성\S*|notes?|source) ?:|-? ?이하 ?(?:여백|빈칸))/i;
 
 export const cellIn = (row: SheetRow, letter?: string) => (letter ? row.cells.get(letter) : undefined);
@@ -16,7 +17,11 @@ export const cellIn = (row: SheetRow, letter?: string) => (letter ? row.cells.ge
 const namesTotal = ({ text }: Cell) => TOTAL_LABEL.test(fold(text)) || COUNTED_TOTAL_LABEL.test(fold(text));
 
 function isTotal(row: SheetRow, columns: Columns) {
-  const isLabel = (cell?: Cell) => !!cell && (namesTotal(cell) || GROUP_TOTAL_LABEL.test(cell.text));
+  const isLabel = (cell?: Cell) =>
+    !!cell &&
+    cell.number === undefined &&
+    cell.text.length < LONGEST_LABEL &&
+    (namesTotal(cell) || GROUP_TOTAL_LABEL.test(cell.text));
   const code = cellIn(row, columns.code);
   if (code && namesTotal(code)) return true;
   if (cellIn(row, columns.lat) ?? cellIn(row, columns.polygon)) {

@@ -1,7 +1,8 @@
 import { readOutline, writeOutline, type OutlinePart, type Point } from '@pestwork/core';
 import InteriorPointArea from 'jsts/org/locationtech/jts/algorithm/InteriorPointArea.js';
+import IsSimpleOp from 'jsts/org/locationtech/jts/operation/IsSimpleOp.js';
 import IsValidOp from 'jsts/org/locationtech/jts/operation/valid/IsValidOp.js';
-import { contains, groundAreaM2, toGeometry, type Geometry } from '../outlines';
+import { contains, groundAreaM2, toGeometry, toRing, type Geometry } from '../outlines';
 import { checkedPoint, isPointText, isSwapped, readPointText, roundPoint } from './points';
 import { attempt, RowFault } from './row-fault';
 
@@ -51,7 +52,9 @@ function checkRing(ring: Point[]) {
   if (ring.length < 4) throw new RowFault('polygon', 'polygon_invalid');
 }
 
-function requireValid(geometry: Geometry) {
+function requireValid(geometry: Geometry, [ring, ...others]: Point[][]) {
+  // Nearly every field is one ring, which is valid if it never meets itself. That is quicker to tell.
+  if (ring && others.length === 0 && geometry.getArea() > 0 && IsSimpleOp.isSimple(toRing(ring))) return;
   const validity = new IsValidOp(geometry);
   if (validity.isValid()) return;
   const crosses = /intersection/.test(validity.getValidationError().getMessage());
@@ -81,7 +84,7 @@ export function measureOutline(text: string) {
 /** Corners are rounded before they are judged, so what is stored is what was found valid. */
 export function readPolygon(text: string, givenPoint?: Point): Position & { polygonWkt: string } {
   const { parts, geometry } = parseOutline(text);
-  requireValid(geometry);
+  requireValid(geometry, parts.flat());
   const point = givenPoint && contains(geometry, givenPoint) ? givenPoint : interiorPoint(geometry);
   return { ...point, polygonWkt: writeOutline(parts), outlineM2: groundAreaM2(geometry, point) };
 }

@@ -44,6 +44,7 @@ test.each([
   ['김영수', 'S1,S2'],
   ['김영수 12-1', 'S1'],
   ['농가 가', 'S4'],
+  ['박유리 4444', 'D 2'],
   ['1038', 'S1,S2'],
   ['0123', 'S4'],
   ['7777', 'S4'],
@@ -61,13 +62,19 @@ test.each([
   ['신리 12', 'S1,S2,S3,S4'],
   ['대창 12-1', 'D1,D 2'],
   ['영수', 'S1,S2,S3'],
-  ['박유리 4444', 'D 2'],
   ['2140003', '4715034021102140003'],
   ['C-11', 'C-110,C-1101'],
   ['신리 999', ''],
   ['(.*', ''],
 ])('“%s” names nothing, and only resembles “%s”', (text, codes) => {
   expect(search(text)).toEqual([codes, false]);
+});
+
+test('an edited parcel is found by its new details only', () => {
+  search('신리');
+  const edited = parcels.with(1, { ...parcels[1], address: '가람리 7', grower: '최순자' });
+  expect(searchParcels(edited, '최순자').found).toEqual([edited[1]]);
+  expect(searchParcels(edited, '신리').found).toHaveLength(3);
 });
 
 test('blank text finds everything', () => {

@@ -1,109 +1,104 @@
-import { phoneDigits, type Grown } from './groupings';
-import { placeOf, plainText, readPlace, type Addressed } from './places';
+import { phoneDigits } from './groupings';
+import { readPlace } from './places';
+import {
+  fold,
+  PHONE_END,
+  searchIndexOf,
+  type Searchable,
+  type SearchIndex,
+  type Terms,
+} from './search-index';
 
-type Searchable = Addressed & Grown & { code: string };
+export { phoneNumbers, searchIndexOf } from './search-index';
 
-export interface SearchResult<T> {
-  found: readonly T[];
-  /** False when some of the text names nothing, so that `found` only resembles it. */
-  isExact: boolean;
-}
-
-const PHONE_END = 4;
 const WRITTEN_PHONE = /^[+(]?\d[\d ().-]{8,}$/;
 
-/** The numbers in a grower's phone field, which may hold a second one, or only a word. */
-export const phoneNumbers = (written: string | null | undefined) =>
-  written
-    ?.split(/[,/;~\n]|\p{L}+/u)
-    .map(phoneDigits)
-    .filter((digits) => digits.length >= PHONE_END) ?? [];
+/** Calls `hit` with the position of each parcel that it finds. */
+type Finder = (hit: (at: number) => void) => void;
+type Test = (text: string) => boolean;
 
-const fold = (text: string | null | undefined) => (text ? plainText(text).toLowerCase() : '');
+const among =
+  (terms: Terms, test: Test): Finder =>
+  (hit) =>
+    terms.forEach(([text, positions]) => test(text) && positions.forEach(hit));
 
-function readEntry(parcel: Searchable) {
-  const { district, village, lot } = placeOf(parcel);
-  const address = fold(parcel.address);
-  return {
-    address,
-    // Spaced at both ends, so that a whole word can be looked for.
-    district: ` ${village || lot ? (district?.toLowerCase() ?? '') : address} `,
-    village: village?.toLowerCase() ?? '',
-    lot: lot ?? '',
-    code: fold(parcel.code),
-    grower: fold(parcel.grower),
-    phones: phoneNumbers(parcel.growerPhone),
-  };
-}
+const within =
+  (texts: string[], test: Test): Finder =>
+  (hit) =>
+    texts.forEach((text, at) => test(text) && hit(at));
 
-type Entry = ReturnType<typeof readEntry>;
-type Test = (entry: Entry) => boolean;
+/** The ways to read one term: the exact one first, and then those that it only resembles. */
+type Readings = Finder[][];
 
-const entries = new WeakMap<Searchable, Entry>();
-
-function entryOf(parcel: Searchable) {
-  let entry = entries.get(parcel);
-  if (!entry) entries.set(parcel, (entry = readEntry(parcel)));
-  return entry;
-}
-
-/** Reads the parcels ahead of the first keystroke. */
-export const prepareSearch = (parcels: readonly Searchable[]) => parcels.forEach(entryOf);
-
-function namedBy(term: string): Test {
+function named(term: string, { districts, villages, lots, growers, phones, codes }: SearchIndex) {
   // `0123` may be a code or the end of a phone number, but is not how lot 123 is written.
   const place = readPlace(term.startsWith('0') ? null : term);
   const lot = place.village || place.district ? null : place.lot;
   const phone = WRITTEN_PHONE.test(term) ? phoneDigits(term) : term.length === PHONE_END && term;
-  const word = ` ${term} `;
-  return (entry) =>
-    entry.village === term ||
-    entry.lot === lot ||
-    entry.code === term ||
-    entry.grower === term ||
-    entry.district.includes(word) ||
-    (!!phone && entry.phones.some((digits) => digits.endsWith(phone)));
-}
-
-/** Names come before the rest, since any few digits stand somewhere in most land codes. */
-function resembling(term: string): Test[] {
-  const digits = term.replaceAll('-', '');
+  const isTerm = (text: string) => text === term;
   return [
-    ({ village, lot, grower }) => village.includes(term) || lot.includes(term) || grower.includes(term),
-    ({ code, address, phones }) =>
-      code.includes(term) || address.includes(term) || phones.some((phone) => phone.includes(digits)),
+    ...[districts, villages, growers].map((terms) => among(terms, isTerm)),
+    among(lots, (text) => text === lot),
+    among(phones, (digits) => !!phone && digits.endsWith(phone)),
+    within(codes, isTerm),
   ];
 }
 
-/** For each term of the text, its tests from the exact one down. Names narrow the search before numbers do. */
-function readTerms(text: string): Test[][] {
-  const testsOf = (term: string) => [namedBy(term), ...resembling(term)];
+/** Names come before the rest, since any few digits stand somewhere in most land codes. */
+function resembling(
+  term: string,
+  { villages, lots, growers, phones, codes, addresses }: SearchIndex,
+): Readings {
+  const holdsTerm = (text: string) => text.includes(term);
+  const digits = term.replaceAll('-', '');
+  return [
+    [villages, lots, growers].map((terms) => among(terms, holdsTerm)),
+    [
+      within(codes, holdsTerm),
+      within(addresses, holdsTerm),
+      among(phones, (phone) => phone.includes(digits)),
+    ],
+  ];
+}
+
+/** Names narrow the search before numbers do, and a number after a village is its lot. */
+function readTerms(text: string, index: SearchIndex): Readings[] {
+  const readingsOf = (term: string) => [named(term, index), ...resembling(term, index)];
   const wordsOf = (words: string | null) =>
-    (words?.split(' ') ?? []).sort((a, b) => Number(/^\d/.test(a)) - Number(/^\d/.test(b))).map(testsOf);
+    (words?.split(' ') ?? []).sort((a, b) => Number(/^\d/.test(a)) - Number(/^\d/.test(b))).map(readingsOf);
 
   const { district, village, lot } = readPlace(text);
-  if (!village || !lot) return wordsOf(text);
-  return [...wordsOf(district), testsOf(village), [(entry) => entry.lot === lot, ...resembling(lot)]];
+  // A grower's name can end as a village's does.
+  if (!village || !lot || !index.villages.some(([name]) => name.includes(village))) return wordsOf(text);
+  const thatLot = among(index.lots, (each) => each === lot);
+  return [...wordsOf(district), readingsOf(village), [[thatLot], ...resembling(lot, index)]];
 }
 
 /**
  * Finds parcels by village, lot, both, grower, the last four digits of a phone, or code, and keeps their order.
  * Text that names something exactly finds only that: 신리 is not 용신리, and 12-1 is not 112-1.
+ * `isExact` is false when some of the text names nothing, so that `found` only resembles it.
  */
-export function searchParcels<T extends Searchable>(parcels: readonly T[], typed: string): SearchResult<T> {
+export function searchParcels<T extends Searchable>(parcels: readonly T[], typed: string) {
   const text = fold(typed);
   if (!text) return { found: parcels, isExact: true };
+  const index = searchIndexOf(parcels);
+  let isLeft = new Uint8Array(parcels.length).fill(1);
 
-  function narrow({ found, isExact }: SearchResult<T>, tests: Test[]): SearchResult<T> {
-    for (const test of tests) {
-      const passing = found.filter((parcel) => test(entryOf(parcel)));
-      if (passing.length > 0) return { found: passing, isExact: isExact && test === tests[0] };
-    }
-    return { found: [], isExact: false };
+  /** Leaves only what the finders find, unless that is nothing. */
+  function narrow(finders: Finder[]) {
+    const isFound = new Uint8Array(parcels.length);
+    for (const find of finders) find((at) => (isFound[at] = isLeft[at] ?? 0));
+    const hasFound = isFound.includes(1);
+    if (hasFound) isLeft = isFound;
+    return hasFound;
   }
 
-  const everything = { found: parcels, isExact: true };
   // A code or a grower's name may hold spaces, or look like a place.
-  const asOneName = narrow(everything, [namedBy(text)]);
-  return asOneName.isExact ? asOneName : readTerms(text).reduce(narrow, everything);
+  const terms = narrow(named(text, index)) ? [] : readTerms(text, index);
+  const chosenReadings = terms.map((readings) => readings.findIndex(narrow));
+  return {
+    found: chosenReadings.includes(-1) ? [] : parcels.filter((_, at) => isLeft[at]),
+    isExact: chosenReadings.every((reading) => reading === 0),
+  };
 }

@@ -1,4 +1,4 @@
-import { prepareSearch } from '@pestwork/core';
+import { searchIndexOf } from '@pestwork/core';
 import { useTranslation } from 'react-i18next';
 import type { TextInputProps } from 'react-native';
 import { SearchBox } from '@/components/common';
@@ -15,7 +15,8 @@ export function ParcelSearch({ filtered: { parcels, filter, change }, ...input }
       label={t('parcelList.search')}
       value={filter.text}
       onChangeText={(text) => change({ text })}
-      onFocus={() => prepareSearch(parcels)}
+      // The index is then ready by the time the keyboard is up.
+      onFocus={() => searchIndexOf(parcels)}
       {...input}
     />
   );

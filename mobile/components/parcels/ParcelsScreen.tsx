@@ -3,7 +3,7 @@ import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { TabScreenProps } from '@/components/common/routes';
-import { Header, IconButton, Screen } from '@/components/common';
+import { Header, IconButton, Screen, useBack } from '@/components/common';
 import { useParcelsById } from '@/hooks/use-parcels';
 import { useProject } from '@/hooks/use-projects';
 import { SelectionBar, SelectionHeader } from './bulk/SelectionBar';
@@ -32,6 +32,7 @@ export function ParcelsScreen({ route, navigation }: TabScreenProps<'Parcels'>) 
     () => (ticks.ids.size > 0 ? shown.filter(({ id }) => ticks.ids.has(id)) : []),
     [shown, ticks],
   );
+  useBack(ticks.ids.size > 0, ticks.clear);
   const tellOutcomeOf = useOutcomeToast();
 
   const hasParcels = filtered.parcels.length > 0;

@@ -26,10 +26,16 @@ export function useFilteredParcels(projectId: string) {
     () => ({ ...filterParcels(parcels, filter), projectId, parcels, filter, change, clear }),
     [projectId, parcels, filter, change, clear],
   );
-  // For what can follow a status change a frame late, so that the change itself is painted first.
   const deferred = useDeferredValue(filtered);
-  const lagging = deferred.filter === filter && deferred.parcels.length > 0 ? deferred : filtered;
-  return { filtered, lagging, isLoaded: loaded !== undefined };
+  const earlier = deferred.parcels.length > 0 ? deferred : filtered;
+  return {
+    filtered,
+    /** Follows a status change a frame late, so that the new colour is painted first. */
+    lagging: earlier.filter === filter ? earlier : filtered,
+    /** Follows the filter a frame late, so that typing never waits for the map. */
+    forMap: earlier.filter === filter ? filtered : earlier,
+    isLoaded: loaded !== undefined,
+  };
 }
 
 export type FilteredParcels = ReturnType<typeof useFilteredParcels>['filtered'];

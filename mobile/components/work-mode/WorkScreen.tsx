@@ -3,7 +3,7 @@ import { useCallback, useDeferredValue, useEffect, useEffectEvent, useMemo, useR
 import { ScrollView, StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { TabScreenProps } from '@/components/common/routes';
-import { Screen } from '@/components/common';
+import { Screen, useBack } from '@/components/common';
 import type { ParcelMapHandle } from '@/components/map/ParcelMap';
 import { ParcelSheet } from '@/components/parcels/ParcelSheet';
 import { NoParcels, NotOfflineNotice, ParcelsLoading } from '@/components/parcels/ParcelStates';
@@ -37,8 +37,8 @@ function useHeight(initial = 0) {
 
 export function WorkScreen({ route }: TabScreenProps<'Work'>) {
   const { projectId } = route.params;
-  const { filtered, lagging, isLoaded } = useFilteredParcels(projectId);
-  const { shown, filter } = filtered;
+  const { filtered, lagging, forMap, isLoaded } = useFilteredParcels(projectId);
+  const { shown, filter } = forMap;
   const hasUnsent = useDeferredValue(useHasUnsent(projectId));
   const map = useRef<ParcelMapHandle>(null);
 
@@ -51,7 +51,8 @@ export function WorkScreen({ route }: TabScreenProps<'Work'>) {
   const parcels = useMemo(() => (stray ? [...shown, stray] : shown), [shown, stray]);
 
   const search = useMapSearch(filtered);
-  const target = useSearchTarget(filtered, !!selected);
+  useBack(search.wasAskedFor, search.end);
+  const target = useSearchTarget(forMap, !!selected);
   const pick = useStableHandler((parcelIds: string[]) => {
     // A search for one parcel is over once that is open: its neighbours come back, and Next with them.
     if (search.isOpen && parcelIds.length > 0 && (shown.length === 1 || !filter.text)) search.end();
@@ -113,7 +114,10 @@ export function WorkScreen({ route }: TabScreenProps<'Work'>) {
               </View>
             )}
           </View>
-          {!selected && <MapControls map={map} />}
+          {/* Hidden and not taken down, which would slow the sheet's opening. */}
+          <View pointerEvents="box-none" className="flex-1" style={selected && { display: 'none' }}>
+            <MapControls map={map} />
+          </View>
         </View>
       </View>
       {isEmpty ? (

@@ -7,6 +7,7 @@ import {
   type WorkTarget,
 } from '@pestwork/core';
 import { startTransition, useEffect, useState } from 'react';
+import { useUnloadQuestion } from '@/components/common/use-unload-question';
 import { useIsForeground } from '@/hooks/use-polling';
 import { useProject } from '@/hooks/use-projects';
 import { useAddNote, useRecordStatus, useRequestReset } from '@/hooks/use-record';
@@ -48,6 +49,7 @@ export function useParcelActions({ parcel, sync, reasonDrafts, onNoteLeft }: Par
     const note = takeNote();
     if (note) onNoteLeft(parcel, note);
   });
+  useUnloadQuestion(form.formState.isDirty);
   const isForeground = useIsForeground();
   useEffect(() => (isForeground ? leave : undefined), [isForeground, leave]);
 

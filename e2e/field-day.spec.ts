@@ -2,14 +2,14 @@ import { seasonParcels } from '../scripts/samples/season';
 import { assign, createJob, expect, test } from './support';
 import { press } from './support/project-home';
 import {
+  completeInTurn,
   expectColour,
+  findOnMap,
   openRow,
   openTab,
   searchBox,
-  sheetOf,
   statusChanges,
   tapParcel,
-  titleOf,
 } from './support/work-mode';
 
 const smallPhone = { viewport: { width: 360, height: 640 } };
@@ -24,24 +24,11 @@ async function startDay({ signUp, openPhone }, tab) {
   return { owner, job, page };
 }
 
-async function findOnMap(page, parcel) {
-  await press(page, 'Not now');
-  await press(page, 'Search');
-  await searchBox(page).fill(titleOf(parcel));
-  await searchBox(page).press('Enter');
-  return sheetOf(page, parcel);
-}
-
 test('five parcels down a row take two taps each', async ({ signUp, openPhone }) => {
   const { owner, job, page } = await startDay({ signUp, openPhone }, 'Work');
   const row = job.parcels.slice(0, 5);
   await findOnMap(page, row[0]);
-
-  for (const parcel of row) {
-    await sheetOf(page, parcel).getByRole('button', { name: 'Complete' }).tap();
-    await expectColour(page, parcel, 'completed');
-    await page.getByRole('button', { name: /^Next: [\d-]+ · \d0 m$/ }).tap();
-  }
+  await completeInTurn(page, row);
   await expect
     .poll(async () => (await statusChanges(owner, job)).reverse())
     .toMatchObject(row.map(({ code }) => ({ parcelCode: code, toStatus: 'completed' })));
@@ -75,7 +62,10 @@ test('a caution reaches a pilot who then goes offline', async ({ signUp, openPho
   await owner.api.editParcel({ projectId: job.id, parcelId: parcel.id, body: { caution } });
   await expect(page.getByTestId('parcel-row').getByText(caution)).toBeVisible();
 
-  await page.route(/^[^?]*(?<!\/app)\/(health|me|projects|parcels)\b/, (route) => route.abort());
+  await page.route(
+    ({ pathname }) => /^\/(health|me|projects|parcels)\b/.test(pathname),
+    (route) => route.abort(),
+  );
   await expect(page.getByTestId('sync-banner')).toContainText('Offline');
   await page.goto('/');
   await openTab(page, job.name, 'Work');
@@ -99,6 +89,7 @@ test('a wrong tap is undone, also after Next, and never logged', async ({ signUp
   await press(page, /^Next/);
   await press(page, /^Undo \(\d\)$/);
   await press(page, 'Close');
+  await press(page, 'Not now');
   await expectColour(page, wrong, 'pending');
 
   const sheet = await tapParcel(page, right);

@@ -78,6 +78,23 @@ export async function statusAt(page: Page, spot: { x: number; y: number }) {
 export const expectColour = (page: Page, parcel: Named, status: Status) =>
   expect.poll(async () => statusAt(page, await spotIn(page, parcel))).toBe(status);
 
+/** Opens a parcel's sheet through Work's search. */
+export async function findOnMap(page: Page, parcel: Named) {
+  await page.getByRole('button', { name: 'Search', exact: true }).click();
+  await searchBox(page).fill(titleOf(parcel));
+  await searchBox(page).press('Enter');
+  return sheetOf(page, parcel);
+}
+
+/** From the first one's open sheet, in two taps each: Complete and Next. */
+export async function completeInTurn(page: Page, parcels: readonly Named[]) {
+  for (const parcel of parcels) {
+    await sheetOf(page, parcel).getByRole('button', { name: 'Complete' }).tap();
+    await expectColour(page, parcel, 'completed');
+    await page.getByRole('button', { name: /^Next: [\d-]+ · \d+ m$/ }).tap();
+  }
+}
+
 /** The latest first. */
 export const statusChanges = async (owner: Person, job: Job) =>
   (await owner.api.listHistory({ projectId: job.id, query: { action: 'status_change' } })).entries;

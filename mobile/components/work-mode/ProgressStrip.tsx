@@ -1,4 +1,4 @@
-import { progressOf, type Parcel } from '@pestwork/core';
+import { leftToDo, progressOf, type Parcel } from '@pestwork/core';
 import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
@@ -8,7 +8,6 @@ import { countsFor } from '@/components/parcels/filter-parcels';
 import { useAssigneeLabel } from '@/components/parcels/use-assignee-label';
 import { usePreference } from '@/hooks/use-preferences';
 import { useFormat } from '@/i18n/use-format';
-import { leftToDo } from '@/store/project-figures';
 
 const AircraftButton = memo(function AircraftButton() {
   const { t } = useTranslation();

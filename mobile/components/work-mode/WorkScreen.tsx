@@ -53,12 +53,13 @@ export function WorkScreen({ route }: TabScreenProps<'Work'>) {
   const search = useMapSearch(filtered);
   useBack(search.wasAskedFor, search.end);
   const target = useSearchTarget(forMap, !!selected);
+  const onlyResult = filtered.shown.length === 1 ? filtered.shown[0] : undefined;
   const pick = useStableHandler((parcelIds: string[]) => {
     // A search for one parcel is over once that is open: its neighbours come back, and Next with them.
-    if (search.isOpen && parcelIds.length > 0 && (shown.length === 1 || !filter.text)) search.end();
+    if (search.isOpen && parcelIds.length > 0 && (onlyResult || !filtered.filter.text)) search.end();
     setPickedIds(parcelIds);
   });
-  const pickOnlyResult = useStableHandler(() => shown.length === 1 && pick(shown.map(({ id }) => id)));
+  const pickOnlyResult = useStableHandler(() => onlyResult && pick([onlyResult.id]));
 
   const isFocused = useIsFocused();
   const reveal = useEffectEvent(() => !selected && !target && map.current?.reveal());

@@ -1,5 +1,4 @@
 import { useFonts } from 'expo-font';
-import { useLocales } from 'expo-localization';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useLayoutEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -9,6 +8,7 @@ import { useAttempt } from '@/hooks/use-attempt';
 import { useLanguage } from '@/hooks/use-preferences';
 import { useLaunch } from '@/hooks/use-session';
 import { applyLanguage } from '@/i18n';
+import { useDeviceLanguageCode } from '@/i18n/device-language';
 import { fontFiles } from '@/theme/font-files';
 
 /** Holds its children back until the fonts and the phone's stored session have been read. */
@@ -17,7 +17,7 @@ export function Launcher({ children }: { children: ReactNode }) {
   const [fontsLoaded, fontError] = useFonts(fontFiles);
   const { isStarting, start } = useLaunch();
   const [language] = useLanguage();
-  const deviceLanguage = useLocales()[0].languageCode;
+  const deviceLanguage = useDeviceLanguageCode();
   const { attempt, failure } = useAttempt();
 
   useEffect(() => {

@@ -1,6 +1,6 @@
-import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { deviceLanguageCode } from './device-language';
 import { formatNumber, type Language } from './format';
 import { en, ko } from './words';
 
@@ -10,7 +10,7 @@ declare module 'i18next' {
   }
 }
 
-const deviceLanguage = (): Language => (getLocales()[0].languageCode === 'ko' ? 'ko' : 'en');
+const deviceLanguage = (): Language => (deviceLanguageCode() === 'ko' ? 'ko' : 'en');
 
 export const i18n = createInstance();
 

@@ -32,6 +32,25 @@
       [role='dialog']:focus {
         outline: none;
       }
+      /* Until the script has drawn something. It waits a moment, so that a quick launch shows none. */
+      #root:empty::before {
+        content: '';
+        width: 40px;
+        height: 40px;
+        margin: auto;
+        border: 4px solid transparent;
+        border-radius: 50%;
+        animation: waiting 1s linear 0.5s infinite;
+      }
+      @keyframes waiting {
+        from,
+        to {
+          border-top-color: #db0f6e;
+        }
+        to {
+          transform: rotate(1turn);
+        }
+      }
     </style>
   </head>
   <body>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import ContentLoader, { Rect } from 'react-content-loader/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { failureText, type FailureLike } from '@/i18n/messages';
 import { colors } from '@/theme/tokens';
 import { Button } from './Button';
@@ -10,12 +10,16 @@ import { Text } from './Text';
 
 const SKELETON_GAP = 12;
 
+// In a browser the shimmer renders again at every frame, which slows the very load that it stands for.
+const shimmers = Platform.OS !== 'web';
+
 export function Skeleton({ rows = 3, rowHeight = 104 }: { rows?: number; rowHeight?: number }) {
   const { t } = useTranslation();
   const step = rowHeight + SKELETON_GAP;
   return (
-    <View accessible role="progressbar" aria-label={t('common.loading')}>
+    <View accessible role="progressbar" aria-label={t('common.loading')} className="web:animate-pulse">
       <ContentLoader
+        animate={shimmers}
         width="100%"
         height={rows * step}
         backgroundColor={colors.tint}

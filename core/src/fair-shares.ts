@@ -2,6 +2,7 @@
 export const fairShares = {
   requestBytes: 2 * 1024 * 1024,
   itemsPerRequest: 50_000,
+  valuesPerRequest: 200_000,
   sentMbPerAccountADay: 200,
   signInsPerAccount: 100,
   projectsPerAccount: 1000,

@@ -3,6 +3,7 @@ import { Refusal } from '@pestwork/core';
 import type { FastifyInstance } from 'fastify';
 import { BULKY_BYTES } from '../limits/pace';
 import { routeModules } from '../routes';
+import { requireFewValues } from './list-bounds';
 import { senderOf } from './route';
 
 // Fixed, because working them out for each request would show in the cost of a poll.
@@ -26,7 +27,10 @@ function parseJsonBodies(app: FastifyInstance) {
     if (user && !maySend(user.id, bytes.length, now())) return done(new Refusal('sent_too_much'));
     const parseBody = () => void parse(request, bytes.toString(), done);
     if (bytes.length < BULKY_BYTES) parseBody();
-    else paceBody(senderOf(request), bytes.length).then(parseBody, done);
+    else
+      paceBody(senderOf(request), bytes.length)
+        .then(() => requireFewValues(bytes))
+        .then(parseBody, done);
   });
   app.addContentTypeParser<string>('*', { parseAs: 'string' }, (_request, text, done) => {
     const message = 'Send the body as application/json.';

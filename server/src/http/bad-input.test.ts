@@ -44,7 +44,7 @@ describe.each(databaseKinds)('bad input on %s', (kind) => {
 
   it.each([
     ['changes', { changes: list(101, {}) }, 'changes can have up to 100 items.'],
-    ['changes', { changes: list(600_000, {}) }, 'changes can have up to 100 items.'],
+    ['changes', { changes: list(600_000, {}) }, 'body can have up to 200000 items.'],
     ['assignments', share(20_001), 'parcelIds can have up to 20000 items.'],
     ['shares', { shares: [share(1), share(20_001)] }, 'shares.1.parcelIds can have up to 20000 items.'],
     ['shares', { shares: list(3, share(20_000)) }, 'body can have up to 50000 items.'],

@@ -1,4 +1,5 @@
 import {
+  endpoints,
   idField,
   parseInput,
   type Access,
@@ -18,6 +19,14 @@ import { requireBoundedLists } from './list-bounds';
 
 /** Smaller replies are sent as they are: compressing them costs more than it saves. */
 const COMPRESS_FROM_LENGTH = 8192;
+
+/** These cost little, and less still when many arrive together, so they are not spread out. */
+const fieldCalls = new Set<Endpoint>([
+  endpoints.listParcels,
+  endpoints.changeStatus,
+  endpoints.listPositions,
+  endpoints.sendPosition,
+]);
 
 declare module 'fastify' {
   interface FastifyInstance {
@@ -62,7 +71,7 @@ export const senderOf = (request: FastifyRequest) => request.admitted?.user?.id 
 /** Registers an endpoint. Its access rule is enforced before the body is read, then its input is parsed. */
 export function route<E extends Endpoint>(app: FastifyInstance, endpoint: E, handler: Handler<E>) {
   const { access, method } = endpoint;
-  const { database, now, paceReply } = app.services;
+  const { database, now, paceBurst, paceReply } = app.services;
 
   app.route<{ Params: PathParams }>({
     method,
@@ -78,6 +87,7 @@ export function route<E extends Endpoint>(app: FastifyInstance, endpoint: E, han
           : await admit(context, { access, authorization, params, isPoll: method === 'GET' });
     },
     async handler(request, reply) {
+      if (!fieldCalls.has(endpoint)) await paceBurst(senderOf(request));
       if (endpoint.body) requireBoundedLists(endpoint.body, request.body);
       const body = endpoint.body && parseInput(endpoint.body, request.body ?? {});
       const query = endpoint.query && parseInput(endpoint.query, request.query);

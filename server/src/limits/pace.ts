@@ -1,26 +1,27 @@
-import { setTimeout as sleep } from 'node:timers/promises';
+import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
 import { dayEnd, fairShares, koreanDay } from '@pestwork/core';
-import { createLines } from './turns';
+import { createLines, createTurnstile } from './turns';
 
 /** From this size, making or parsing JSON holds up every other request for a time that adds up. */
 export const BULKY_BYTES = 256 * 1024;
-const BODY_BYTES_PER_MS = 10_000;
+const BODY_BYTES_PER_MS = 4000;
 const REPLY_BYTES_PER_MS = 20_000;
 const BULKY_FOR_MS = 1000;
+const REQUESTS_PER_TURN = 8;
+
+/** A burst from one sender is started a few requests at a time, so that others' requests go in between. */
+export function createBurstPace() {
+  const letIn = createTurnstile({ atOnce: REQUESTS_PER_TURN });
+  return (sender: string) => letIn(sender, nextTurn);
+}
 
 /** Bulky bodies that come in a stream are parsed at a pace that leaves time for everyone else. */
 export function createBodyPace() {
-  const inLine = createLines({
+  const letIn = createTurnstile({
     atOnce: 1,
     full: { at: fairShares.heavyJobsPerAccount, refusal: 'too_many_jobs' },
   });
-  return (sender: string, bytes: number) =>
-    new Promise<void>((letIn, refuse) => {
-      inLine(sender, () => {
-        letIn();
-        return sleep(bytes / BODY_BYTES_PER_MS);
-      }).catch(refuse);
-    });
+  return (sender: string, bytes: number) => letIn(sender, () => sleep(bytes / BODY_BYTES_PER_MS));
 }
 
 /** After a bulky reply, its reader's next ones are made one at a time, with a pause if they came together. */

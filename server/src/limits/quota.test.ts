@@ -7,7 +7,10 @@ import { sampleProject } from '../testing/test-server';
 import { claimStorage, parcelBytes } from './quota';
 
 const QUOTA = fairShares.storageMbPerAccount * 1e6;
-const outlined = { polygonWkt: `POLYGON((${'126.8000001 35.7800001,'.repeat(400)}126.8 35.78))` };
+const outlined = {
+  caution: '동쪽에 벌통',
+  polygonWkt: `POLYGON((${'126.8000001 35.7800001,'.repeat(400)}126.8 35.78))`,
+};
 
 it('has room for 100 projects of 2,000 parcels with outlines of 50 corners', () => {
   expect(200_000 * parcelBytes([{ polygonWkt: '126.8000001 35.7800001,'.repeat(52) }])).toBeLessThan(QUOTA);

@@ -1,4 +1,4 @@
-import { dayEnd, fairShares, koreanDay, Refusal } from '@pestwork/core';
+import { dayEnd, fairShares, koreanDay, parcelTexts, Refusal } from '@pestwork/core';
 import { sql } from 'kysely';
 import type { Sql } from '../database/sql';
 import { accountKey } from './failed-tries';
@@ -7,19 +7,25 @@ import { addStoredBytes, countOwnedProjects, sumStoredBytes } from './quota-quer
 
 const QUOTA_BYTES = fairShares.storageMbPerAccount * 1_000_000;
 
-/** About what a row takes on disk, with its indexes. */
-const BYTES_PER_PARCEL = 1000;
+/** About what a row takes on disk with its indexes, besides a parcel's texts. */
+const BYTES_PER_PARCEL = 800;
 const BYTES_PER_RECORD = 300;
 
-export const parcelBytes = (parcels: readonly { polygonWkt?: string | null }[]) =>
-  parcels.reduce((sum, { polygonWkt }) => sum + BYTES_PER_PARCEL + (polygonWkt?.length ?? 0), 0);
+const countedTexts = [...parcelTexts, 'polygonWkt'] as const;
+type CountedTexts = Partial<Record<(typeof countedTexts)[number], string | null>>;
 
-/** `parcelBytes` of the rows that a query on `parcels` selects. */
-export const sumOfParcelBytes = sql<number>`
-  count(*) * ${sql.lit(BYTES_PER_PARCEL)} + coalesce(sum(octet_length("polygonWkt")), 0)`;
+export function parcelBytes(parcels: readonly CountedTexts[]) {
+  let bytes = parcels.length * BYTES_PER_PARCEL;
+  for (const parcel of parcels)
+    for (const text of countedTexts) bytes += Buffer.byteLength(parcel[text] ?? '');
+  return bytes;
+}
 
 /** `parcelBytes` of one row, in a query on `parcels`. */
-export const bytesOfParcel = sql<number>`${sql.lit(BYTES_PER_PARCEL)} + coalesce(octet_length("polygonWkt"), 0)`;
+export const bytesOfParcel = sql<number>`${sql.join(
+  [sql.lit(BYTES_PER_PARCEL), ...countedTexts.map((text) => sql`coalesce(octet_length(${sql.id(text)}), 0)`)],
+  sql` + `,
+)}`;
 
 /** For the rows of a report, or the log entries of a correction. */
 export const recordBytes = (count: number) => count * BYTES_PER_RECORD;

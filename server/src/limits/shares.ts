@@ -1,12 +1,13 @@
 import type { PasswordCost } from '../access/secrets';
 import { createHashing } from './hashing';
 import { createHeavyWork } from './heavy-work';
-import { createBodyPace, createDailyAllowance, createReplyPace } from './pace';
+import { createBodyPace, createBurstPace, createDailyAllowance, createReplyPace } from './pace';
 
 /** What divides one process among its clients. */
 export const createShares = (passwordCost: PasswordCost) => ({
   hashing: createHashing(passwordCost),
   heavyWork: createHeavyWork(),
+  paceBurst: createBurstPace(),
   paceBody: createBodyPace(),
   paceReply: createReplyPace(),
   maySend: createDailyAllowance(),

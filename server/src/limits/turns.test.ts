@@ -7,7 +7,7 @@ import { countOf, gate, times } from '../testing/together';
 import { networkOf } from './client';
 import { createHashing } from './hashing';
 import { createHeavyWork } from './heavy-work';
-import { BULKY_BYTES, createBodyPace, createDailyAllowance, createReplyPace } from './pace';
+import { BULKY_BYTES, createBodyPace, createBurstPace, createDailyAllowance, createReplyPace } from './pace';
 
 const clientAt = (network, hasGone = () => false) => ({ network, hasGone });
 
@@ -69,6 +69,14 @@ describe('hashing', () => {
 });
 
 describe('pace', () => {
+  it("starts another sender's request ahead of most of a burst", async () => {
+    const pace = createBurstPace();
+    const started = [];
+    const send = (sender) => pace(sender).then(() => started.push(sender));
+    await Promise.all([times(300, () => send('busy')), nextTurn().then(() => send('lead'))]);
+    expect(started.indexOf('lead')).toBeLessThan(20);
+  });
+
   it("lets in one of a sender's bulky bodies at a time, and another sender's at once", async () => {
     const pace = createBodyPace();
     const letIn = [];

@@ -28,6 +28,18 @@ export function createLines({ atOnce, full }: LineRules) {
   };
 }
 
+/** Lets a key's jobs start in order. Each keeps its place for its `pause`, however long it runs. */
+export function createTurnstile(rules: LineRules) {
+  const inLine = createLines(rules);
+  return (key: string, pause: () => Promise<void>) =>
+    new Promise<void>((letIn, refuse) => {
+      inLine(key, () => {
+        letIn();
+        return pause();
+      }).catch(refuse);
+    });
+}
+
 export function dropIfGone(client: Client) {
   if (client.hasGone()) throw new Refusal('invalid_input', { message: 'The connection was closed.' });
 }

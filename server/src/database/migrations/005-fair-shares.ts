@@ -8,7 +8,8 @@ export const fairShares = (tx: Sql) =>
     )`,
     `insert into "projectSizes" ("projectId", bytes)
       select id,
-        (select count(*) * 1000 + coalesce(sum(octet_length("polygonWkt")), 0)
+        (select count(*) * 800
+          + coalesce(sum(octet_length(address)), 0) + coalesce(sum(octet_length("polygonWkt")), 0)
           from parcels where "projectId" = projects.id)
         + (select coalesce(sum("parcelCount"), 0) * 300 from reports where "projectId" = projects.id)
       from projects`,

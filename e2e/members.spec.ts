@@ -36,6 +36,9 @@ test('an e-mail invitation is accepted with its code, by that address alone', as
   const invited = await openPhone(pilot);
   await expect(invited.getByText('Invited by Kim')).toBeVisible();
   await press(invited, 'Accept');
+  const elsewhere = await stranger.api.invite({ projectId: (await createJob(stranger)).id, body: {} });
+  await enterCode(invited, elsewhere.invitation.code);
+  await expect(invited.getByRole('alert')).toContainText('This code is for another project.');
   await enterCode(invited, ` ${code.slice(0, 3)} ${code.slice(3)}`.toLowerCase());
   await expect(invited.getByRole('heading', { name: job.name })).toBeVisible();
   await expect(owner.getByRole('button', { name: 'Remove Lee' })).toBeVisible();
@@ -99,6 +102,7 @@ test('a member can leave, and is offered none of the owner’s actions', async (
   await press(page, 'Leave project');
   await press(page, 'Leave');
 
+  await expect(page.getByText(`You left “${job.name}”.`)).toBeVisible();
   await expect(page.getByText('No projects yet')).toBeVisible();
   expect((await lead.api.readProject({ projectId: job.id })).members).toHaveLength(1);
 });

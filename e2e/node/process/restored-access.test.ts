@@ -110,6 +110,19 @@ test.each([
   },
 );
 
+test('an account whose deletion is not on record, as under 0.1.0, stays deleted', async () => {
+  const { run, storage, server, owner, job, backup } = await workingSite('sqlite');
+  const pilot = await signUp(server.url, 'Pilot');
+  await addMembers(owner, job.id, [pilot]);
+  await run(['backup', backup]);
+  await pilot.api.deleteAccount();
+  await server.stop();
+  await withDatabase(storage, (database) => database.write((tx) => tx.deleteFrom('erased').execute()));
+
+  await run(['restore', backup]);
+  expect((await withDatabase(storage, dumpTables)).users).toMatchObject([{ id: owner.id }]);
+});
+
 test('a replaced database that is older than the backup brings back no member or password', async () => {
   const { run, start, storage, server, owner, job, backup, file } = await workingSite('sqlite');
   const pilot = await signUp(server.url, 'Pilot');

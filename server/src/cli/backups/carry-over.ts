@@ -6,7 +6,14 @@ import { lockProject, type ProjectWrite } from '../../ledger/project-write';
 import { closeProject } from '../../projects/removal';
 import { updateInvitation } from '../../team/invitation-queries';
 import { enrol, release } from '../../team/membership';
-import { findDeparture, readAccess, replaceRows, revokeEveryCode, type AccessRows } from './queries';
+import {
+  findDeparture,
+  findLastSharedTime,
+  readAccess,
+  replaceRows,
+  revokeEveryCode,
+  type AccessRows,
+} from './queries';
 
 /** A backup that is being brought up to date from the database that it replaces. */
 interface Merge {
@@ -85,13 +92,28 @@ async function carryCodes({ tx, backup, replaced }: Merge) {
 }
 
 /**
+ * Something merely missing from the replaced database may have been lost in an earlier restore. It was deleted
+ * only if that is on record, or if it dates from when the two were still one: 0.1.0 recorded no deletions.
+ */
+function erasedHashes(backup: AccessRows, replaced: AccessRows, sharedUntil: string) {
+  const present = byId([...replaced.users, ...replaced.projects]);
+  const unrecorded = [...backup.users, ...backup.projects].filter(
+    ({ id, createdAt }) => !present.has(id) && createdAt < sharedUntil,
+  );
+  return new Set([
+    ...[...backup.erased, ...replaced.erased].map(({ idHash }) => idHash),
+    ...unrecorded.map(({ id }) => digest(id)),
+  ]);
+}
+
+/**
  * Gives the backup in `tx` the accounts, sign-ins and teams of the database that it replaces, and repeats its
  * deletions. Gives false, and changes nothing, if that one knows none of the backup's people.
- * Only what is on record as erased is deleted: something merely missing may have been lost in a restore.
  */
 export async function carryOver(tx: Sql, source: Sql, now: string) {
   const [backup, replaced] = [await readAccess(tx), await readAccess(source)];
-  const erased = new Set([...backup.erased, ...replaced.erased].map(({ idHash }) => idHash));
+  const sharedUntil = await findLastSharedTime(tx, source, [...byId(backup.projects).keys()]);
+  const erased = erasedHashes(backup, replaced, sharedUntil);
   const isErased = (id: string) => erased.has(digest(id));
   const present = byId(replaced.users);
   if (!backup.users.some(({ id }) => present.has(id) || isErased(id))) return false;

@@ -10,7 +10,7 @@ export const readAccess = async (db: Sql) => ({
   users: await db.selectFrom('users').selectAll().where('passwordHash', '!=', NO_PASSWORD).execute(),
   projects: await db
     .selectFrom('projects')
-    .select(['id', 'ownerId'])
+    .select(['id', 'ownerId', 'createdAt'])
     .where('discardAfter', 'is', null)
     .execute(),
   sessions: await db.selectFrom('sessions').selectAll().execute(),
@@ -46,6 +46,24 @@ export const findDeparture = (db: Sql, { projectId, userId }: MemberKey) =>
     .orderBy('number', 'desc')
     .limit(1)
     .executeTakeFirst();
+
+/** Up to when two databases were one: the time of the latest entry that ends a log in `backup` and is in both. */
+export async function findLastSharedTime(backup: Sql, other: Sql, projectIds: readonly string[]) {
+  let shared = '';
+  for (const projectId of projectIds) {
+    const logIn = (db: Sql) =>
+      db.selectFrom('logEntries').select(['id', 'number', 'serverTime']).where('projectId', '=', projectId);
+    const last = await logIn(backup)
+      .where('action', '!=', 'restore')
+      .orderBy('number', 'desc')
+      .limit(1)
+      .executeTakeFirst();
+    if (!last || last.serverTime <= shared) continue;
+    const same = await logIn(other).where('number', '=', last.number).executeTakeFirst();
+    if (same?.id === last.id) shared = last.serverTime;
+  }
+  return shared;
+}
 
 export const revokeEveryCode = (tx: Sql) =>
   tx.updateTable('invitations').set({ status: 'revoked' }).where('status', '=', 'pending').execute();

@@ -95,7 +95,7 @@ test('the language follows the device until one is chosen', async ({ openPhone, 
   await page.getByRole('radio', { name: 'English' }).click();
   await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
 
-  await page.reload();
+  await page.goto('/');
   await press(page, 'Settings');
   await expect(page.locator('html')).toHaveAttribute('lang', 'en');
   await page.getByRole('radio', { name: 'Device' }).click();

@@ -5,9 +5,10 @@ const LAG_MS = 100;
 
 /** Storage events need no HTTPS, unlike `navigator.locks`. */
 export function findOtherTabs(): OtherTabs | null {
-  let leftAtMs = -Infinity;
+  let isBeingLeft = false;
   document.addEventListener('visibilitychange', () => {
-    if (document.visibilityState === 'hidden') leftAtMs = performance.now();
+    isBeingLeft = document.visibilityState === 'hidden';
+    setTimeout(() => (isBeingLeft = false));
   });
 
   return {
@@ -28,9 +29,6 @@ export function findOtherTabs(): OtherTabs | null {
     },
 
     // A tab that is being left may get no later turn, and its user cannot have acted in another one yet.
-    catchUp: () =>
-      performance.now() - leftAtMs < LAG_MS
-        ? Promise.resolve()
-        : new Promise((resolve) => setTimeout(resolve, LAG_MS)),
+    catchUp: () => (isBeingLeft ? Promise.resolve() : new Promise((resolve) => setTimeout(resolve, LAG_MS))),
   };
 }

@@ -23,14 +23,14 @@ type Applied = Omit<SavedChange, 'tapId' | 'state' | 'attempts' | 'neverSent'>;
 
 /** Applied changes, packed away in case the server is restored from a backup. */
 export class AcknowledgedWork {
-  /** Keys of bundles that are back in the queue, but could not be removed or must not be yet. */
+  /** Bundles that are back in the queue. Their keys may still be there. */
   private readonly unpacked = new Set<string>();
 
   constructor(private readonly room: Room) {}
 
   async list() {
     const keys = await keysUnder(this.room.store, bundleRoot(this.room.userId));
-    return keys.filter((key) => !this.unpacked.has(key)).map(readBundleKey);
+    return keys.map(readBundleKey).filter((bundle) => !this.unpacked.has(this.key(bundle)));
   }
 
   /** Takes changes of one project and database, in tap order. Answers whether there was room. */
@@ -75,7 +75,8 @@ export class AcknowledgedWork {
 
   /** For a bundle whose changes wait again. Unless the queue could store those, it stays for the next launch. */
   async putAside(bundle: Bundle, areChangesStored: boolean) {
-    if (!areChangesStored || !(await succeeds(this.remove([bundle])))) this.unpacked.add(this.key(bundle));
+    this.unpacked.add(this.key(bundle));
+    if (areChangesStored) await succeeds(this.remove([bundle]));
   }
 
   remove(bundles: readonly Bundle[]) {

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { simulate } from './simulate';
 
-const SEED_COUNT = Number(process.env.SIMULATION_SEEDS ?? 60);
+const SEED_COUNT = Number(process.env.SIMULATION_SEEDS ?? 150);
 const FIRST_SEED = Number(process.env.SIMULATION_FIRST_SEED ?? 1);
 
 test(

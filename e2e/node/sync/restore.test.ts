@@ -195,6 +195,7 @@ test('work comes back into a backup that is 29 days old, and the owner is told i
   clock.advance(29 * DAY_MS);
   await comeBack(phone);
   phone.kill();
+  phone.disk.refuses = 'removals';
   await putBack();
   await phone.launch();
   await comeBack(phone);

@@ -1,12 +1,12 @@
-import { moveObstacle, progressOf, statuses } from '@pestwork/core';
+import { groupings, moveObstacle, progressOf, statuses } from '@pestwork/core';
 import fc from 'fast-check';
-import { afterAll, beforeAll, expect, test, vi } from 'vitest';
-import { isAssignedAs } from '@/components/parcels/filter-parcels';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { countsFor } from '@/components/parcels/filter-parcels';
 import { Unreachable } from '@/services/api/api-client';
 import { createHttpClient } from '@/services/api/http-client';
 import { createHttpTransport } from '@/services/api/http-transport';
 import { progressOfView, pullParcels, selectParcelView } from '@/store/parcels';
-import { daysOfView, sharesOfView } from '@/store/project-figures';
+import { groupsOfView, sharesOfView } from '@/store/project-figures';
 import { refreshProjects, selectListedProjects } from '@/store/projects';
 import { flushQueue, recordStatus, retryFlagged } from '@/store/queue';
 import { signIn } from '@/store/session';
@@ -14,9 +14,6 @@ import { TestPhone } from '@/testing/test-phone';
 import { createJob, mark, signUp, uploadWorkbook } from '../../scripts/samples/crew';
 import { parcelWorkbook } from '../../scripts/samples/parcel-workbook';
 import { openLiveServer } from '../support/server';
-
-// Work mode's filter imports the kit, which cannot load without React Native.
-vi.mock('@/components/common', () => ({}));
 
 let server;
 beforeAll(async () => void (server = await openLiveServer()));
@@ -40,7 +37,15 @@ function recount(rows) {
   };
 }
 
-const fieldsOf = ({ code, hundredths }) => ({ code, areaM2: hundredths / 100, lat: 35.8, lng: 126.9 });
+const holderOf = (row) => (row.status === 'completed' ? row.by : row.assigneeId);
+
+const fieldsOf = ({ code, hundredths }) => ({
+  code,
+  address: code.length > 1 ? `신리 ${code.length}` : null,
+  areaM2: hundredths / 100,
+  lat: 35.8,
+  lng: 126.9,
+});
 
 /** A project whose owner has a phone that polls, but sends its own changes only when told to. */
 async function openJob() {
@@ -101,7 +106,7 @@ async function openJob() {
         )
           continue;
         await mark(pilot, parcel, { status, reason: 'wind' });
-        enter({ code: parcel.code, status });
+        enter({ code: parcel.code, status, by: pilot.id });
       }
     },
     async ownerTaps({ parcels, status }) {
@@ -109,7 +114,7 @@ async function openJob() {
       const { recorded } = await phone.dispatch(
         recordStatus({ projectId, parcelIds, status, reason: 'wind', source: 'selection' }),
       );
-      for (const { id, code } of parcels) if (recorded.includes(id)) enter({ code, status });
+      for (const { id, code } of parcels) if (recorded.includes(id)) enter({ code, status, by: owner.id });
     },
     async send() {
       isSending = true;
@@ -127,18 +132,22 @@ async function openJob() {
     const { parcelCount, totalAreaM2, percentCompleted } = whole;
     const onCard = { parcelCount, totalAreaM2, percentCompleted };
     const includesUnsent = view().unsent.size > 0;
-    const holders = new Set(rows.map(({ assigneeId }) => assigneeId));
-    const byDay = daysOfView(view());
+    const holders = new Set(rows.map(holderOf));
 
     expect(progressOfView(view())).toEqual(whole);
     for (const id of holders) {
-      const inWorkMode = progressOf(view().parcels.filter(isAssignedAs(id ?? 'unassigned')));
+      const inWorkMode = progressOf(view().parcels.filter(countsFor(id ?? 'unassigned')));
       expect(inWorkMode).toEqual(sharesOfView(view()).get(id));
     }
     expect(sharesOfView(view())).toEqual(
-      new Map([...holders].map((id) => [id, recount(rows.filter(({ assigneeId }) => assigneeId === id))])),
+      new Map([...holders].map((id) => [id, recount(rows.filter((row) => holderOf(row) === id))])),
     );
-    expect(byDay.reduce((sum, day) => sum + day.areaM2, 0)).toBeCloseTo(whole.completedAreaM2, 3);
+    for (const by of groupings) {
+      for (const figure of ['parcelCount', 'completedAreaM2', 'targetAreaM2']) {
+        const sum = groupsOfView(view(), by).reduce((total, { progress }) => total + progress[figure], 0);
+        expect(sum).toBeCloseTo(whole[figure], 3);
+      }
+    }
     await phone.dispatch(refreshProjects());
     expect(selectListedProjects(phone.state)).toMatchObject([{ ...onCard, includesUnsent }]);
     if (!includesUnsent) expect((await pilots[0].api.listProjects()).projects).toMatchObject([onCard]);

@@ -43,6 +43,16 @@ it('saves an edit, and asks before one is thrown away', async () => {
   expect(await screen.findByRole('heading', { name: 'July' })).toBeOnTheScreen();
 });
 
+it('keeps what another phone saved while the form was open', async () => {
+  const job = await openJob(0);
+  await job.show(job.kim, 'ProjectForm');
+  await job.kim.api.editProject({ projectId: job.projectId, body: { defaultPesticide: 'Tricyclazole' } });
+  type('Crop', 'Rice');
+  await press('Save');
+  const { projects } = await job.kim.api.listProjects({});
+  expect(projects).toMatchObject([{ crop: 'Rice', defaultPesticide: 'Tricyclazole' }]);
+});
+
 it('names what a deletion loses and for whom, and deletes only on confirmation', async () => {
   const job = await openJob(3);
   await job.show(job.kim);
@@ -51,6 +61,7 @@ it('names what a deletion loses and for whom, and deletes only on confirmation',
   expect(screen.getByRole('heading', { name: 'Delete “Rice field spray”?' })).toBeOnTheScreen();
   expect(screen.getByText(/Its 3 parcels, its history and its reports/)).toBeOnTheScreen();
   expect(screen.getByText(/disappears for Park, Lee\./)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Save the result list first' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Export the history first' })).toBeOnTheScreen();
   expect(await namesOf(job.park)).toHaveLength(1);
 
@@ -75,6 +86,58 @@ it('starts one next round from the unfinished parcels, however often it is tried
     ['Rice field spray', 3],
   ]);
   expect(await screen.findByRole('heading', { name: 'Rice field spray (2)' })).toBeOnTheScreen();
+});
+
+it.each([
+  ['keeps', { status: 'excluded', statusReason: 'beehives' }],
+  ['can drop', { status: 'pending', statusReason: null }],
+])('a next round %s exclusions, and keeps growers and cautions', async (choice, work) => {
+  const details = { grower: '김영수', caution: '북쪽 벌통' };
+  const job = await openJob([details]);
+  await job.mark(job.park, job.parcels[0], 'excluded', { reason: 'beehives' });
+  await job.show(job.kim, 'NextRound');
+  if (choice === 'can drop') await press(/^Keep 1 exclusion/, 'checkbox');
+  await press('Create next round');
+  const { projects } = await job.kim.api.listProjects({});
+  expect(await job.stored(projects[0].id)).toMatchObject([{ ...details, ...work }]);
+});
+
+it('makes one next round, and says how, when an option is changed after a lost answer', async () => {
+  const job = await openJob(1);
+  await job.show(job.kim, 'NextRound');
+  job.backend.faults.fail('lost_reply', { only: 'startNextRound' });
+  await press('Create next round');
+  await press('Keep members and assignments', 'checkbox');
+  await press('Create next round');
+  expect(await namesOf(job.kim)).toHaveLength(2);
+  expect(screen.getByText(/^Your first try had already made this project/)).toBeOnTheScreen();
+});
+
+it('starts no next round without a parcel', async () => {
+  const job = await openJob(0);
+  await job.show(job.kim, 'NextRound');
+  expect(screen.getByText(/^There is no parcel to copy/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Create next round' })).toBeDisabled();
+});
+
+it("starts a grower's order from their ticked parcels", async () => {
+  const job = await openJob([{ grower: '김영수' }, { grower: '김영수' }, { grower: '이순자' }]);
+  await job.mark(job.park, job.parcels[0], 'completed');
+  await job.show(job.kim, 'NextRound', { parcelIds: job.parcels.slice(0, 2).map(({ id }) => id) });
+  await press('Create project');
+  const { projects } = await job.kim.api.listProjects({});
+  expect(projects[0]).toMatchObject({
+    name: '김영수',
+    type: 'individual',
+    parcelCount: 2,
+    unfinishedCount: 2,
+  });
+  expect(await namesOf(job.park)).toHaveLength(1);
+});
+
+it('shortens a proposed name that would be too long', () => {
+  const project = { name: '벼'.repeat(100), startDate: '2027-07-14', endDate: '2027-07-16' };
+  expect(proposeNextRound(project, '2027-07-20').name).toBe(`${'벼'.repeat(96)} (2)`);
 });
 
 it.each([

@@ -2,6 +2,7 @@ import { addDays, koreanDay } from '@pestwork/core';
 import { screen } from '@testing-library/react-native';
 import { createInMemoryBackend } from '@/services/api/in-memory';
 import { signIn } from '@/store/session';
+import { openJob } from '@/testing/open-job';
 import {
   completeOneOffline,
   createProject,
@@ -24,15 +25,22 @@ const inDays = (days) => addDays(koreanDay(Date.now()), days);
 const shownNames = () => screen.queryAllByText(/^(Rice|Soybean) /).map((text) => text.props.children);
 
 it.each([
-  ['ends today', -2, 0, 0, 0, 'current'],
-  ['is a week over with work left', -9, -7, 5, 80, 'current'],
-  ['is eight days over', -9, -8, 5, 80, 'finished'],
-  ['ended empty', -2, -1, 0, 0, 'finished'],
-  ['is done early', -1, 3, 5, 100, 'finished'],
-  ['starts tomorrow', 1, 3, 5, 0, 'upcoming'],
-  ['was begun early', 1, 3, 5, 10, 'current'],
-])('a project that %s', (_, start, end, parcelCount, percentCompleted, phase) => {
-  const project = { startDate: inDays(start), endDate: inDays(end), parcelCount, percentCompleted };
+  ['ends today', -2, 0, 0, 0, 0, 'current'],
+  ['is a day over with work left', -3, -1, 5, 1, 80, 'overdue'],
+  ['is a month over with work left', -31, -30, 6, 5, 16.7, 'overdue'],
+  ['ended empty', -2, -1, 0, 0, 0, 'finished'],
+  ['is done early', -1, 3, 5, 0, 100, 'finished'],
+  ['is wholly excluded', -1, 3, 5, 0, 0, 'finished'],
+  ['starts tomorrow', 1, 3, 5, 5, 0, 'upcoming'],
+  ['was begun early', 1, 3, 5, 4, 10, 'current'],
+])('a project that %s', (_, start, end, parcelCount, unfinishedCount, percentCompleted, phase) => {
+  const project = {
+    startDate: inDays(start),
+    endDate: inDays(end),
+    parcelCount,
+    unfinishedCount,
+    percentCompleted,
+  };
   expect(byPhase([project], inDays(0))).toEqual([{ phase, projects: [project] }]);
 });
 
@@ -55,6 +63,27 @@ it('lists current projects first, and filters by type and text', async () => {
   await press('Show all projects');
   type('Search by name or crop', ' RICE 벼');
   expect(shownNames()).toEqual(['Rice later']);
+});
+
+it('a card counts what is to decide, and does not read 0% when all is excluded', async () => {
+  const job = await openJob(1);
+  await job.mark(job.lee, job.parcels[0], 'excluded', { reason: 'beehives' });
+  await expect(job.mark(job.park, job.parcels[0], 'completed')).rejects.toThrow();
+  await renderApp(job.kim.phone);
+  const card = screen.getByRole('button', { name: 'Rice field spray' });
+  expect(card).toHaveTextContent(/All excluded.*1 to decide/);
+  expect(card).not.toHaveTextContent(/0%/);
+});
+
+it('tells a member of a deleted project until they dismiss it', async () => {
+  const job = await openJob(1);
+  await job.kim.api.deleteProject({ projectId: job.projectId });
+  await renderApp(job.park.phone);
+  const news = /^The owner deleted “Rice field spray”/;
+  expect(screen.getByText(news)).toBeOnTheScreen();
+  await press('Got it');
+  expect(screen.queryByText(news)).toBeNull();
+  expect((await job.park.api.listProjects({})).deletedProjects).toEqual([]);
 });
 
 it('opens offline, and says when a figure includes unsent changes', async () => {

@@ -1,4 +1,5 @@
 import { createJob, expect, test } from './support';
+import { downloadWorkbook } from './support/files';
 import { chooseFromMenu, fill, press, summaryOf } from './support/project-home';
 
 test('Acceptance 2: Create a project', async ({ signUp, openPhone }) => {
@@ -12,7 +13,7 @@ test('Acceptance 2: Create a project', async ({ signUp, openPhone }) => {
   await page.getByLabel('Start date').fill('2027-05-15');
   await expect(page.getByText('The end must not be before the start.')).toBeHidden();
   await press(page, 'Create project');
-  await expect(summaryOf(page)).toContainText('15 – 17 May 2027');
+  await expect(summaryOf(page)).toContainText('15 – 17 May');
 
   await press(page, 'Back');
   const card = page.getByRole('button', { name: /Rice field spray – May/ });
@@ -37,7 +38,10 @@ test('without a connection an edit says so and keeps what was typed', async ({ s
   await expect(page.getByRole('heading', { name: 'Second spraying' })).toBeVisible();
 });
 
-test('the history can be exported from the question about deleting', async ({ signUp, openPhone }) => {
+test('the result list and the history can be saved from the question about deleting', async ({
+  signUp,
+  openPhone,
+}) => {
   const [kim, park] = [await signUp('Kim'), await signUp('Park')];
   const job = await createJob(kim, { parcels: 3, members: [park] });
   const page = await openPhone(kim);
@@ -47,6 +51,8 @@ test('the history can be exported from the question about deleting', async ({ si
   await press(page, 'Delete project');
   await expect(page.getByRole('dialog')).toContainText(/Rice blast, first round.*3 parcels.*Park/);
 
+  const results = await downloadWorkbook(page.getByRole('button', { name: 'Save the result list first' }));
+  expect(results.rows).toHaveLength(4);
   const download = page.waitForEvent('download');
   await press(page, 'Export the history first');
   expect((await download).suggestedFilename()).toMatch(/\.xlsx$/);

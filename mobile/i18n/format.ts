@@ -1,11 +1,16 @@
-import { fromM2, koreanDay, koreanWallClock, type AreaUnit, type Instant } from '@pestwork/core';
+import {
+  formatNumber,
+  fromM2,
+  koreanDay,
+  koreanWallClock,
+  type AreaUnit,
+  type Instant,
+} from '@pestwork/core';
 import dayjs from 'dayjs';
 
 export type Language = 'en' | 'ko';
 
-/** Both languages group by thousands. This is many times cheaper than Intl on a phone. */
-export const formatNumber = (value: number, decimals = 0) =>
-  value.toFixed(decimals).replace(/^-?\d+/, (whole) => whole.replace(/\B(?=(\d{3})+$)/g, ','));
+export { formatNumber };
 
 /** The parts that are there, with a dot between them. */
 export const dotted = (...parts: (string | false | null | undefined)[]) => parts.filter(Boolean).join(' · ');

@@ -58,7 +58,7 @@ test('Acceptance 5: Interrupt needs a reason', async ({ signUp, openPhone }) => 
 
   await page.getByRole('tab', { name: 'History' }).click();
   await expect(page.getByTestId('history-entry').filter({ hasText: 'wind too strong' })).toContainText(
-    'A-001',
+    '가온리 101-1',
   );
   expect(await statusChanges(owner, job)).toMatchObject([
     { fromStatus: 'in_progress', toStatus: 'interrupted', reason: 'wind too strong', userName: 'Lee' },

@@ -8,7 +8,11 @@ let isClockMoved = false;
 /** Call it at the top of a test file, and `pass` and `steady` there move the clock without waiting. */
 export function moveTheClock() {
   isClockMoved = true;
-  jest.useFakeTimers({ advanceTimers: 1 });
+  const stop = clearInterval;
+  // Between steps it only creeps, however busy the machine is. Jest's own `advanceTimers` would do that outside `act`.
+  const creep = setInterval(() => act(() => void jest.advanceTimersByTime(1)), 1);
+  afterAll(() => stop(creep));
+  jest.useFakeTimers();
 }
 
 export const pass = (ms) =>

@@ -30,7 +30,13 @@ export const ParcelList = memo(function ParcelList({ filtered, ticks, onOpen }: 
 
   const list = useRef<FlashListRef<Parcel>>(null);
   const isNearestFirst = origin !== null;
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [filter, isNearestFirst]);
+  // The effect also runs when the tab is shown again, which must keep the reader's place.
+  const listedBy = useRef({ filter, isNearestFirst });
+  useEffect(() => {
+    if (listedBy.current.filter === filter && listedBy.current.isNearestFirst === isNearestFirst) return;
+    listedBy.current = { filter, isNearestFirst };
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [filter, isNearestFirst]);
 
   // The same function for the same selection, or every row in view would be drawn again for one change.
   const renderItem = useCallback(

@@ -90,7 +90,7 @@ test('the owner settles the sheet, the column and the unit that the file leaves 
   await expect(page.getByText('Check before going on: Area.')).toBeVisible();
   await page.getByRole('radio', { name: 'Hectares' }).click();
   await button(page, 'Next').click();
-  await expect(page.getByText('2,500 m² · 756 pyeong')).toBeVisible();
+  await expect(page.getByText('2,500 m² · 756 pyeong', { exact: true })).toBeVisible();
 
   await page.context().setOffline(true);
   await button(page, 'Import valid rows').click();

@@ -13,7 +13,8 @@ export function ChangedRow({ change: { row, title, values } }: { change: ImportC
     if (field === 'polygon') return t(from ? 'import.outlineReplaced' : 'import.outlineAdded');
     return [from, to]
       .map((value) => (field === 'area' ? format.squareMetres(Number(value)) : (value ?? t('import.blank'))))
-      .join(' → ');
+      .join(' → ')
+      .replaceAll('\n', ' / ');
   }
 
   return (

@@ -65,6 +65,8 @@ export function ColumnsStep({ flow, result, mapping, isFirstList }: StepProps & 
 
   function hintOf(field: ImportField) {
     if (field === 'code' && !columns.code) return t('import.addressIsCode');
+    const hasParts = addressParts.some((part) => columns[part]);
+    if (field === 'address' && hasParts) return t('import.addressIsJoined');
     const index = preview.columns.findIndex(({ letter }) => letter === columns[field]);
     const example = preview.rows.map(({ cells }) => cells[index]).find(Boolean);
     return example && t('import.example', { example });

@@ -106,12 +106,14 @@ describe.each(databaseKinds)('importing again on %s', { timeout: 60_000 }, (kind
       HEADINGS,
       ...['a1', 'A 2', 'A-01', '11-2'].map((code, at) => others[at].with(0, code)),
       rows[2].with(0, 'B'),
+      rows[1].with(0, 'C').with(1, '들녘리 999'),
     ];
     expect((await job.send(list, {})).notices).toMatchObject([
       { kind: 'similar_code', parcelCode: 'a1', otherCode: 'A1' },
       { kind: 'similar_code', parcelCode: 'A 2', otherCode: 'A2' },
       { kind: 'similar_code', parcelCode: 'A-01', otherCode: 'A1' },
       { kind: 'same_place', parcelCode: 'B', otherCode: '1-12' },
+      { kind: 'same_place', parcelCode: 'C', otherCode: 'A2' },
     ]);
   });
 

@@ -5,6 +5,7 @@ import {
   toHundredths,
   type ImportNotice,
   type ImportResult,
+  type Point,
 } from '@pestwork/core';
 import { inChunks } from '../database/bulk';
 import type { NewParcel, ParcelRow } from '../parcels/rows';
@@ -93,11 +94,17 @@ export class ImportPlan {
     if (areaM2 === undefined || !position) throw new RowFault('code', 'new_parcel_incomplete');
     this.additions.push({ ...listed, areaM2, ...position, ...this.assigneeOf(listed) });
 
-    const { paddies } = this.project;
-    const lookalike = paddies.isEmpty ? undefined : paddies.withCodeLike(listed.code);
-    if (lookalike) this.notice('similar_code', listed, lookalike);
-    else if (twin) this.notice('same_place', listed, twin);
+    if (!this.project.paddies.isEmpty) this.noticeDouble(listed, position, twin);
     return toHundredths(areaM2);
+  }
+
+  private noticeDouble(listed: ListedParcel, position: Point, twin?: Paddy) {
+    const { paddies, known } = this.project;
+    const lookalike = paddies.withCodeLike(listed.code);
+    // Where the address is the code, correcting it leaves the old parcel at that spot and out of the list.
+    const double = twin ?? paddies.atSpot(position).find(({ code }) => !known.has(code));
+    if (lookalike) this.notice('similar_code', listed, lookalike);
+    else if (double) this.notice('same_place', listed, double);
   }
 
   private update(before: ParcelRow, listed: ListedParcel) {

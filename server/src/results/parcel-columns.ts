@@ -13,6 +13,9 @@ const textColumn = (name: ParcelText): TableColumn<ResultRow> => ({
 
 const WHOSE: readonly ParcelText[] = ['grower', 'growerPhone'];
 
+/** From the village to the aircraft. */
+export const BILLING_COLUMNS = 11;
+
 /** What a bill needs comes first, and what only an import needs comes last. */
 export const parcelColumns = (nameOf: NameOf): TableColumn<ResultRow>[] => [
   { heading: ['리', 'Village'], width: 11, value: ({ parcel }) => placeOf(parcel).village },

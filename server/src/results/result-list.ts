@@ -7,7 +7,7 @@ import { findProject } from '../projects/queries';
 import { DELETED_ACCOUNT } from '../spreadsheets/labels';
 import type { WorkbookFile } from '../spreadsheets/send-workbook';
 import { ROWS_PER_BATCH, tableSheet, writeWorkbook } from '../spreadsheets/write-table';
-import { parcelColumns, type NameOf } from './parcel-columns';
+import { BILLING_COLUMNS, parcelColumns, type NameOf } from './parcel-columns';
 import { selectResults, withOutlines } from './queries';
 import { totalSheets } from './total-sheets';
 
@@ -38,6 +38,7 @@ export async function resultList({
       name: '필지 Parcels',
       columns: parcelColumns(nameOf),
       frozenColumns: 2,
+      printedColumns: BILLING_COLUMNS,
       batches: byVillageAndLot,
     }),
     ...totalSheets(parcels, nameOf),

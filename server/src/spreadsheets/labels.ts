@@ -22,7 +22,7 @@ export const listColumns: Record<Exclude<ImportField, AddressPart | 'unit'>, Col
   area: { heading: ['면적(㎡)', 'Area (m²)'], width: 14, format: amount, align: 'right' },
   lat: { heading: ['위도', 'Latitude'], width: 13 },
   lng: { heading: ['경도', 'Longitude'], width: 13 },
-  polygon: { heading: ['경계', 'WKT polygon'], width: 30, format: text, align: 'left', oneLine: true },
+  polygon: { heading: ['경계', 'WKT polygon'], width: 30, format: text, oneLine: true },
   assignee: { heading: ['담당자 이메일', 'Assignee e-mail'], width: 28, format: text },
   grower: { heading: ['농가', 'Grower'], width: 14 },
   growerPhone: { heading: ['농가 연락처', 'Phone'], width: 16, format: text },

@@ -31,6 +31,8 @@ export interface Table<Item> {
   columns: readonly TableColumn<Item>[];
   batches: () => AsyncIterable<readonly Item[]> | Iterable<readonly Item[]>;
   frozenColumns?: number;
+  /** For a table too wide to read on one page. */
+  printedColumns?: number;
   /** Adds rows before the headings. */
   above?: (sheet: ExcelJS.Worksheet) => void;
   /** A table with none gets Excel's filter buttons. */
@@ -41,11 +43,12 @@ type SheetWriter = (workbook: ExcelJS.Workbook) => Promise<void>;
 
 /** exceljs's enum of paper sizes exists only in its types. */
 const ON_A4: object = { paperSize: 9 };
+const CUT_OFF = { horizontal: 'fill', vertical: 'middle' } as const;
+const QUICK_ZIP = { zlib: { level: 2 } };
 /** Longer batches outlive the young generation of the heap, and the process swells with their garbage. */
 export const ROWS_PER_BATCH = 100;
 /** exceljs never waits for its zip stream, which takes 64 KB a turn. With fewer turns, the XML piles up. */
 const CHARACTERS_PER_TURN = 10_000;
-const QUICK_ZIP = { zlib: { level: 2 } };
 const CHARACTERS_AROUND_A_VALUE = 40;
 
 /** Gives a function that adds a row, and tells about how much XML that made. */
@@ -75,11 +78,11 @@ function rowAdder(
 
 /** A sheet that prints on A4, and lets other requests in between its rows. */
 export const tableSheet =
-  <Item>({ name, columns, batches, frozenColumns, above, total }: Table<Item>): SheetWriter =>
+  <Item>({ name, columns, batches, frozenColumns, printedColumns, above, total }: Table<Item>): SheetWriter =>
   async (workbook) => {
     const sheet = workbook.addWorksheet(name, {
       views: above ? [] : [{ state: 'frozen', xSplit: frozenColumns, ySplit: 1 }],
-      headerFooter: { oddFooter: '&C&P / &N' },
+      headerFooter: { oddHeader: above ? undefined : '&L&F&R&A', oddFooter: '&C&P / &N' },
       pageSetup: {
         ...ON_A4,
         orientation: 'landscape',
@@ -93,7 +96,7 @@ export const tableSheet =
       style: {
         ...bodyStyle,
         numFmt: column.format,
-        alignment: { ...aligned(column.align), wrapText: !column.oneLine },
+        alignment: column.oneLine ? CUT_OFF : aligned(column.align),
       },
     }));
     sheet.columns = looks.map(({ width, style }) => ({ width, style }));
@@ -107,14 +110,17 @@ export const tableSheet =
     headings.commit();
 
     const addRow = rowAdder(sheet, looks);
-    let unsent = 0;
+    let [unsent, lastRow] = [0, headings.number];
     for await (const batch of batches()) {
+      lastRow += batch.length;
       for (const item of batch) {
         unsent += addRow(columns.map(({ value }) => value(item)));
         for (; unsent > CHARACTERS_PER_TURN; unsent -= CHARACTERS_PER_TURN) await nextTurn();
       }
       await nextTurn();
     }
+    if (printedColumns)
+      sheet.pageSetup.printArea = `A$1:${sheet.getColumn(printedColumns).letter}$${lastRow}`;
     if (total) {
       const { font, fill } = headingStyle;
       const addTotal = rowAdder(

@@ -67,7 +67,11 @@ export function joinAddress(texts: AddressTexts, mountainHeading = '') {
   const lot = joinLot(texts, mountainHeading);
   if (!lot) return start || undefined;
   if (` ${start}`.endsWith(` ${lot}`)) return start;
-  const ownLot = readPlace(start).lot;
-  if (ownLot && ownLot !== readPlace(lot).lot) throw new RowFault('lot', 'lot_conflict');
-  return ownLot ? start : `${start} ${lot}`.trim();
+  const [own, listed] = [readPlace(start), readPlace(lot)];
+  const clashes = (['village', 'lot'] as const).some(
+    (part) => own[part] && own[part] !== (listed[part] ?? own[part]),
+  );
+  if (clashes) throw new RowFault('lot', 'lot_conflict');
+  if (own.lot) return start;
+  return `${start} ${own.village && listed.village ? (listed.lot ?? '') : lot}`.trim();
 }

@@ -37,12 +37,27 @@ describe('an address spread over columns', () => {
     ],
     [{ 읍면: '새들', 소재지: '새들면 들녘리 12-1' }, '새들면 들녘리 12-1'],
     [{ 읍면: '가람면', 마을: '솔뫼', 농지소재지: '새들면 들녘리 12-1' }, '새들면 들녘리 12-1'],
+    [{ 주소: '가온군 새들면', 상세주소: '들녘리 12-1' }, '가온군 새들면 들녘리 12-1'],
+    [{ 소재지: '새들면 들녘리', 지번: '들녘리 12-1' }, '새들면 들녘리 12-1'],
+    [{ 소재지: '들녘리', 지번: '12-1' }, '들녘리 12-1'],
+    [{ '주소(읍면)': '새들면', '주소(리)': '들녘리', '주소(지번)': '12-1' }, '새들면 들녘리 12-1'],
     [{ 읍면동: '신풍동', 리: '신풍동', 지번: 12 }, '신풍동 12'],
     [{ 읍면: '새들면', 지번: '들녘리 12-1' }, '새들면 들녘리 12-1'],
     [{ 성명: '김농부', 주소: '가온읍 중앙로 5', 리: '들녘리', 지번: '12-1' }, '들녘리 12-1'],
     [{ 성명: '김농부', 주소: '가람면 솔뫼리', 리: '들녘리', 지번: '12-1' }, '들녘리 12-1'],
   ])('%j is %s, which is also the code', async (cells, address) => {
     expect(await readOne(cells)).toMatchObject({ code: address, address });
+  });
+
+  test('is found under headings merged over its parts', async () => {
+    const table = [
+      ['소재지', null, null, '지번', null],
+      ['가온군', '새들면', '들녘리', 12, 1],
+    ];
+    const lines = await read(table, (sheet) =>
+      ['A1:C1', 'D1:E1'].forEach((range) => sheet.mergeCells(range)),
+    );
+    expect(lines).toMatchObject([{ address: '가온군 새들면 들녘리 12-1' }]);
   });
 
   test('is refused when its lot or village is missing, contradicted or turned into a date', async () => {

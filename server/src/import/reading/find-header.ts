@@ -3,7 +3,7 @@ import { matchHeading, type HeadingMatch } from './headings';
 import { ownCells, type Sheet, type SheetRow } from './load-sheets';
 import { unitInLine } from './unit-lines';
 
-const ROWS_SEARCHED = 50;
+export const ROWS_SEARCHED = 50;
 
 export interface Column {
   letter: string;

@@ -1,7 +1,7 @@
 import { importFields, unitNamed, type AreaUnit, type ImportField } from '@pestwork/core';
 
 const FIELD = '(?:필지|농지|토지|경작지|방제|방제지|parcel|field|plot|land|site)';
-const OF_FIELD = `${FIELD}?(?:소재지?)?`;
+const OF_FIELD = `${FIELD}?(?:소재지?|주소)?`;
 const CENTRE = '(?:좌표|위치|중심|중심점|중심좌표|gps|cent(?:er|re|roid)|parcel|field|필지)?';
 const WORKER = '(?:담당자?|작업자|조종사|조종자|기사|방제자|assignee|assignedto|pilot|worker)';
 const GROWER =
@@ -28,7 +28,7 @@ const HEADINGS: Record<ImportField, string[]> = {
   address: [
     `${FIELD}?소재지(?:주소|지번)?|${FIELD}(?:주소|address|위치|location)`,
     '지번주소',
-    '주소|address|addr',
+    '(?:기본)?주소1?|소재지1|address1?|addr',
     '위치|location',
   ],
   province: [`${OF_FIELD}(?:(?:광역)?시도명?|도명|province)`],
@@ -37,7 +37,7 @@ const HEADINGS: Record<ImportField, string[]> = {
   village: [`${OF_FIELD}(?:(?:법정|읍면)?(?:리동?|동리?)[명별]?|village|ri)`, '(?:행정리|마을|부락)명?'],
   mountain: ['산(?:여부|구분|번지)?|(?:대장|특지|지번|필지)구분|일반산|산일반'],
   lot: [
-    `${OF_FIELD}(?:지번|번지|lot(?:no|number)?)`,
+    `${OF_FIELD}(?:지번|번지|lot(?:no|number)?)|(?:상세|나머지)(?:주소|지번)|(?:주소|소재지|address)2`,
     `${OF_FIELD}(?:지번)?(?:본번|본번지|주번)|main(?:lot)?(?:no|number)|mainlot`,
   ],
   subLot: [`${OF_FIELD}(?:지번)?(?:부번|부번지|부지번)|sub(?:lot)?(?:no|number)|sublot`],

@@ -1,5 +1,13 @@
-import { readProblem, rowProblems, type ImportField, type RowError, type RowProblem } from '@pestwork/core';
+import {
+  perParcelText,
+  readProblem,
+  rowProblems,
+  type ImportField,
+  type RowError,
+  type RowProblem,
+} from '@pestwork/core';
 import type { z } from 'zod';
+import { listColumns } from '../../spreadsheets/labels';
 
 type Details = Pick<RowError, 'limit' | 'otherRow' | 'other'>;
 
@@ -25,7 +33,7 @@ export function attempt<Value>(read: () => Value): Value | RowFault {
 
 export const fieldLabels: Record<ImportField, string> = {
   code: 'Parcel code',
-  address: 'Address',
+  ...perParcelText((name) => listColumns[name].heading[1]),
   province: 'Province',
   county: 'County',
   town: 'Town (읍면)',
@@ -34,9 +42,6 @@ export const fieldLabels: Record<ImportField, string> = {
   lot: 'Lot',
   subLot: 'Sub-lot',
   unit: 'Unit',
-  grower: 'Grower',
-  growerPhone: 'Phone',
-  caution: 'Caution',
   area: 'Area',
   lat: 'Latitude',
   lng: 'Longitude',

@@ -22,7 +22,20 @@ function mostly<Item>(items: readonly Item[], holds: (item: Item) => unknown) {
 
 const isLot = ({ text }: Cell) => /^(산 ?)?\d/.test(text.normalize('NFKC'));
 
-function fieldsHeld({ match }: Column, cells: Cell[], before?: Column): ImportField[] {
+/** One heading, such as 소재지, may stand over a column for each part. */
+const PART_LOOKS = [
+  ['county', /^\S+[시군구]$/],
+  ['town', /^\S+[읍면]$/],
+  ['village', /^\S+[리동]$/],
+  ['lot', /^(산 ?)?[\d-]+(번지)?$/],
+] as const;
+
+const partHeld = (cells: Cell[]) =>
+  PART_LOOKS.find(([, look]) => mostly(cells, ({ text }) => look.test(text)))?.[0];
+
+function fieldsHeld(column: Column, cells: Cell[], all: readonly Column[]): ImportField[] {
+  const { match, heading } = column;
+  const before = all[all.indexOf(column) - 1];
   if (mostly(cells, ({ text }) => unitNamed(text))) return ['unit'];
   if (cells.some(({ text }) => text === '산') && cells.every(({ text }) => /^(산|일반|-)$/.test(text)))
     return ['mountain'];
@@ -37,11 +50,10 @@ function fieldsHeld({ match }: Column, cells: Cell[], before?: Column): ImportFi
       if (mostly(cells, ({ text }) => /^(srid.*;\s*)?((multi)?polygon|point)\b/i.test(text)))
         return ['polygon'];
       if (mostly(cells, ({ text }) => isPointText(text))) return ['lat', 'lng'];
-      return field === 'address' && mostly(cells, ({ text }) => /^(산 ?)?[\d-]+(번지)?$/.test(text))
-        ? ['lot']
-        : [field];
+      return [(field === 'address' && partHeld(cells)) || field];
     case 'lot':
-      return mostly(cells, ({ text }) => readPlace(text).village) ? ['address'] : provided(cells.some(isLot));
+      if (!mostly(cells, ({ text }) => readPlace(text).village)) return provided(cells.some(isLot));
+      return all.some((other) => other.match?.field === 'address') ? [field] : ['address'];
     case 'mountain':
       return provided(
         mostly(cells, ({ text }) => /^(산|임야|일반|토지|.$)/.test(text) && !/^[논밭답전]$/.test(text)),
@@ -104,10 +116,15 @@ function isHomeAddress(columns: Columns, rows: readonly SheetRow[]) {
 /** The column of each field, and the fields that several columns fit equally. */
 export function suggestColumns({ header, body }: Section) {
   const rows = dataRows(body, {});
-  const candidates = header.columns.map((column, at): Candidate => {
+  const candidates = header.columns.map((column): Candidate => {
     const cells = rows.flatMap((row) => row.cells.get(column.letter) ?? []);
-    return { ...column, cells, fields: fieldsHeld(column, cells, header.columns[at - 1]) };
+    return { ...column, cells, fields: fieldsHeld(column, cells, header.columns) };
   });
+
+  // One heading over two columns of lots: the second holds what follows the hyphen.
+  const [main, sub, ...more] = candidates.filter(({ fields }) => fields.includes('lot'));
+  const areNumbers = main?.cells.every(({ text }) => !text.includes('-')) && more.length === 0;
+  if (sub && areNumbers && main?.heading === sub.heading) sub.fields = ['subLot'];
 
   const columns: Columns = {};
   const problems: MappingProblem[] = [];

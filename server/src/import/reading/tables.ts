@@ -1,5 +1,5 @@
 import { dataRows, isFootnote, type Columns } from './data-rows';
-import { headerAt, startsHeader, type Header } from './find-header';
+import { headerAt, ROWS_SEARCHED, startsHeader, type Header } from './find-header';
 import { ownCells, type Sheet, type SheetRow } from './load-sheets';
 import { suggestColumns } from './suggest-columns';
 
@@ -31,7 +31,10 @@ export function splitSections({ rows }: Sheet, header: Header): [Section, ...Sec
   rows.forEach((row, index) => {
     if (row.number <= current.header.lastRow) return;
     if (!startsHeader(row, header)) current.body.push(row);
-    else sections.push((current = { header: headerAt(rows.slice(index), row.number), body: [] }));
+    else
+      sections.push(
+        (current = { header: headerAt(rows.slice(index, index + ROWS_SEARCHED), row.number), body: [] }),
+      );
   });
   return sections;
 }

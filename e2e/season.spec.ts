@@ -1,6 +1,6 @@
 import { groupByVillage, sortByCode } from '@pestwork/core';
 import { seasonParcels } from '../scripts/samples/season';
-import { createJob, expect, loadParcels, test } from './support';
+import { createJob, expect, loadParcels, mark, test } from './support';
 import { downloadResults, expectRecordsToAgree } from './support/agreement';
 import { chooseFromMenu, fill, press, shareOf, statusTableOf } from './support/project-home';
 import { openRow, openTab, rowOf, searchBox, sheetOf } from './support/work-mode';
@@ -72,4 +72,20 @@ test("a season of two rounds on a co-op's list", async ({ signUp, openPhone }) =
       job.parcels.map(({ grower, growerPhone, caution }) => ({ grower, growerPhone, caution })),
     );
   });
+});
+
+test('Home fits a small phone in Korean, down to its groupings', async ({ signUp, openPhone }) => {
+  const [kim, park] = [await signUp('김팀장'), await signUp('박기사')];
+  const job = await createJob(kim, {
+    name: '벼 공동방제',
+    crop: '벼',
+    parcels: seasonParcels(60),
+    members: [park],
+  });
+  await mark(kim, job.parcels[0], { status: 'completed' });
+  await expect(mark(park, job.parcels[0], { status: 'completed' })).rejects.toThrow();
+  const page = await openPhone(kim, { locale: 'ko-KR', viewport: { width: 360, height: 640 } });
+  await press(page, /벼 공동방제/);
+  await expect(page.getByRole('button', { name: '결정 필요 1건', exact: true })).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole('radio', { name: '날짜별' })).toBeInViewport({ ratio: 0.95 });
 });

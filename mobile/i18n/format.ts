@@ -71,6 +71,15 @@ function createFormat(language: Language) {
     pyeong,
     /** m² below a hectare, then ha */
     area,
+    /** 0.2 ha: in the unit of the whole, for a column of its parts */
+    areaWithin(partM2: number, wholeM2: number) {
+      if (wholeM2 < HECTARE_M2) return squareMetres(partM2);
+      const decimals = hectareDecimals(wholeM2);
+      const figure = formatNumber(fromM2(partM2, 'ha'), decimals);
+      return partM2 > 0 && Number(figure) === 0
+        ? `< ${formatNumber(10 ** -decimals, decimals)} ha`
+        : `${figure} ha`;
+    },
     /** 318.4 ha · 963,156 pyeong */
     areaWithPyeong: (areaM2: number) => `${area(areaM2)} · ${pyeong(areaM2)}`,
     /** 3,967 m² · 1,200 pyeong: one parcel, never rounded to hectares */

@@ -43,16 +43,26 @@ const byKey = (a: { key: string | null }, b: { key: string | null }) =>
 const keyedBy = <T>(parcels: Iterable<T>, keyOf: (parcel: T) => string | null): ParcelGroup<T>[] =>
   [...groupBy(parcels, keyOf)].map(([key, within]) => ({ key, name: key, parcels: within })).sort(byKey);
 
+/** Groups by what a text says, reading each of its spellings once. */
+function groupByMeaning<T>(
+  parcels: Iterable<T>,
+  textOf: (parcel: T) => string | null | undefined,
+  read: (text: string) => string,
+) {
+  const spellings = groupBy(groupBy(parcels, textOf), ([text]) => (text ? read(text) : ''));
+  return new Map([...spellings].map(([meaning, alike]) => [meaning, alike.flatMap(([, within]) => within)]));
+}
+
 /** Namesakes with different phones are different growers. A name with only one phone needs it only once. */
 export const groupByGrower = <T extends Grown>(parcels: Iterable<T>): ParcelGroup<T>[] =>
-  [...groupBy(parcels, ({ grower }) => (grower ? plainText(grower) : null))]
+  [...groupByMeaning(parcels, ({ grower }) => grower, plainText)]
     .flatMap(([name, named]) => {
-      const phones = groupBy(named, ({ growerPhone }) => (growerPhone ? phoneDigits(growerPhone) : ''));
+      const phones = groupByMeaning(named, ({ growerPhone }) => growerPhone, phoneDigits);
       const known = [...phones.keys()].filter(Boolean);
       const growers = name && known.length === 1 ? new Map([[known.join(), named]]) : phones;
       return [...growers].map(([digits, within]) => ({
-        key: `${name ?? ''} ${digits}`.trim() || null,
-        name,
+        key: `${name} ${digits}`.trim() || null,
+        name: name || null,
         phone: (digits && phones.get(digits)?.[0]?.growerPhone) || null,
         parcels: within,
       }));

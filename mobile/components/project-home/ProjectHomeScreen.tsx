@@ -33,7 +33,7 @@ export function ProjectHomeScreen({ route, navigation }: TabScreenProps<'Home'>)
   );
   return (
     <Screen header={header} onRefresh={() => everything(projectId)}>
-      <View className="-mt-2 gap-3">
+      <View className="-mt-2 gap-2.5">
         {isOwner && <OwnerNews project={project} />}
         <NotOfflineNotice projectId={projectId} />
         {view && failure?.code !== 'offline' && <FailureNotice failure={failure} onRetry={refresh} />}

@@ -16,7 +16,7 @@ export function StatusTable({ project, view }: SectionProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const showParcels = useShowParcels(project.id);
-  const { byStatus } = useProgress(view);
+  const { byStatus, totalAreaM2 } = useProgress(view);
   const [isOpen, setOpen] = useState(false);
   const lines = order.map((status) => ({ status, label: t(`status.${status}`), ...byStatus[status] }));
 
@@ -35,7 +35,7 @@ export function StatusTable({ project, view }: SectionProps) {
       >
         {lines.map(({ status, label, count, areaM2 }) => (
           <View key={status} className="flex-row items-center gap-2">
-            <StatusIcon status={status} />
+            <StatusIcon status={status} size={20} />
             <Text variant="detail" className="flex-1">
               {label}
             </Text>
@@ -43,7 +43,7 @@ export function StatusTable({ project, view }: SectionProps) {
               {format.number(count)}
             </Text>
             <Text variant="detail" tone="secondary" className="w-[27%] text-right">
-              {format.area(areaM2)}
+              {format.areaWithin(areaM2, totalAreaM2)}
             </Text>
           </View>
         ))}

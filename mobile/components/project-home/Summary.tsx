@@ -23,7 +23,7 @@ function Pace({ project, view }: SectionProps) {
   const phase =
     days < 0 ? 'overdue' : today < project.startDate ? 'planned' : days === 1 ? 'lastDay' : 'left';
   return (
-    <View className="pt-1">
+    <View>
       <Text variant="detail" bold tone={days < 0 ? 'warning' : 'ink'}>
         {t(`pace.${phase}`, { count: Math.abs(days), area })}
       </Text>

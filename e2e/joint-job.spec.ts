@@ -1,5 +1,5 @@
 import { sortByCode, sumAreaM2 } from '@pestwork/core';
-import { assign, createJob, expect, loadParcels, mark, parcelWorkbook, samplePaddies, test } from './support';
+import { expect, loadParcels, mark, parcelWorkbook, samplePaddies, test } from './support';
 import { chooseFromMenu, completeRow, fill, press, shareOf, statusTableOf } from './support/project-home';
 
 test('a joint job: import, three members, split, work, reassign, next round', async ({

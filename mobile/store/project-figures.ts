@@ -13,4 +13,3 @@ export const sharesOfView = weakMapMemoize(
 export const dayAreaOfView = weakMapMemoize((view: ParcelView, day: string) =>
   areaCompletedOn(day, view.parcels),
 );
-export { leftToDo } from '@pestwork/core';

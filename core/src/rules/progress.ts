@@ -20,8 +20,13 @@ export interface Progress {
   byStatus: Record<Status, { count: number; areaM2: number }>;
 }
 
-const perStatus = <T>(make: (status: Status) => T) =>
-  Object.fromEntries(statuses.map((status) => [status, make(status)])) as Record<Status, T>;
+const perStatus = <T>(make: (status: Status) => T): Record<Status, T> => ({
+  pending: make('pending'),
+  in_progress: make('in_progress'),
+  completed: make('completed'),
+  interrupted: make('interrupted'),
+  excluded: make('excluded'),
+});
 
 export const emptyTally = (): Tally => perStatus(() => ({ count: 0, hundredths: 0 }));
 

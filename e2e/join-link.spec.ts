@@ -81,6 +81,7 @@ test('on a slow connection, a link leads through sign-up to a completed parcel, 
     await page.goto(address);
     await expect(content, address).toBeVisible();
   }
+  expect(await page.evaluate(() => document.documentElement.scrollHeight - innerHeight)).toBe(0);
   await expect.poll(() => fontsDrawing(page, '곽똠쀍')).toEqual(['PestworkKR']);
 });
 

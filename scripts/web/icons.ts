@@ -12,5 +12,5 @@ export function iconSprite(source: string) {
     const outline = outlines[exportName(name)];
     return typeof outline === 'string' ? `<path id="icon-${name}" d="${outline}"/>` : [];
   });
-  return `<svg display="none">${symbols.join('')}</svg>`;
+  return `<svg style="display:none">${symbols.join('')}</svg>`;
 }

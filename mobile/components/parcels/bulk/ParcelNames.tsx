@@ -5,7 +5,8 @@ import { SectionTitle, Text } from '@/components/common';
 import type { SkippedParcel } from '@/hooks/use-record';
 import { CautionBox } from '../CautionBox';
 
-const MOST_LOTS = 20;
+/** Shared among the villages of one list. */
+const MOST_LOTS = 30;
 const MOST_GROUPS = 30;
 
 type Parcels = { parcels: readonly Parcel[] };
@@ -20,11 +21,12 @@ function Unnamed({ groups }: { groups: readonly (readonly Parcel[])[] }) {
 export function VillageLines({ parcels }: Parcels) {
   const { t } = useTranslation();
   const villages = groupByVillage(parcels);
+  const lotsEach = parcels.length > MOST_LOTS ? Math.ceil(MOST_LOTS / villages.length) : MOST_LOTS;
   return (
     <View className="gap-1">
       {villages.slice(0, MOST_GROUPS).map(({ name, parcels: within }) => {
         const lots = sortByTitle(within)
-          .slice(0, MOST_LOTS)
+          .slice(0, lotsEach)
           .map((parcel) => (name && placeOf(parcel).lot) ?? parcelTitle(parcel));
         const count = within.length - lots.length;
         return (

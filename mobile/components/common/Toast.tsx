@@ -28,7 +28,9 @@ const LONG_MS = 7000;
 const BOTTOM_GAP = 84;
 
 function ToastLine({ message, kind, action }: Toast) {
-  useEffect(() => void AccessibilityInfo.announceForAccessibility(message), [message]);
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
   return (
     <View
       pointerEvents={action ? 'auto' : 'none'}

@@ -63,7 +63,9 @@ export function WorkScreen({ route }: TabScreenProps<'Work'>) {
 
   const isFocused = useIsFocused();
   const reveal = useEffectEvent(() => !selected && !target && map.current?.reveal());
-  useEffect(() => void (isFocused && reveal()), [filter, isFocused]);
+  useEffect(() => {
+    if (isFocused) reveal();
+  }, [filter, isFocused]);
 
   const [topHeight, measureTop] = useHeight(FILTER_BAR_HEIGHT);
   const [stripHeight, measureStrip] = useHeight();

@@ -5,7 +5,7 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
 
-const tests = ['**/*.test.{ts,tsx}', '**/{testing,test-support,__mocks__}/**', 'mobile/jest*', 'e2e/**'];
+const tests = ['**/*.test.{ts,tsx}', '**/testing/**', 'mobile/jest*', 'e2e/**'];
 
 /** A layer may import those after it, never one before it. */
 const appLayers = ['app', 'components', 'hooks', 'store', 'services', 'storage'];
@@ -58,6 +58,17 @@ const rawIo = {
   message: 'Only services and storage touch the network, the token and the phone’s storage.',
 };
 
+const rawStore = {
+  regex: '^(@/|(\\.\\./)+)(store(/|$)|hooks/use-store$)|^react-redux$',
+  allowTypeImports: true,
+  message: 'Screens reach the store through named hooks.',
+};
+
+const storeIndex = {
+  regex: '^(\\.\\.?|@/store)(/index)?$',
+  message: 'The store imports its slices, never the reverse.',
+};
+
 const impure = { regex: '^(?!\\.|zod$)', message: 'core is pure: it imports only zod and itself.' };
 
 export default defineConfig(
@@ -102,8 +113,8 @@ export default defineConfig(
   ...serverFolders.map((folder) => forbid(`server/src/${folder}`, otherWorkspaces, foldersNotBelow(folder))),
   forbid('mobile', otherWorkspaces),
   forbid('mobile/{i18n,theme}', otherWorkspaces, layersAbove('services')),
-  ...['components', 'hooks', 'store'].map((layer) =>
-    forbid(`mobile/${layer}`, otherWorkspaces, layersAbove(layer), rawIo),
-  ),
+  forbid('mobile/components', otherWorkspaces, layersAbove('components'), rawIo, rawStore),
+  forbid('mobile/hooks', otherWorkspaces, layersAbove('hooks'), rawIo),
+  forbid('mobile/store', otherWorkspaces, layersAbove('store'), rawIo, storeIndex),
   ...['services', 'storage'].map((layer) => forbid(`mobile/${layer}`, otherWorkspaces, layersAbove(layer))),
 );

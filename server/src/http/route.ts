@@ -99,7 +99,9 @@ export function route<E extends Endpoint>(app: FastifyInstance, endpoint: E, han
       }
 
       const makeJson = async () => JSON.stringify(await answer());
-      const json = await (method === 'GET' ? paceReply(senderOf(request), makeJson) : makeJson());
+      const json = await (method === 'GET'
+        ? paceReply(senderOf(request) + endpoint.path, makeJson)
+        : makeJson());
       reply.type('application/json; charset=utf-8');
       if (json.length < COMPRESS_FROM_LENGTH) return json;
       reply.compress(json);

@@ -27,6 +27,7 @@ export function createBodyPace() {
 /** After a bulky reply, its reader's next ones are made one at a time, with a pause if they came together. */
 export function createReplyPace() {
   const inLine = createLines({ atOnce: 1 });
+  const firstReplies = new Map<string, Promise<unknown>>();
   const bulkyReaders = new Map<string, { bytes: number; madeAt: number; expiry: NodeJS.Timeout }>();
 
   async function makeAndWeigh(reader: string, make: () => Promise<string>) {
@@ -39,9 +40,19 @@ export function createReplyPace() {
     return reply;
   }
 
-  return (reader: string, make: () => Promise<string>) => {
-    if (!bulkyReaders.has(reader)) return makeAndWeigh(reader, make);
+  function makeFirst(reader: string, make: () => Promise<string>) {
+    const reply = makeAndWeigh(reader, make);
+    const forget = () => firstReplies.delete(reader);
+    firstReplies.set(reader, reply.then(forget, forget));
+    return reply;
+  }
+
+  return async (reader: string, make: () => Promise<string>) => {
+    if (!bulkyReaders.has(reader) && !firstReplies.has(reader)) return makeFirst(reader, make);
     const askedAt = performance.now();
+    // The first of a burst shows whether the rest are bulky.
+    await firstReplies.get(reader);
+    if (!bulkyReaders.has(reader)) return makeAndWeigh(reader, make);
     return inLine(reader, async () => {
       const last = bulkyReaders.get(reader);
       if (last && last.madeAt > askedAt) await sleep(last.bytes / REPLY_BYTES_PER_MS);

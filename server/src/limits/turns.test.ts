@@ -91,8 +91,7 @@ describe('pace', () => {
     const pace = createReplyPace();
     const made = [];
     const read = (reader, bytes) => pace(reader, async () => (made.push(reader), 'x'.repeat(bytes)));
-    await read('busy', BULKY_BYTES);
-    const all = [times(3, () => read('busy', BULKY_BYTES)), times(3, () => read('pilot', 100))];
+    const all = [times(4, () => read('busy', BULKY_BYTES)), times(3, () => read('pilot', 100))];
     await nextTurn();
 
     expect([countOf(made, 'busy') < 4, countOf(made, 'pilot')]).toEqual([true, 3]);

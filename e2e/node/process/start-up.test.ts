@@ -92,12 +92,14 @@ describe.each(databaseKinds)('on %s', (kind) => {
     const owner = await signUp(server.url, 'Kim');
     const job = await createJob(owner, { parcels: 30 });
     await mark(owner, job.parcels[0], { status: 'completed' });
-    const everything = async () => [await loadParcels(owner, job.id), await wholeHistory(owner, job.id)];
-    const before = await everything();
+    const { parcels, cursor } = await loadParcels(owner, job.id);
+    const history = await wholeHistory(owner, job.id);
 
     expect(await server.stop('SIGINT')).toEqual({ status: 0, output: expect.stringMatching(/Stopped\.\n$/) });
     await start();
-    expect(await everything()).toEqual(before);
+    expect((await loadParcels(owner, job.id)).parcels).toEqual(parcels);
+    expect((await loadParcels(owner, job.id, cursor)).parcels).toEqual([]);
+    expect(await wholeHistory(owner, job.id)).toEqual(history);
   });
 
   test('a request under way is answered before the server stops', async () => {

@@ -51,7 +51,8 @@ export function useReportForm(projectId: string, whole: SummaryQuery, initial: R
   const checking = useServerCall('readReportSummary');
   const sharing = useShareWorkbook('readReportFile');
   const share = ({ id }: Report) => sharing.share({ reportId: id });
-  useEffect(filing.clearFailure, [filing.clearFailure, periodStart, periodEnd]);
+  const { clearFailure } = filing;
+  useEffect(() => clearFailure(), [clearFailure, periodStart, periodEnd]);
 
   // Kept until the file has arrived, so that trying again files the same content only once.
   const unfinished = useRef<{ content: string; requestId: string; isFiled?: boolean }>(null);
@@ -62,7 +63,7 @@ export function useReportForm(projectId: string, whole: SummaryQuery, initial: R
   }
 
   async function file(header: ReportHeader) {
-    if (!summary) return void (await reloadSummary());
+    if (!summary) return reloadSummary().then(() => undefined);
     const body = { ...header, fingerprint: summary.fingerprint };
     const content = JSON.stringify(body);
     const last = unfinished.current;

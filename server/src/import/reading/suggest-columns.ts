@@ -34,7 +34,7 @@ const partHeld = (cells: Cell[]) =>
   PART_LOOKS.find(([, look]) => mostly(cells, ({ text }) => look.test(text)))?.[0];
 
 function fieldsHeld(column: Column, cells: Cell[], all: readonly Column[]): ImportField[] {
-  const { match, heading } = column;
+  const { match } = column;
   const before = all[all.indexOf(column) - 1];
   if (mostly(cells, ({ text }) => unitNamed(text))) return ['unit'];
   if (cells.some(({ text }) => text === '산') && cells.every(({ text }) => /^(산|일반|-)$/.test(text)))

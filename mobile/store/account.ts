@@ -72,7 +72,9 @@ export function createAccount({ token, user }: Session, host: Host): Account {
     holdTimers: new Map(),
     receiptsShownMs: new Map(),
     isOpen: () => isOpen,
-    dispatch: (action) => void (isOpen && host.dispatch(action)),
+    dispatch(action) {
+      if (isOpen) host.dispatch(action);
+    },
     getState() {
       if (!isOpen) throw new Refusal('not_signed_in');
       return host.getState();

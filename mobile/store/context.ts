@@ -72,8 +72,9 @@ export const accountThunk =
 export const refreshThunk =
   <Args extends unknown[]>(work: (account: Account, ...args: Args) => Promise<unknown>) =>
   (...args: Args): AppThunk =>
-  async (_dispatch, _getState, { account }) =>
-    void (account && (await work(account, ...args).catch(() => undefined)));
+  async (_dispatch, _getState, { account }) => {
+    if (account) await work(account, ...args).catch(() => undefined);
+  };
 
 /** For housekeeping that is done again later if it fails now. */
 export const inBackground = (work: Promise<unknown>) => void work.catch(() => undefined);

@@ -65,8 +65,12 @@ export const refreshProject = refreshThunk(async (account, projectId: string) =>
   keepProjects(account, projectRead({ project, ...people }));
 });
 
-export const strand = (account: Account, projectId: string) =>
-  revise(account, (change) => change.projectId === projectId && isPending(change) && { state: 'stranded' });
+export async function strand(account: Account, projectId: string) {
+  await revise(
+    account,
+    (change) => change.projectId === projectId && isPending(change) && { state: 'stranded' },
+  );
+}
 
 export async function closeProject(account: Account, projectId: string) {
   // The screens that close must know whether the project was deleted or the user removed.

@@ -68,7 +68,10 @@ export const requeueLostWork = (account: Account) =>
       changes,
       bundles: [bundle],
     } = selectLost(account.getState());
-    if (!bundle) return void (await requeue(changes));
+    if (!bundle) {
+      await requeue(changes);
+      return;
+    }
 
     const queuedIds = new Set(queued.map(idOf));
     const unpacked = (await acknowledged.read(bundle)).filter((change) => !queuedIds.has(idOf(change)));

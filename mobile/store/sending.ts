@@ -69,8 +69,7 @@ async function send(account: Account, batch: readonly SavedChange[], databaseId:
       return outcome && { state: outcome.refusal ? 'refused' : 'applied', outcome };
     });
   } catch (error) {
-    if (error instanceof Refusal && error.code === 'not_member')
-      return void (await strand(account, projectId));
+    if (error instanceof Refusal && error.code === 'not_member') return strand(account, projectId);
     if (isCircumstance(error) || !account.isOpen()) throw error;
     // It counts against the changes only if the server is otherwise well.
     await account.api.checkHealth({});

@@ -35,6 +35,16 @@ async function confirm(name) {
   await press(name);
 }
 
+async function openFlaggedBy(fault) {
+  const job = await openJob(1);
+  await job.show(job.park);
+  job.backend.faults.fail(fault, { only: 'sendChanges', times: 5 });
+  await record(job, job.parcels[0], 'completed');
+  for (let attempt = 0; attempt < 5; attempt++) await endHold(job);
+  await press(/1 change needs your attention/);
+  return job;
+}
+
 test('the banner counts waiting changes and leads to them, and one that was never sent can be withdrawn', async () => {
   const job = await openJob(2);
   await goOffline(job);
@@ -75,13 +85,7 @@ test('a conflict is announced on any screen, and stays until it is discarded', a
 });
 
 test('a change that failed five times is flagged, and Retry all sends it', async () => {
-  const job = await openJob(1);
-  await job.show(job.park);
-  job.backend.faults.fail('server_fault', { only: 'sendChanges', times: 5 });
-  await record(job, job.parcels[0], 'completed');
-  for (let attempt = 0; attempt < 5; attempt++) await endHold(job);
-
-  await press(/1 change needs your attention/);
+  const job = await openFlaggedBy('server_fault');
   expect(screen.getByTestId('change-card')).toHaveTextContent(/A-1.*failed 5 times/);
   await steady();
   await press('Retry all');
@@ -105,13 +109,7 @@ test('changes to a project that is closed to the user stay readable', async () =
 });
 
 test('Discard says so when a change may have arrived', async () => {
-  const job = await openJob(1);
-  await job.show(job.park);
-  job.backend.faults.fail('lost_reply', { only: 'sendChanges', times: 5 });
-  await record(job, job.parcels[0], 'completed');
-  for (let attempt = 0; attempt < 5; attempt++) await endHold(job);
-
-  await press(/1 change needs your attention/);
+  await openFlaggedBy('lost_reply');
   await steady();
   await press('Discard');
   expect(screen.getByText(/It may have reached the server already/)).toBeTruthy();

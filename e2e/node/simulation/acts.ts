@@ -135,6 +135,7 @@ export async function withdrawAfterAnUnrecordedSend(world, phone) {
   tap(world, phone);
   await world.rest();
   phone.disk.refuses = 'everything';
+  world.ledger.noteDiskFault();
   phone.wake('background');
   await world.deliverAll();
   phone.kill();
@@ -164,10 +165,10 @@ export function review(world, phone) {
 
 /** Until its reply is kept on the phone, a restore can lose an owner's act for good. */
 function actAsOwner(world, phone, parcelIds, name, call) {
-  const doubt = { parcelIds };
+  const doubt = { parcelIds, diskFailed: phone.disk.capacity < Infinity || !!phone.disk.refuses };
   world.ledger.doubts.add(doubt);
   return world.start(phone, callServer(name, call)).then((reply) => {
-    const isKept = !!reply && phone.disk.capacity === Infinity && !phone.disk.refuses && isSignedIn(phone);
+    const isKept = !!reply && !doubt.diskFailed && isSignedIn(phone);
     if (isKept) world.ledger.doubts.delete(doubt);
     if (reply) world.count(`answered: ${name}`);
     return { isDone: !!reply, isKept };

@@ -54,6 +54,7 @@ export async function openOrCloseTab(world, phone) {
 
 export function fillDisk(world, { disk }) {
   disk.fill(world.below(900));
+  world.ledger.noteDiskFault();
   disk.onRemoved = (key, text) => {
     if (key.includes('/acknowledged/') && disk.capacity < Infinity)
       world.ledger.noteCopyLost(text, { hasNoCopy: true });
@@ -62,6 +63,7 @@ export function fillDisk(world, { disk }) {
 
 export function refuseWrites(world, { disk }) {
   disk.refuses = world.pick(['removals', 'everything']);
+  world.ledger.noteDiskFault();
   world.count(`disks that refuse ${disk.refuses}`);
 }
 

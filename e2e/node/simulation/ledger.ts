@@ -39,6 +39,10 @@ export class Ledger {
     });
   }
 
+  noteDiskFault() {
+    for (const doubt of this.doubts) doubt.diskFailed = true;
+  }
+
   /** The phone has lost its copy of whatever this stored text holds. */
   noteCopyLost(text, fields) {
     for (const line of this.lines.values()) {

@@ -56,9 +56,9 @@ async function carryOut(write: ProjectWrite, correction: Correction, lost: Deed 
     if (!crewIds.includes(after.completedBy ?? '')) after.completedBy = null;
     const entry = correctionEntry(before, after, correction.reason, answeredAt);
     const step = amendments.amend(row, after, entry, lost?.steps[at]);
-    const inherits = step.fromStatus === 'completed' && after.status === 'completed';
+    const completes = after.status === 'completed';
     deed.steps.push(step);
-    deed.completions.push(inherits ? pick(after, ['completedBy', 'completedAt', 'aircraftId']) : null);
+    deed.completions.push(completes ? pick(after, ['completedBy', 'completedAt', 'aircraftId']) : null);
   }
   await amendments.save(write);
   return deed;

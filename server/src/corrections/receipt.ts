@@ -11,7 +11,7 @@ export type Completion = Pick<Parcel, 'completedBy' | 'completedAt' | 'aircraftI
 export interface Deed {
   answeredAt: string;
   steps: ClaimedStep[];
-  /** For each step, the completion that it took values from, which the restore may have lost as well. */
+  /** For each step, the completion that it made. What it left out came from a record that may differ now. */
   completions?: (Completion | null)[];
 }
 

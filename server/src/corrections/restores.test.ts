@@ -95,6 +95,18 @@ describe.each(databaseKinds)('corrections and decisions after a restore on %s', 
     });
   });
 
+  it('takes nothing from a completion whose reset has not come back', async () => {
+    const { owner, pilot, parcel, move, amend, comeBack, record } = await setUp(1);
+    const completed = await move(pilot, parcel, 'completed', { aircraftId: 'T40-7' });
+    const putBack = await backUp(server);
+    await amend([await move(owner, completed, 'pending')], { status: 'completed' });
+    const before = await record();
+    await putBack();
+    await comeBack('owner');
+
+    expect(await record()).toEqual(before);
+  });
+
   it('puts neither over work done since, and honours a receipt only for its own correction', async () => {
     const { mate, parcels, change, assign, move, correct, tap, amend, rule, comeBack, record, figures } =
       await setUp(2);

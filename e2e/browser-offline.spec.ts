@@ -66,6 +66,21 @@ test('a new release shows on the next load, and replaces the kept one', async ({
   await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
 });
 
+test('a tile server that is set later is allowed by the kept page too', async ({ openPhone, server }) => {
+  const page = await openPhone(undefined, { serviceWorkers: 'allow' });
+  await appIsKept(page);
+  Object.assign(server.settings, { mapTileUrl: `${server.url}/tiles/{z}/{x}/{y}.png` });
+  await server.restart();
+
+  const policies: (string | undefined)[] = [];
+  page.on('response', (response) => {
+    if (response.request().isNavigationRequest())
+      policies.push(response.headers()['content-security-policy']);
+  });
+  await page.reload();
+  await expect.poll(() => policies.at(-1)).toContain(`blob: ${server.url};`);
+});
+
 test('a browser that 0.1.0 left with changes waiting upgrades, opens offline, and sends each once', async ({
   openPhone,
   server,

@@ -5,7 +5,10 @@ import { clientsClaim } from 'workbox-core';
 import { createHandlerBoundToURL, precacheAndRoute } from 'workbox-precaching';
 import { NavigationRoute, registerRoute } from 'workbox-routing';
 
-precacheAndRoute(APP_FILES);
+self.importScripts('/page-policy.js');
+precacheAndRoute(
+  APP_FILES.map(({ url, revision }) => ({ url, revision: revision && revision + self.PAGE_POLICY })),
+);
 
 const screens = new RegExp(`^/($|\\?|${SCREENS_PATH}/)`);
 registerRoute(new NavigationRoute(createHandlerBoundToURL('/index.html'), { allowlist: [screens] }));

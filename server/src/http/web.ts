@@ -13,6 +13,7 @@ export async function serveWebApp(
   app: FastifyInstance,
   { webDir, mapTileUrl, mapAttribution }: Pick<Settings, 'webDir' | 'mapTileUrl' | 'mapAttribution'>,
 ) {
+  const tileSources = mapTileUrl ? [tileSource(mapTileUrl)] : [];
   await app.register(helmet, {
     contentSecurityPolicy: {
       // Helmet's defaults would upgrade requests to HTTPS, which a server on an office network lacks.
@@ -20,7 +21,7 @@ export async function serveWebApp(
       directives: {
         defaultSrc: ["'self'"],
         styleSrc: ["'self'", "'unsafe-inline'"],
-        imgSrc: ["'self'", 'data:', 'blob:', ...(mapTileUrl ? [tileSource(mapTileUrl)] : [])],
+        imgSrc: ["'self'", 'data:', 'blob:', ...tileSources],
         fontSrc: ["'self'", 'data:'],
         connectSrc: ["'self'", 'data:', 'blob:'],
         objectSrc: ["'none'"],
@@ -52,4 +53,11 @@ export async function serveWebApp(
     },
   });
   app.get(`/${SCREENS_PATH}/*`, (_request, reply) => reply.sendFile('index.html'));
+  // The service worker keeps the page with its content policy, and imports this to learn when that has changed.
+  app.get('/page-policy.js', (_request, reply) =>
+    reply
+      .type('text/javascript')
+      .header('cache-control', 'no-cache')
+      .send(`self.PAGE_POLICY = ${JSON.stringify(tileSources.join())};`),
+  );
 }

@@ -77,6 +77,16 @@ test('an address waits through Sign-in, and has the way back under it', async ({
   await expect(page).toHaveURL(`/app/projects/${job.id}`);
 });
 
+test('a screen whose script did not arrive says so, and opens on Retry', async ({ openPhone, signUp }) => {
+  const page = await openPhone(await signUp('Kim'));
+  await page.route('**/later-screens-*', (route) => route.abort());
+  await page.goto('/app/settings');
+  await expect(page.getByText('No connection to the server')).toBeVisible();
+  await page.unrouteAll();
+  await button(page, 'Retry').click();
+  await expect(page.getByRole('heading', { name: 'Settings', level: 1 })).toBeVisible();
+});
+
 test('an address of no screen, or of someone else’s project, leads to the list', async ({
   openPhone,
   signUp,

@@ -1,5 +1,6 @@
 import { useEffect, type ComponentType } from 'react';
-import { ErrorState, Screen, Skeleton } from '@/components/common';
+import { useTranslation } from 'react-i18next';
+import { ErrorState, Header, Screen, Skeleton } from '@/components/common';
 import { useAttempt } from '@/hooks/use-attempt';
 import type * as Screens from './later-screens';
 
@@ -15,6 +16,7 @@ async function fetchScreens() {
  */
 export const laterScreen = (name: keyof typeof Screens) =>
   function LaterScreen(props: object) {
+    const { t } = useTranslation();
     const { attempt, failure } = useAttempt();
     const Fetched = screens?.[name] as ComponentType | undefined;
     useEffect(() => {
@@ -23,7 +25,7 @@ export const laterScreen = (name: keyof typeof Screens) =>
 
     if (Fetched) return <Fetched {...props} />;
     return (
-      <Screen>
+      <Screen header={failure && <Header title={t('common.appName')} />}>
         {failure ? (
           <ErrorState failure={{ code: 'offline' }} onRetry={() => attempt(fetchScreens)} />
         ) : (

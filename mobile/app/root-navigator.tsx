@@ -1,4 +1,5 @@
 import { createStackNavigator } from '@react-navigation/stack';
+import { useCallback, useEffect } from 'react';
 import { ProfileSetupScreen } from '@/components/auth/ProfileSetupScreen';
 import { SignInScreen } from '@/components/auth/SignInScreen';
 import { OwnBrowserOffer } from '@/components/browser/OwnBrowserOffer';
@@ -18,10 +19,15 @@ const screenOptions = { headerShown: false, cardStyle: { flex: 1 } };
 
 function Projects({ route, navigation }: RootScreenProps<'Projects'>) {
   const code = route.params?.join;
+  const dropLink = useCallback(() => navigation.setParams({ join: undefined }), [navigation]);
+  useEffect(
+    () => (code ? navigation.addListener('blur', dropLink) : undefined),
+    [code, navigation, dropLink],
+  );
   return (
     <>
       <ProjectsScreen />
-      {!!code && <JoinOffer code={code} onClose={() => navigation.setParams({ join: undefined })} />}
+      {!!code && <JoinOffer code={code} onClose={dropLink} />}
     </>
   );
 }

@@ -23,13 +23,15 @@ globalThis.setTimeout = (task, ...rest) =>
     ...rest,
   );
 
-let shownPhone;
+const shown = [];
 
 // Cached replies are otherwise kept on a one-minute timer, which holds Jest open.
 afterEach(() => {
   cleanup();
-  shownPhone?.dispatch(serverApi.util.resetApiState());
-  shownPhone?.kill();
+  for (const { phone, store } of shown.splice(0)) {
+    store.dispatch(serverApi.util.resetApiState());
+    phone.kill();
+  }
 });
 
 /** Someone with an account and a phone that is signed in to it. `api` calls the backend as them. */
@@ -61,8 +63,8 @@ export const settle = () => act(() => new Promise((resolve) => setTimeout(resolv
 
 /** Starts the whole app on this phone, with these routes stacked on the projects list. */
 export async function renderApp(phone, ...routes) {
-  shownPhone = phone;
   await phone.launch();
+  shown.push({ phone, store: phone.store });
   await new Promise((resolve) => setTimeout(resolve));
   render(
     <Providers
@@ -79,8 +81,9 @@ export async function renderApp(phone, ...routes) {
 
 /** Renders one part inside the app's providers, with no navigator around it. */
 export async function renderPart(part, phone = new TestPhone({})) {
-  shownPhone = phone;
-  render(<Providers store={phone.store ?? phone.boot()}>{part}</Providers>);
+  const store = phone.store ?? phone.boot();
+  shown.push({ phone, store });
+  render(<Providers store={store}>{part}</Providers>);
   await settle();
 }
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
 import { openJob } from '@/testing/open-job';
-import { PASSWORD, press, renderApp, signUp, type } from '@/testing/render-app';
+import { completeOneOffline, PASSWORD, press, renderApp, signUp, type } from '@/testing/render-app';
 import { TestPhone } from '@/testing/test-phone';
 
 let job, invitation;
@@ -50,6 +50,14 @@ test('a link outlasts sign-up and Profile setup, and names the project before jo
 
 test('a link that is opened again leads straight to the project', async () => {
   await openLink(job.park.phone);
+  expect(await homeTab()).toBeOnTheScreen();
+});
+
+test('with no signal, a link leaves the list in reach', async () => {
+  const empty = await openJob(0);
+  await completeOneOffline(empty.backend, empty.park, empty.projectId);
+  await openLink(empty.park.phone);
+  await press(/Rice field spray/);
   expect(await homeTab()).toBeOnTheScreen();
 });
 

@@ -75,6 +75,6 @@ test('no request schema throws, whatever it is given', () => {
       const inEveryField = Object.fromEntries(Object.keys(schema.shape).map((field) => [field, value]));
       expect(() => [schema.safeParse(value), schema.safeParse(inEveryField)]).not.toThrow();
     }),
-    { seed: 17, numRuns: 1000 },
+    { seed: 17, numRuns: 1000, examples: schemas.map((schema) => [schema, { toString: '' }]) },
   );
 });

@@ -84,8 +84,8 @@ export const phoneLngField = number.min(-180).max(180);
 export const daysInOrder = <Start extends string, End extends string>(start: Start, end: End) =>
   z.refine<Partial<Record<Start | End, string>>>(
     (days) => {
-      const [first, last]: (string | undefined)[] = [days[start], days[end]];
-      return !first || !last || first <= last;
+      const [first, last]: unknown[] = [days[start], days[end]];
+      return typeof first !== 'string' || typeof last !== 'string' || !last || first <= last;
     },
     { path: [end], error: problem('end_before_start'), when: ({ value }) => value instanceof Object },
   );

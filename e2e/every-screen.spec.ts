@@ -1,6 +1,6 @@
 import { createJob, expect, mark, parcelWorkbook, PLAIN, samplePaddies, signIn, test } from './support';
 import { busySeason, guide, LONG_JOB, LONG_REASON } from './support/tour';
-import { spotIn } from './support/work-mode';
+import { rowOf, spotIn, titleOf } from './support/work-mode';
 
 const smallPhone = { viewport: { width: 360, height: 640 } };
 const desktop = { viewport: { width: 1280, height: 800 }, isMobile: false, hasTouch: false };
@@ -78,17 +78,23 @@ for (const look of looks) {
 
       await go.tapText(LONG_JOB);
       await go.look('home');
+      await go.tap('toDecide.count', { count: 1 });
+      await go.look('to-decide');
+      await go.tap('common.back');
       await go.peek('teamProgress.handOver', { name: pilot.displayName });
-      await page.getByRole('button', { name: go.t('teamProgress.assign'), exact: true }).click();
+      await go.tap('teamProgress.restTitle');
       await go.look('assign-the-rest');
-      await go.tap('split.title');
+      await go.tap('assignment.split');
       await go.look('split');
       await go.tap('split.preview');
       await go.look('split-preview');
       await go.tap('common.back');
       await go.tap('common.back');
-      await page.getByText(go.t('projectHome.perDay')).scrollIntoViewIfNeeded();
-      await go.look('home-lower');
+      for (const by of ['village', 'grower', 'day']) {
+        await page.getByRole('radio', { name: go.t(`breakdown.by.${by}`) }).click();
+        await page.getByTestId('progress-row').first().scrollIntoViewIfNeeded();
+        await go.look(`home-by-${by}`);
+      }
       await go.peek('projectHome.menu');
       await go.tap('projectHome.menu');
       await go.peek('projectDeletion.open');
@@ -132,8 +138,7 @@ for (const look of looks) {
       const { lead, pilot, job } = await busySeason(signUp);
       const page = await openPhone(lead, { ...options, at: PLAIN });
       const go = await guide(page, look);
-      const row = (index: number) =>
-        page.getByTestId('parcel-row').filter({ hasText: job.parcels[index]!.code });
+      const first = job.parcels[0]!;
       await pilot.api.sendPosition({ projectId: job.id, body: { ...job.parcels[30]!, accuracyM: 5 } });
       await go.tapText(LONG_JOB);
       await go.tab('Work');
@@ -145,16 +150,17 @@ for (const look of looks) {
 
       await go.tab('Parcels');
       await go.look('parcels');
-      await page.getByLabel(go.t('parcelList.search')).fill('A-00');
-      await page
-        .getByRole('checkbox', { name: go.t('parcelList.tick', { code: job.parcels[0]!.code }) })
-        .click();
+      await page.getByRole('textbox', { name: go.t('parcelList.search') }).fill(titleOf(first));
+      await page.getByRole('checkbox', { name: go.t('parcelList.tick', { parcel: titleOf(first) }) }).click();
       await go.look('selection');
+      await go.tap('parcelSheet.more');
       await go.peek('parcelSheet.action.excluded');
+      await go.tap('parcelSheet.more');
+      await go.visit('correction.title');
       await go.tap('parcelList.selectNone');
 
       await page.context().setOffline(true);
-      await row(0).click();
+      await rowOf(page, first).click();
       await go.look('parcel-sheet');
       const sheetButton = (key: string) =>
         page.getByRole('dialog').getByRole('button', { name: go.t(key), exact: true });
@@ -162,12 +168,13 @@ for (const look of looks) {
       await go.look('reason');
       await go.tap('common.cancel');
       await sheetButton('parcelSheet.action.completed').click();
+      await go.look('completed');
       await sheetButton('common.close').click();
       await go.tapText(go.t('syncStatus.offline', { count: 1 }));
       await go.look('sync-waiting');
       await go.peek('syncStatus.withdraw');
 
-      await mark(pilot, job.parcels[0]!, { status: 'interrupted', reason: LONG_REASON });
+      await mark(pilot, first, { status: 'interrupted', reason: LONG_REASON });
       await page.context().setOffline(false);
       await page.getByText(go.t('failures.stale_version')).first().waitFor();
       await go.look('sync-review');
@@ -193,6 +200,7 @@ for (const look of looks) {
       await page.mouse.click(x, y);
       await page.getByRole('dialog').waitFor();
       await go.look('map-sheet');
+      await go.tap('parcelSheet.more');
       await go.tap('parcelSheet.edit');
       await go.look('edit-parcel');
       await go.peek('parcelForm.remove');

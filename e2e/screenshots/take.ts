@@ -34,10 +34,10 @@ try {
   for (const language of ['en', 'ko'] as const) {
     const lead = await tourAsLead(browser, server.url, language);
     const pilot = await tourAsPilot(browser, server.url, language);
-    await saveSideBySide(browser, `lead-${language}`, [lead.home, lead.team, lead.split]);
-    await saveSideBySide(browser, `pilot-${language}`, [pilot.map, pilot.sheet, pilot.waiting]);
+    await saveSideBySide(browser, `lead-${language}`, [lead.home, lead.villages, lead.job, lead.split]);
+    await saveSideBySide(browser, `pilot-${language}`, [pilot.map, pilot.sheet, pilot.next, pilot.waiting]);
     if (language === 'en')
-      await saveSideBySide(browser, 'overview', [lead.projects, lead.home, pilot.map, pilot.sheet]);
+      await saveSideBySide(browser, 'overview', [lead.home, lead.job, pilot.sheet, pilot.next]);
   }
 } finally {
   await browser.close();

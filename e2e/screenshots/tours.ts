@@ -50,15 +50,13 @@ export async function tourAsLead(browser: Browser, url: string, language: Langua
   const words = wordsIn(language);
   const lead = await demoUser(url, demoLead.email);
   const page = await lead.openPhone(browser, { locale: locales[language] });
-  const projects = await picture(page);
-
   await press(page, lead.jobCard);
   await page.getByTestId('project-summary').waitFor();
   const home = await picture(page);
-  await page
-    .getByRole('heading', { name: words.teamProgress.title })
-    .evaluate((title) => title.scrollIntoView());
-  const team = await picture(page);
+  const byVillage = page.getByRole('radio', { name: words.breakdown.by.village });
+  await byVillage.click();
+  await byVillage.evaluate((pill) => pill.scrollIntoView());
+  const villages = await picture(page);
 
   await press(page, words.projectHome.menu);
   await press(page, words.split.title);
@@ -67,8 +65,13 @@ export async function tourAsLead(browser: Browser, url: string, language: Langua
   await press(page, words.split.preview);
   await page.getByTestId('parcel-map').waitFor();
   const split = await picture(page);
+
+  await page.goto(`/app/projects/${lead.job.id}/work`);
+  await press(page, words.location.notNow);
+  await press(page, words.workMode.fit);
+  const job = await picture(page);
   await page.context().close();
-  return { projects, home, team, split };
+  return { home, villages, split, job };
 }
 
 /** Its changes are made offline and never sent, so that each language shows the same data. */
@@ -93,13 +96,14 @@ export async function tourAsPilot(browser: Browser, url: string, language: Langu
   await zoomTwice(page, words.workMode.zoomIn);
 
   await page.waitForTimeout(ANIMATIONS_MS);
-  const dialog = await tapParcel(page, started.code);
+  const dialog = await tapParcel(page, started);
   const sheet = await picture(page);
 
   await page.context().setOffline(true);
   await dialog.getByRole('button', { name: words.parcelSheet.action.completed, exact: true }).click();
+  const next = await picture(page);
   await page.getByRole('button', { name: words.syncStatus.offline_one.replace(/{{.*}}/, '1') }).click();
   const waiting = await picture(page);
   await page.context().close();
-  return { map, sheet, waiting };
+  return { map, sheet, next, waiting };
 }

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
-import { assign, changesFor, createJob, mark, samplePaddies, type Person } from '.';
+import { seasonParcels } from '../../scripts/samples/season';
+import { assign, changesFor, createJob, mark, type Person } from '.';
 import { auditScreen, translator } from './screen-audit';
 
 export const LONG_JOB =
@@ -16,8 +17,9 @@ export async function busySeason(signUp: SignUp) {
     operatorRegNo: '제2027-14호',
   });
   const pilot = await signUp('새들면 들녘리 드론방제단 남궁하늘 기사');
-  const parcels = samplePaddies(60).map((paddy) => ({
+  const parcels = seasonParcels(60).map((paddy, at) => ({
     ...paddy,
+    ...(at === 0 && { grower: '새들면 친환경쌀 작목반 남궁영수', caution: LONG_REASON }),
     address: `전북특별자치도 ${paddy.address} 외 2필지`,
   }));
   const job = await createJob(lead, { name: LONG_JOB, crop: '벼', parcels, members: [pilot] });

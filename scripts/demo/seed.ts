@@ -22,9 +22,10 @@ const setbacks = [
 
 const dayFromToday = (days: number) => addDays(koreanDay(Date.now()), days);
 
-/** A pilot's mornings, ending yesterday: nearly all completed, a few setbacks, and the last left in progress. */
+/** A pilot's mornings, ending yesterday: nearly all completed, a few setbacks, and a last one with a caution left in progress. */
 function mornings(parcels: Parcel[], perDay: number, aircraftId: string) {
-  const worked = parcels.slice(0, perDay * DAYS_WORKED);
+  const most = parcels.slice(0, perDay * DAYS_WORKED);
+  const worked = most.slice(0, most.findLastIndex(({ caution }) => caution) + 1 || undefined);
   return worked.flatMap((parcel, index) => {
     const day = dayFromToday(Math.floor(index / perDay) - DAYS_WORKED);
     const minutes = FIRST_FLIGHT_MINUTES + (index % perDay) * MINUTES_PER_PARCEL;

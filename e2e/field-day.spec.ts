@@ -74,6 +74,10 @@ test('a caution reaches a pilot who then goes offline', async ({ signUp, openPho
   await expect(warning).toBeInViewport({ ratio: 1 });
   expect((await warning.boundingBox()).y).toBeLessThan((await start.boundingBox()).y);
   await expect(page.getByTestId('map-caution').first()).toBeVisible();
+
+  // What a keyboard leaves of the screen.
+  await page.setViewportSize({ width: 360, height: 300 });
+  await expect(sheet.getByRole('button', { name: 'Exclude' })).toBeInViewport({ ratio: 1 });
 });
 
 test('a wrong tap is undone, also after Next, and never logged', async ({ signUp, openPhone }) => {

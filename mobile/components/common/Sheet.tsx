@@ -24,6 +24,8 @@ interface PageProps extends Part {
   badge?: ReactNode;
   /** Icon buttons in the title row, before Close. */
   actions?: ReactNode;
+  /** Stays above the footer, and gives way only when the content has no room left, as under a keyboard. */
+  pinned?: ReactNode;
   /** Stays in view while the content scrolls. */
   footer?: ReactNode;
 }
@@ -51,7 +53,9 @@ export function SheetFrame({ title, onLayout, children, ...overlay }: FrameProps
   );
 }
 
-export function SheetPage({ title, onClose, badge, actions, footer, children }: PageProps) {
+const shrinksFirst = { flexShrink: 10_000 };
+
+export function SheetPage({ title, onClose, badge, actions, pinned, footer, children }: PageProps) {
   const { t } = useTranslation();
   return (
     <>
@@ -65,9 +69,14 @@ export function SheetPage({ title, onClose, badge, actions, footer, children }: 
         {actions}
         <IconButton icon="close" variant="plain" label={t('common.close')} onPress={onClose} />
       </View>
-      <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
+      <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false} style={shrinksFirst}>
         <View className="gap-3 px-4 pb-1">{children}</View>
       </ScrollView>
+      {!!pinned && (
+        <ScrollView persistentScrollbar alwaysBounceVertical={false} tabIndex={0} className="max-h-48">
+          <View className="gap-2 px-4 pt-1">{pinned}</View>
+        </ScrollView>
+      )}
       {!!footer && <View className="gap-2 px-4 pt-2">{footer}</View>}
     </>
   );

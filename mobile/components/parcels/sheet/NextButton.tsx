@@ -12,5 +12,5 @@ export function NextButton({ from, next, onPress }: { from: Parcel; next: Parcel
       village && village !== placeOf(from).village ? `${village} ${parcelLabel(next)}` : parcelLabel(next),
     distance: format.distance(metresBetween(from, next)),
   });
-  return <Button label={label} onPress={onPress} className="ml-auto max-w-[64%] grow-[2]" />;
+  return <Button label={label} onPress={onPress} className="ml-auto max-w-[58%] grow-[2]" />;
 }

@@ -38,6 +38,7 @@ export function ParcelPage({ undoable, next, cameByNext, onNext, onShowOnMap, on
   const [firstStatus] = useState(parcel.status);
   const wasCompletedHere = firstStatus !== 'completed' && parcel.completedBy === actor.userId;
 
+  const warnings = !!(parcel.caution ?? parcel.reportedAt) && <Warnings parcel={parcel} />;
   const wayBack = <WayBack parcel={parcel} sync={sync} undoable={undoable} actions={actions} />;
   const reasonButtons = asking && (
     <>
@@ -54,8 +55,6 @@ export function ParcelPage({ undoable, next, cameByNext, onNext, onShowOnMap, on
 
   const footer = (
     <>
-      {/* Out of the scrolling part, so that nobody reaches Complete without passing it. */}
-      {!isFinished && <Warnings parcel={parcel} />}
       <FailureNotice failure={actions.failure} />
       <Settling watch={`${isFinished} ${asking}`} firstMs={OPENING_MS} className="gap-2">
         {asking && <ReasonField control={control} status={asking} />}
@@ -87,6 +86,8 @@ export function ParcelPage({ undoable, next, cameByNext, onNext, onShowOnMap, on
       title={parcelTitle(parcel)}
       badge={status}
       actions={isOwner && <OwnerMenu parcel={parcel} />}
+      // Out of the scrolling part, so that nobody reaches Complete without passing them.
+      pinned={!isFinished && !asking && warnings}
       footer={footer}
       onClose={onClose}
     >
@@ -98,7 +99,7 @@ export function ParcelPage({ undoable, next, cameByNext, onNext, onShowOnMap, on
         ) : (
           <>
             <ParcelFacts parcel={parcel} />
-            {isFinished && <Warnings parcel={parcel} />}
+            {isFinished && warnings}
             <WorkRecord parcel={parcel} isUnsent={sync.unsent !== null} onShowOnMap={onShowOnMap} />
             {wasCompletedHere && <AircraftReminder />}
           </>

@@ -1,6 +1,5 @@
 import type { Parcel } from '@pestwork/core';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 import { Notice, Text } from '@/components/common';
 import { useFormat } from '@/i18n/use-format';
 import { CautionBox } from '../CautionBox';
@@ -22,9 +21,7 @@ export function Warnings({ parcel }: { parcel: Parcel }) {
       {!!parcel.reportedAt && <Reported parcel={parcel} at={parcel.reportedAt} />}
       {!!parcel.caution && (
         <CautionBox>
-          <ScrollView nestedScrollEnabled persistentScrollbar tabIndex={0} className="max-h-[76px]">
-            <Text bold>{parcel.caution}</Text>
-          </ScrollView>
+          <Text bold>{parcel.caution}</Text>
         </CautionBox>
       )}
     </>

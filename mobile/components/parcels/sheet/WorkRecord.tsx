@@ -28,7 +28,7 @@ export function WorkRecord({ parcel, isUnsent, onShowOnMap }: Props) {
   const { status, note, noteAt, updatedAt } = parcel;
   const isNoteUnsent = isUnsent && parcel.noteBy === actor.userId && !!noteAt && noteAt >= updatedAt;
   const wasChanged = status !== 'pending' || parcel.version !== untouchedWork.version;
-  const hasTimeline = wasChanged || !!note || !!parcel.reportedAt;
+  const hasTimeline = wasChanged || !!note;
   if (!hasTimeline && !onShowOnMap) return null;
 
   function lastChange() {

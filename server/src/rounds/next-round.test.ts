@@ -1,6 +1,7 @@
 import { detailsOf } from '@pestwork/core';
 import { describe, expect, it } from 'vitest';
 import { StorageFailure } from '../database/database';
+import { parcelBytes } from '../limits/quota';
 import { addStoredBytes, sumStoredBytes } from '../limits/quota-queries';
 import { sweepProjects } from '../projects/removal';
 import { betweenWrites, pull, refusalOf, serverForSuite, setUpCrew } from '../testing/crew';
@@ -90,12 +91,12 @@ describe.each(databaseKinds)('a next round in slices on %s', (kind) => {
   });
 
   it("counts against the account's quota, and is refused before any copying when it would not fit", async () => {
-    const { owner, projectId, start, stored } = await setUp(10);
+    const { owner, projectId, parcels, start, stored } = await setUp(10);
     const use = (bytes) => server.database.write((tx) => addStoredBytes(tx, projectId, bytes));
     await use(499_995_000);
     expect([await refusalOf(start()), await stored()]).toEqual(['account_full', 1]);
     await use(-499_995_000);
     await start();
-    expect(await sumStoredBytes(server.database.read, owner.id)).toBe(10_000);
+    expect(await sumStoredBytes(server.database.read, owner.id)).toBe(parcelBytes(parcels));
   });
 });

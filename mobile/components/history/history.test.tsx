@@ -32,7 +32,7 @@ test('entries name who did what, also after that account is deleted', async () =
     await owner.api.assignParcels({ projectId, body: { parcelIds, assigneeId: owner.user.id } });
     await pilot.api.deleteAccount({});
   });
-  expect(await screen.findByText('2 parcels → Kim')).toBeOnTheScreen();
+  expect(screen.getByText('2 parcels → Kim')).toBeOnTheScreen();
   const cards = screen.getAllByTestId('history-entry').map((card) => within(card));
   expect(
     cards.find((card) => card.queryByText('Joined the project')).getByText('Deleted account'),
@@ -44,11 +44,11 @@ test('a history that cannot be loaded says why, and loads on Retry', async () =>
   await openHistory(({ backend }) =>
     (faults = backend.faults).fail('server_fault', { only: 'listHistory', times: Infinity }),
   );
-  expect(await screen.findByText('This could not be loaded')).toBeOnTheScreen();
+  expect(screen.getByText('This could not be loaded')).toBeOnTheScreen();
   faults.clear();
   await press('Retry');
   await settleUntil(() => screen.queryByText('Project created'));
-  expect(await screen.findByText('Project created')).toBeOnTheScreen();
+  expect(screen.getByText('Project created')).toBeOnTheScreen();
 });
 
 test('notes, corrections and a deleted assignee are told in words, under the title of their parcel', async () => {
@@ -67,7 +67,6 @@ test('notes, corrections and a deleted assignee are told in words, under the tit
     });
     await pilot.api.deleteAccount({});
   });
-  await screen.findByText('들녘리 214-3 · Record corrected');
   const cardOf = (title) =>
     screen
       .getAllByTestId('history-entry')
@@ -97,6 +96,6 @@ test('new entries still appear after older pages were read', async () => {
 
   await addNote('Note 61');
   await fire('onRefresh');
-  expect(await screen.findByText('Note 61')).toBeOnTheScreen();
+  expect(screen.getByText('Note 61')).toBeOnTheScreen();
   expect(list().data.filter(({ action }) => action === 'note')).toHaveLength(61);
 });

@@ -1,7 +1,7 @@
 import { AcknowledgedWork } from './acknowledged-work';
 import { ChangeStore } from './change-store';
 import { storedDocument } from './document';
-import { linkKind, preferencesKind, projectsKind } from './document-kinds';
+import { linkKind, preferencesKind, projectsKind, receiptsKind } from './document-kinds';
 import { erase, keysUnder } from './key-value';
 import { accountRoot, bundleRoot, sentThroughKey } from './keys';
 import { ParcelCache } from './parcel-cache';
@@ -33,6 +33,7 @@ export function openAccountStorage(room: Room, secrets: SecretStore) {
     acknowledged: new AcknowledgedWork(room),
     link: document(linkKind),
     preferences: document(preferencesKind),
+    receiptsToShow: document(receiptsKind),
     forgetCopies,
     async forgetEverything() {
       await forgetCopies();

@@ -31,6 +31,8 @@ function salvage(id: string, text: string): UnreadableChange {
 export class ChangeStore {
   /** Each change's text as this tab last read or wrote it, by key. */
   private seen = new Map<string, string>();
+  /** The last sequence that was sent while its marker could not be removed. */
+  private sentThrough = 0;
   private readonly changeRoot: string;
   private readonly markerRoot: string;
   private readonly sentThroughKey: string;
@@ -48,7 +50,7 @@ export class ChangeStore {
   async readNews() {
     const { store } = this.room;
     const entries = await readEntries(store, await keysUnder(store, this.changeRoot, this.markerRoot));
-    const sentThrough = await this.readSentThrough();
+    const sentThrough = (this.sentThrough = await this.readSentThrough());
     const keys = new Set(entries.map(([key]) => key));
     const before = this.seen;
     this.seen = new Map(entries.filter(([key]) => key.startsWith(this.changeRoot)));
@@ -73,6 +75,9 @@ export class ChangeStore {
   /** Saves all of the changes or, throwing, none. */
   async add(changes: readonly SavedChange[]) {
     const { store } = this.room;
+    const before = (changes[0]?.sequence ?? Infinity) - 1;
+    // Sequences are used again once their changes are gone.
+    if (this.sentThrough > before) await this.writeSentThrough(before);
     const entries = changes.map(this.entry);
     const withMarkers = [...changes.map((change): Entry => [this.markerKey(change), '1']), ...entries];
     if (await this.room.write(withMarkers, worth.unsentWork)) return this.noteWritten(entries);
@@ -93,7 +98,7 @@ export class ChangeStore {
   async markSent(changes: readonly SavedChange[]) {
     if (await succeeds(erase(this.room.store, changes.map(this.markerKey)))) return;
     const last = Math.max(await this.readSentThrough(), ...changes.map(({ sequence }) => sequence));
-    await succeeds(this.secrets.setItemAsync(this.sentThroughKey, String(last)));
+    await this.writeSentThrough(last);
   }
 
   /** Last first: if this is cut short, no follower is left without its predecessor. */
@@ -119,6 +124,11 @@ export class ChangeStore {
 
   private noteWritten(entries: readonly Entry[]) {
     for (const [key, text] of entries) this.seen.set(key, text);
+  }
+
+  private writeSentThrough(sequence: number) {
+    this.sentThrough = sequence;
+    return succeeds(this.secrets.setItemAsync(this.sentThroughKey, String(sequence)));
   }
 
   private readSentThrough = async () =>

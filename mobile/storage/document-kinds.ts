@@ -17,6 +17,9 @@ export const linkKind = {
 };
 export type LinkMemory = z.infer<typeof linkKind.schema>;
 
+/** Receipts that are still to be shown to the server, each with its project. */
+export const receiptsKind = { name: 'receipts', schema: z.record(z.string(), z.string()) };
+
 const mapViewSchema = z.object({ lat: z.number(), lng: z.number(), zoom: z.number() });
 export type MapView = z.infer<typeof mapViewSchema>;
 

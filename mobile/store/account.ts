@@ -18,6 +18,7 @@ import { readPreferences } from './preferences';
 import { closeProject, readProjects } from './projects';
 import { selectSyncLists } from './queue-lists';
 import { readQueue } from './queue-steps';
+import { readReceiptsToShow } from './restores';
 import { drainQueue } from './sending';
 import { serverMissed } from './slices/link';
 import { cachePushedOut } from './slices/parcels';
@@ -97,6 +98,7 @@ export async function readStored(account: Account) {
     readLink(account),
     readProjects(account),
     listBundles(account),
+    readReceiptsToShow(account),
   ]);
   // Another tab takes applied changes out of the queue once its cache has them, so the caches come first.
   const { parcels } = account.getState();

@@ -7,6 +7,7 @@ import { listBundles } from './acknowledged';
 import type { Account } from './context';
 import { selectParcelView } from './parcels';
 import { nextSequence, queueStep } from './queue-steps';
+import { noteReceipts } from './restores';
 import { selectProject } from './slices/projects';
 
 const keep = (
@@ -17,6 +18,7 @@ const keep = (
   receipt: string | null,
 ) =>
   queueStep(account, async () => {
+    await noteReceipts(account, projectId, receipt ? [receipt] : []);
     const state = account.getState();
     const projectName = selectProject(state, projectId)?.name ?? '';
     const [sequence, outcome] = [nextSequence(state), outcomeOf(stamp, receipt)];

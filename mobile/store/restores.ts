@@ -5,6 +5,8 @@ import { idOf, type SavedChange } from '@/storage/saved-change';
 import { listBundles } from './acknowledged';
 import type { Account, AppState } from './context';
 import { backToWaiting, putChanges, queueStep } from './queue-steps';
+import { selectProject } from './slices/projects';
+import { receiptsDue } from './slices/queue';
 
 const SHOW_RECEIPTS_EVERY_MS = 60 * 60_000;
 
@@ -25,9 +27,39 @@ export function selectLastReceipt(state: AppState, projectId: string) {
   ]);
 }
 
+export async function readReceiptsToShow(account: Account) {
+  const stored = await account.storage.receiptsToShow.readNews();
+  if (stored) account.dispatch(receiptsDue(stored));
+}
+
+async function setReceiptsToShow(account: Account, receipts: Record<string, string>) {
+  account.dispatch(receiptsDue(receipts));
+  await account.storage.receiptsToShow.write(receipts);
+}
+
+/**
+ * Call it before keeping new receipts. They vouch only for the one that their request carried as `shown`, and
+ * an owner's act carries none. Otherwise the lesser of old and new must be shown by itself.
+ */
+export async function noteReceipts(account: Account, projectId: string, receipts: string[], shown?: string) {
+  const state = account.getState();
+  const [held, given] = [selectLastReceipt(state, projectId), lastReceiptOf(receipts)];
+  if (!held || !given || held === shown || held === given) return;
+  await setReceiptsToShow(account, {
+    ...state.queue.receiptsToShow,
+    [held < given ? held : given]: projectId,
+  });
+}
+
 /** Polls do this for the open project. A finished job may never be opened again. */
 export async function showReceipts(account: Account, databaseId: string) {
   const { receiptsShownMs, services } = account;
+  for (const [lastReceipt, projectId] of Object.entries(account.getState().queue.receiptsToShow)) {
+    if (selectProject(account.getState(), projectId))
+      await sendActions(account.api, { projectId, databaseId, lastReceipt }, []);
+    const { [lastReceipt]: _shown, ...rest } = account.getState().queue.receiptsToShow;
+    await setReceiptsToShow(account, rest);
+  }
   for (const { id: projectId } of account.getState().projects.projects) {
     if (Math.abs(services.now() - (receiptsShownMs.get(projectId) ?? 0)) < SHOW_RECEIPTS_EVERY_MS) continue;
     const lastReceipt = selectLastReceipt(account.getState(), projectId);

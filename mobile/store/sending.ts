@@ -1,6 +1,7 @@
 import { Refusal } from '@pestwork/core';
 import { toFailure } from '@/services/failure';
 import { afterFailure, isCircumstance, nextBatch, sendBatch } from '@/services/sync/batches';
+import { isAction } from '@/services/sync/chains';
 import { WRONG_CLOCK_MS } from '@/services/sync/server-clock';
 import { succeeds } from '@/storage/key-value';
 import { idOf, type SavedChange } from '@/storage/saved-change';
@@ -13,7 +14,13 @@ import { pull } from './parcels';
 import { sendSharingOff } from './profile';
 import { strand } from './projects';
 import { queueStep, revise } from './queue-steps';
-import { requeueLostWork, selectHasLostWork, selectLastReceipt, showReceipts } from './restores';
+import {
+  noteReceipts,
+  requeueLostWork,
+  selectHasLostWork,
+  selectLastReceipt,
+  showReceipts,
+} from './restores';
 import { sendingEnded } from './slices/link';
 import { changesPut } from './slices/queue';
 
@@ -64,6 +71,8 @@ async function send(account: Account, batch: readonly SavedChange[], databaseId:
   const lastReceipt = selectLastReceipt(account.getState(), projectId);
   try {
     const outcomes = await sendBatch(account.api, { projectId, databaseId, lastReceipt }, batch);
+    const receipts = [...outcomes.values()].flatMap(({ receipt }) => receipt ?? []);
+    await noteReceipts(account, projectId, receipts, batch.every(isAction) ? lastReceipt : undefined);
     await revise(account, (change) => {
       const outcome = outcomes.get(idOf(change));
       return outcome && { state: outcome.refusal ? 'refused' : 'applied', outcome };

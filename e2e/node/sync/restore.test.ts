@@ -227,3 +227,20 @@ test('a nearly full phone gives back more work than it could unpack at once, and
     0, 5, 1,
   ]);
 });
+
+test('corrections made on a file put back by hand do not hide that it lost a note', async () => {
+  const crew = await openCrew();
+  const { parcels, projectId, logOf } = crew;
+  const lead = await crew.phoneOf(crew.owner);
+  const putBack = await takeBackup(crew, 'by hand');
+  lead.gateway.fail('slowDown', /\/parcels/);
+  await lead.note(parcels[0], 'gate locked');
+  await lead.flush();
+  await putBack();
+  for (const { id, version } of parcels) {
+    const body = { requestId: id, reason: 'Bees', status: 'excluded', parcels: [{ id, version }] };
+    await lead.dispatch(callServer('correctRecord', { projectId, body }));
+  }
+  await lead.flush();
+  expect(await logOf(parcels[0], 'note')).toHaveLength(1);
+});

@@ -9,13 +9,22 @@ interface QueueState {
   unreadable: UnreadableChange[];
   /** Applied changes that have been packed away. */
   bundles: Bundle[];
+  /** Receipts that a greater one hides without vouching for them, each with its project. */
+  receiptsToShow: Record<string, string>;
   /** When each tap that can still be undone will be sent, by the phone's clock. */
   holds: Partial<Record<string, number>>;
   /** How many parcels each tap since the launch has changed. */
   tapSizes: Partial<Record<string, number>>;
 }
 
-const initialState: QueueState = { changes: [], unreadable: [], bundles: [], holds: {}, tapSizes: {} };
+const initialState: QueueState = {
+  changes: [],
+  unreadable: [],
+  bundles: [],
+  receiptsToShow: {},
+  holds: {},
+  tapSizes: {},
+};
 
 /** Works on the plain array: drafting or freezing thousands of changes would be felt in a tap. */
 function replaceChanges(
@@ -44,6 +53,9 @@ export const queueSlice = createSlice({
     bundlesListed(state, { payload }: PayloadAction<Bundle[]>) {
       state.bundles = payload;
     },
+    receiptsDue(state, { payload }: PayloadAction<Record<string, string>>) {
+      state.receiptsToShow = payload;
+    },
     tapCounted(state, { payload }: PayloadAction<{ tapId: string; size: number }>) {
       state.tapSizes[payload.tapId] = payload.size;
     },
@@ -58,6 +70,14 @@ export const queueSlice = createSlice({
   selectors: { selectChanges: (state) => state.changes },
 });
 
-export const { changesPut, changesRemoved, damageFound, bundlesListed, tapCounted, holdStarted, holdEnded } =
-  queueSlice.actions;
+export const {
+  changesPut,
+  changesRemoved,
+  damageFound,
+  bundlesListed,
+  receiptsDue,
+  tapCounted,
+  holdStarted,
+  holdEnded,
+} = queueSlice.actions;
 export const { selectChanges } = queueSlice.selectors;

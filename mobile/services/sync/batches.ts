@@ -78,10 +78,10 @@ async function repeatAct(api: ApiClient, projectId: string, act: OwnerAct, recei
   }
 }
 
-/** These say nothing about what was sent. */
-const circumstances: RefusalCode[] = ['not_signed_in', 'not_member', 'too_many_tries', 'storage_unavailable'];
+/** These, and any request to wait, say nothing about what was sent. */
+const circumstances: RefusalCode[] = ['not_signed_in', 'not_member', 'storage_unavailable'];
 export const isCircumstance = (error: unknown) =>
-  error instanceof Refusal && circumstances.includes(error.code);
+  error instanceof Refusal && (error.status === 429 || circumstances.includes(error.code));
 
 export async function sendBatch(api: ApiClient, to: Destination, batch: readonly SavedChange[]) {
   const [first] = batch;

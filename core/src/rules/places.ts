@@ -13,20 +13,21 @@ export interface Addressed {
 
 const NOWHERE: Place = { district: null, village: null, lot: null };
 
-const LOT = String.raw`(산 ?)?(\d{1,4})(?:(?: ?[-의] ?|번지 ?(?=\d+호))(\d{1,4}))?(?![\d리동가로길]|번길)`;
+const LOT = String.raw`(산 ?)?(\d{1,4})(?:(?:(?:번지)? ?[-의] ?|번지 ?(?=\d+호))(\d{1,4})(?!\d)|(?![\d리동가로길]|번길))(?: ?(?:번지|호)(?![가-힣]))?`;
 const VILLAGE = String.raw`[가-힣]+(?:\d{0,2}[리동]|\d{1,2}가)|[A-Za-z]+-(?:ri|dong)`;
 
 const VILLAGE_AND_LOT = new RegExp(String.raw`(?:^|[ ,(])(${VILLAGE})(?: ?\([^)]*\))?,? ?${LOT}`);
-const VILLAGE_ALONE = new RegExp(String.raw`(?:^|[ ,(])(${VILLAGE})(?=$|[ ,()])`);
+// Before a 읍 or 면, a name such as 안동 is a county's.
+const VILLAGE_ALONE = new RegExp(String.raw`(?:^|[ ,(])(${VILLAGE})(?=$|[ ,()])(?! \S+[읍면](?: |$))`);
 // A number after a road's name is a building, so a lone lot follows a 읍, a 면 or nothing.
-const LOT_ALONE = new RegExp(String.raw`^(.*[읍면] )?${LOT}(?:번지)?$`);
+const LOT_ALONE = new RegExp(String.raw`^(.*[읍면] )?${LOT}$`);
 const RUN_ON_TOWN = /^(.{2,}[읍면])(.{2,})$/;
 
 /** One spelling for what looks alike: composed Hangul, plain digits and hyphens, single spaces. */
 export const plainText = (text: string) =>
   text
     .normalize('NFKC')
-    .replace(/[‐-―−]/g, '-')
+    .replace(/[‐-―−\u1173]/g, '-')
     .replace(/\s+/g, ' ')
     .trim();
 
@@ -50,6 +51,12 @@ export function readPlace(address: string | null | undefined): Place {
     village,
     lot: lot.length > 0 ? writeLot(lot) : null,
   };
+}
+
+/** What a text says after its village and lot. */
+export function textAfterLot(text: string) {
+  const named = VILLAGE_AND_LOT.exec(text);
+  return named ? text.slice(named.index + named[0].length).trim() : '';
 }
 
 const knownPlaces = new WeakMap<Addressed, Place>();

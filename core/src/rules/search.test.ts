@@ -89,3 +89,12 @@ test.each([
 ])('the numbers in %j can each be dialled', (written, numbers) => {
   expect(phoneNumbers(written)).toEqual(numbers);
 });
+
+test('words after the lot narrow the search too', () => {
+  const twins = [
+    { code: 'a', address: '새들면 신리 12-1', grower: '김철수', growerPhone: null },
+    { code: 'b', address: '솔뫼면 신리 12-1', grower: '이영희', growerPhone: null },
+  ];
+  const found = (text) => searchParcels(twins, text).found;
+  expect([found('신리 12-1번지 김철수'), found('신리 12-1 솔뫼면')]).toEqual([[twins[0]], [twins[1]]]);
+});

@@ -1,5 +1,5 @@
 import { phoneDigits } from './groupings';
-import { readPlace } from './places';
+import { readPlace, textAfterLot } from './places';
 import {
   fold,
   PHONE_END,
@@ -71,7 +71,12 @@ function readTerms(text: string, index: SearchIndex): Readings[] {
   // A grower's name can end as a village's does.
   if (!village || !lot || !index.villages.some(([name]) => name.includes(village))) return wordsOf(text);
   const thatLot = among(index.lots, (each) => each === lot);
-  return [...wordsOf(district), readingsOf(village), [[thatLot], ...resembling(lot, index)]];
+  return [
+    ...wordsOf(district),
+    readingsOf(village),
+    [[thatLot], ...resembling(lot, index)],
+    ...wordsOf(textAfterLot(text) || null),
+  ];
 }
 
 /**

@@ -8,9 +8,15 @@ export interface Village<T> {
 }
 
 // Provinces and large cities are left out, because each has several spellings.
+const PROVINCE =
+  /^(경기|강원|[충전경][북남]|제주|서울|부산|대구|인천|광주|대전|울산|세종)$|..도$|(광역|특별|자치)시$/;
+const UNIT = /[시군구읍면]$|^[가-힣]{2,3}$/;
+
 const unitsOf = (district: string | null) =>
-  district?.split(' ').filter((word) => /[시군구읍면]$/.test(word) && !/(광역|특별|자치)시$/.test(word)) ??
-  [];
+  district?.split(' ').filter((word) => UNIT.test(word) && !PROVINCE.test(word)) ?? [];
+
+/** Lists often write 새들면 as 새들. */
+const isSameUnit = (a: string, b: string) => a === b || a.slice(0, -1) === b || a === b.slice(0, -1);
 
 /** Tells apart the villages of one name. A shorter address joins a longer one when only one fits it. */
 function namesakes<T extends Addressed>(name: string, parcels: T[]): Village<T>[] {
@@ -20,7 +26,9 @@ function namesakes<T extends Addressed>(name: string, parcels: T[]): Village<T>[
 
   const found: typeof spellings = [];
   for (const spelling of spellings) {
-    const fitting = found.filter(({ units }) => spelling.units.every((unit) => units.includes(unit)));
+    const fitting = found.filter(({ units }) =>
+      spelling.units.every((unit) => units.some((other) => isSameUnit(unit, other))),
+    );
     const same =
       fitting.length === 1 ? fitting[0] : fitting.find(({ units }) => units.length === spelling.units.length);
     if (same) same.parcels = same.parcels.concat(spelling.parcels);

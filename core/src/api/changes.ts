@@ -14,6 +14,7 @@ import {
   requiredText,
   serverStampSchema,
 } from './fields';
+import { parcelTextLimits } from './parcel-details';
 import { parcelReply, parcelSchema } from './parcels';
 
 const tapFields = z.object({
@@ -42,6 +43,7 @@ const noteFields = tapFields.extend({ note: requiredText(limits.note) });
 const batchFields = {
   parcelId: idField,
   parcelCode: optionalText(limits.parcelCode).describe('Names the parcel if a restore has lost its id'),
+  parcelAddress: optionalText(parcelTextLimits.address).describe('Keeps that code from naming another paddy'),
   receipt: receiptField.optional().describe('After a restore, brings back the answer that it came with'),
 };
 

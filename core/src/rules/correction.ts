@@ -43,10 +43,6 @@ export const correctionEntry = (before: Parcel, after: Parcel, reason: string | 
   clientTime: now,
 });
 
-/** A request to reset one pilot's completion is void once the record names another. */
-export const changesPilot = (before: Parcel, after: Parcel) =>
-  before.status === 'completed' && after.completedBy !== before.completedBy;
-
 /** Refuses a completion that cannot have happened. `crewIds` are the present and past members. */
 export function requirePossible(
   { status, completedBy, completedAt }: TrueRecord,
@@ -62,14 +58,12 @@ export function requirePossible(
 export function parcelsAsSeen<Row extends Pick<Parcel, 'id' | 'code' | 'version'>>(
   seen: Correction['parcels'],
   parcels: ReadonlyMap<string, Row>,
-  hasMoved?: (parcel: Row, at: number) => boolean | undefined,
 ) {
   const moved: Row[] = [];
-  const listed = [...groupBy(seen, ({ id }) => id)].map(([id, sightings], at) => {
+  const listed = [...groupBy(seen, ({ id }) => id)].map(([id, sightings]) => {
     const parcel = parcels.get(id);
     if (!parcel) throw parcelNotInProject();
-    if (hasMoved?.(parcel, at) ?? sightings.some(({ version }) => version !== parcel.version))
-      moved.push(parcel);
+    if (sightings.some(({ version }) => version !== parcel.version)) moved.push(parcel);
     return parcel;
   });
   if (moved.length === 0) return listed;

@@ -132,6 +132,9 @@ function NextRoundForm({ project, view, parcelIds, title }: Props) {
           />
         </FieldFrame>
       )}
+      {scope.value === 'unfinished' && taken.some(({ reportedAt }) => reportedAt) && (
+        <Notice kind="warning" message={t('nextRound.undecided')} />
+      )}
       {hasUnsent && <Notice kind="warning" message={t('nextRound.unsent')} />}
       <View>
         <CheckRow label={t('nextRound.withTeam')} checked={team.value} onChange={team.onChange} />

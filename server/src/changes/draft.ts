@@ -103,14 +103,15 @@ export class Draft {
     { filed, superseded = [] }: ActionVerdict<Waiting>,
   ) {
     const { projectId } = context;
-    const { parcelId } = entry;
+    const { parcelId, version } = entry;
     const { latestChanges, lastNumbers, waiting } = this.record;
     const row = nextEntryRow(lastNumbers, context, { ...entry, timeAdjusted: entry.timeAdjusted ? 1 : 0 });
     this.entries.push(row);
     this.superseded.push(...superseded);
-    if (filed) this.decisions.push({ projectId, entryNumber: row.number, parcelId, actionId, ...filed });
+    if (filed)
+      this.decisions.push({ projectId, entryNumber: row.number, parcelId, actionId, version, ...filed });
     const left = waiting.get(parcelId)?.filter((each) => !superseded.includes(each)) ?? [];
-    waiting.set(parcelId, filed?.state === 'waiting' ? [...left, { ...row, parcelId }] : left);
+    waiting.set(parcelId, filed?.state === 'waiting' ? [...left, { ...row, parcelId, version }] : left);
 
     const write = this.writes.get(projectId) ?? markWrite(projectId, (latestChanges.get(projectId) ?? 0) + 1);
     this.writes.set(projectId, write);

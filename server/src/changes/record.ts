@@ -1,4 +1,4 @@
-import { predecessorIdOf, type Parcel, type QueuedAction, type Role } from '@pestwork/core';
+import { parcelTitle, predecessorIdOf, type Parcel, type QueuedAction, type Role } from '@pestwork/core';
 import type { ProjectContext } from '../access/context';
 import { together } from '../database/bulk';
 import type { Sql } from '../database/sql';
@@ -20,6 +20,12 @@ export interface Target {
   parcelId: string | null;
   removedCode: string | null;
 }
+
+/** After a restore, a lost parcel's code may have been given to another paddy. */
+const isOtherPaddy = ({ parcelId, parcelAddress }: QueuedAction, found: Parcel) =>
+  found.id !== parcelId &&
+  !!(parcelAddress && found.address) &&
+  parcelTitle({ ...found, address: parcelAddress }) !== parcelTitle(found);
 
 /**
  * Takes the locks and reads all that these submissions are decided on. A submission has no targets if its
@@ -56,9 +62,11 @@ export async function lockAndRead(tx: Sql, submissions: readonly Submission[], s
       targets.delete(submission);
       continue;
     }
-    targets
-      .get(submission)
-      ?.push({ context: submission.context, action, role, parcelId: row.id, removedCode });
+    // It then goes by its address, so that accepting it cannot find that paddy either.
+    const target = isOtherPaddy(action, row as Parcel)
+      ? { parcelId: null, removedCode: action.parcelAddress ?? null }
+      : { parcelId: row.id, removedCode };
+    targets.get(submission)?.push({ context: submission.context, action, role, ...target });
     lastNumbers.set(projectId, lastEntry);
     if (row.id) parcels.set(row.id, { parcel: row as Parcel, trail: trail ?? '' });
     if (hasWaiting) waitingIds.push(row.id ?? action.parcelId);

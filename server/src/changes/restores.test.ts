@@ -202,6 +202,19 @@ describe.each(databaseKinds)('a restored database on %s', (kind) => {
     expect(await waiting()).toMatchObject([{ parcelCode: second.code, userId: pilot.id }]);
   });
 
+  it("keeps a lost parcel's work off another paddy that has taken its code", async () => {
+    const { owner, pilot, projectId, mark, current, decide } = await setUp(0);
+    const putBack = await backUpAndWait();
+    const [lost] = await server.addParcels(owner, projectId, [{ code: '101', address: '신리 1' }]);
+    const { bringBack } = await mark(pilot, lost, 'completed', { parcelAddress: lost.address });
+    await putBack();
+    const [other] = await server.addParcels(owner, projectId, [{ code: '101', address: '대창리 99' }]);
+
+    expect((await bringBack()).refusal).toBe('not_found');
+    expect((await decide('accept')).missingCodes).toEqual(['신리 1']);
+    expect((await current(other)).status).toBe('pending');
+  });
+
   it('honours a receipt only for its own action and author', async () => {
     const { owner, pilot, mate, parcel, assign, mark, tap } = await setUp();
     await assign(owner, parcel);

@@ -45,6 +45,48 @@ describe.each(databaseKinds)('what the queue puts before the owner on %s', (kind
     expect(await waiting()).toMatchObject([{ userId: mate.id }]);
   });
 
+  it('voids a reset request, waiting or dismissed, once the record has moved on', async () => {
+    const {
+      owner,
+      pilot,
+      mate,
+      projectId,
+      parcels,
+      batch,
+      move,
+      correct,
+      correction,
+      current,
+      waiting,
+      askReset,
+    } = await setUp(3);
+    const wrong = [
+      await move(pilot, parcels[0], 'excluded', { reason: 'Slip' }),
+      await move(pilot, parcels[1], 'in_progress'),
+      await move(pilot, parcels[2], 'completed'),
+    ];
+    await batch(
+      pilot,
+      wrong.map((parcel) => askReset(parcel)),
+    );
+    const entryIds = [(await waiting()).find(({ parcelId }) => parcelId === parcels[2].id).id];
+    const rule = (decision) => owner.call('decide', { projectId, body: { decision, entryIds } });
+    await rule('dismiss');
+
+    await correct(correction([wrong[0]], { status: 'excluded', reason: 'Beehives' }));
+    await move(mate, wrong[1], 'interrupted', { reason: 'North half done' });
+    await move(mate, await move(owner, wrong[2], 'pending'), 'completed');
+    await rule('reopen');
+
+    expect(await waiting()).toEqual([]);
+    await rule('accept');
+    expect(await Promise.all(parcels.map((parcel) => current(parcel)))).toMatchObject([
+      { statusReason: 'Beehives' },
+      { statusReason: 'North half done' },
+      { completedBy: mate.id },
+    ]);
+  });
+
   it('asks nothing when the parcel already counts for that pilot, also within one batch', async () => {
     const { pilot, parcel, change, batch, current, waiting, log } = await setUp();
     const stale = () => change(parcel, 'completed', { version: 7 });
@@ -93,9 +135,9 @@ describe.each(databaseKinds)('what the queue puts before the owner on %s', (kind
     const { pilot, mate, parcel, askReset, batch, move, waiting } = await setUp();
     const started = await move(pilot, parcel, 'in_progress');
     await batch(pilot, [askReset(started)]);
-    const interrupted = await move(pilot, started, 'interrupted');
     expect(await waiting()).toHaveLength(1);
 
+    const interrupted = await move(pilot, started, 'interrupted');
     await move(mate, interrupted, 'completed');
     expect(await batch(pilot, [askReset(interrupted)])).toMatchObject([{ refusal: 'stale_version' }]);
     expect(await waiting()).toEqual([]);

@@ -1,4 +1,4 @@
-import { changesPilot, type HistoryEntry, type Parcel } from '@pestwork/core';
+import type { HistoryEntry, Parcel } from '@pestwork/core';
 import { reviewDecisions } from '../ledger/decisions';
 import { logActions, type NewEntry } from '../ledger/log';
 import type { ProjectWrite } from '../ledger/project-write';
@@ -7,7 +7,6 @@ import { placeBeside, trailAfter } from '../ledger/trail';
 import { saveWork, type WorkStep } from '../ledger/work';
 import { claimStorage, recordBytes } from '../limits/quota';
 import type { TrailedParcel } from '../parcels/rows';
-import { voidResetRequests } from './queries';
 
 type Entry = Omit<NewEntry, 'timeAdjusted'> & Partial<Pick<HistoryEntry, 'timeAdjusted'>>;
 
@@ -15,7 +14,6 @@ type Entry = Omit<NewEntry, 'timeAdjusted'> & Partial<Pick<HistoryEntry, 'timeAd
 export class Amendments {
   private readonly work = new Map<string, WorkStep>();
   private readonly entries: NewEntry[] = [];
-  private readonly withNewPilot: string[] = [];
 
   /** The parcel as the amendments so far have left it. */
   parcelOf(row: TrailedParcel): Parcel {
@@ -40,7 +38,6 @@ export class Amendments {
 
     const after = lost ? { ...amended, version: step.version } : amended;
     this.work.set(row.id, { before, after, trail: step.trail });
-    if (changesPilot(parcel, after)) this.withNewPilot.push(row.id);
     return step;
   }
 
@@ -52,7 +49,6 @@ export class Amendments {
     await claimStorage(write, recordBytes(this.entries.length));
     await saveWork(write, [...this.work.values()]);
     await logActions(write, this.entries);
-    await voidResetRequests(write, this.withNewPilot);
     await reviewDecisions(
       write,
       this.entries.flatMap(({ parcelId }) => parcelId ?? []),

@@ -2,6 +2,7 @@ import {
   afterCorrection,
   contentOfCorrection,
   correctionEntry,
+  parcelNotInProject,
   parcelsAsSeen,
   pick,
   Refusal,
@@ -35,33 +36,34 @@ async function findListed(write: ProjectWrite, { parcels }: Correction, lost: De
   return rows;
 }
 
-/** A correction that a restore `lost` is not judged by versions again: only newer work can stand in its way. */
+/** A correction that a restore `lost` is not judged by versions again: it comes back on each parcel that it can. */
 async function carryOut(write: ProjectWrite, correction: Correction, lost: Deed | undefined) {
   const answeredAt = lost?.answeredAt ?? write.now;
   const crewIds = await selectCrewIds(write);
-  requirePossible(correction, crewIds, answeredAt);
+  const listed = await findListed(write, correction, lost);
+  if (!lost) requirePossible(correction, crewIds, answeredAt);
+  const ids = new Set(correction.parcels.map(({ id }) => id));
+  const rows = lost ? [...ids].map((id) => listed.get(id)) : parcelsAsSeen(correction.parcels, listed);
 
   const amendments = new Amendments();
-  const rows = parcelsAsSeen(correction.parcels, await findListed(write, correction, lost), (row, at) => {
-    const step = lost?.steps[at];
-    return step && amendments.hasGoneElsewhere(row, step);
-  });
-
   const deed: Required<Deed> = { answeredAt, steps: [], completions: [] };
   for (const [at, row] of rows.entries()) {
+    const lostStep = lost?.steps[at];
+    if (!row || (lostStep && amendments.hasGoneElsewhere(row, lostStep))) continue;
     const before = amendments.parcelOf(row);
     const corrected = afterCorrection(before, correction, write.userId, answeredAt);
     const after = Object.assign(corrected, lost?.completions?.[at]);
     // The pilot of a lost completion may have deleted their account since.
     if (!crewIds.includes(after.completedBy ?? '')) after.completedBy = null;
     const entry = correctionEntry(before, after, correction.reason, answeredAt);
-    const step = amendments.amend(row, after, entry, lost?.steps[at]);
+    const step = amendments.amend(row, after, entry, lostStep);
     const completes = after.status === 'completed';
     deed.steps.push(step);
     deed.completions.push(completes ? pick(after, ['completedBy', 'completedAt', 'aircraftId']) : null);
   }
+  if (deed.steps.length === 0) throw listed.size > 0 ? new Refusal('stale_version') : parcelNotInProject();
   await amendments.save(write);
-  return deed;
+  return { deed: lost ?? deed, count: deed.steps.length };
 }
 
 export function correctRecord(context: ProjectContext, correction: Correction) {
@@ -70,9 +72,13 @@ export function correctRecord(context: ProjectContext, correction: Correction) {
   const request = `${requestId} ${contentHash}`;
 
   async function correctOnce(write: ProjectWrite) {
-    const deed = await carryOut(write, correction, readReceipt(context, request, correction.receipt));
+    const { deed, count } = await carryOut(
+      write,
+      correction,
+      readReceipt(context, request, correction.receipt),
+    );
     const receipt = await writeReceipt(context, write, request, deed);
-    const done = { requestId, contentHash, count: deed.steps.length, doneAt: deed.answeredAt, receipt };
+    const done = { requestId, contentHash, count, doneAt: deed.answeredAt, receipt };
     await insertRequest(write, done);
     return done;
   }

@@ -1,4 +1,3 @@
-import { among } from '../database/bulk';
 import type { Tables } from '../database/tables';
 import type { ProjectWrite } from '../ledger/project-write';
 
@@ -17,14 +16,4 @@ export const insertRequest = (
   tx
     .insertInto('requests')
     .values({ ...request, projectId })
-    .execute();
-
-export const voidResetRequests = ({ tx, projectId }: ProjectWrite, parcelIds: string[]) =>
-  tx
-    .updateTable('decisions')
-    .set({ state: 'superseded' })
-    .where('projectId', '=', projectId)
-    .where('state', '=', 'waiting')
-    .where('kind', '=', 'reset_request')
-    .where(among(tx, 'parcelId', parcelIds))
     .execute();

@@ -124,6 +124,18 @@ describe.each(databaseKinds)('corrections and decisions after a restore on %s', 
     expect((await figures()).toDecide).toBe(1);
   });
 
+  it('brings a correction back on the parcels that are there, also when its pilot has no account left', async () => {
+    const { owner, mate, projectId, parcel, amend, correct, current } = await setUp(1);
+    const putBack = await backUp(server);
+    const added = await server.addParcels(owner, projectId, [{ code: 'NEW' }]);
+    const lost = await amend([...added, parcel], { status: 'completed', completedBy: mate.id });
+    await putBack();
+    await mate.call('deleteAccount', {});
+
+    expect((await correct(lost)).corrected).toBe(1);
+    expect(await current(parcel)).toMatchObject({ status: 'completed', completedBy: null });
+  });
+
   it('finds a lost parcel by its code once it is added again', async () => {
     const { owner, pilot, projectId, change, correct, decide, tap, amend, comeBack } = await setUp(0);
     const add = () => server.addParcels(owner, projectId, [{ code: 'A' }, { code: 'B' }]);

@@ -30,16 +30,16 @@ export async function findCases({ tx, projectId }: ProjectWrite, by: keyof typeo
     .innerJoin('decisions', (join) =>
       join.onRef('decisions.projectId', '=', 'entry.projectId').onRef('entryNumber', '=', 'entry.number'),
     )
-    .select(['actionId', 'state'])
+    .select(['actionId', 'state', 'decisions.version'])
     .where((eb) => eb.or(caseKeys[by].map((column) => among(tx, column, ids))))
     .clearOrderBy()
     .orderBy('entryNumber')
     .execute();
-  return rows.map(({ actionId, state, ...row }) => ({
+  return rows.map(({ actionId, state, version, ...row }) => ({
     number: row.number,
     actionId: actionId ?? row.id,
     state,
-    entry: toHistoryEntry(row),
+    entry: { ...toHistoryEntry(row), version },
   }));
 }
 

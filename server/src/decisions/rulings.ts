@@ -1,4 +1,4 @@
-import { groupBy, type Ruling, type Verdict } from '@pestwork/core';
+import { groupBy, Refusal, type Ruling, type Verdict } from '@pestwork/core';
 import type { ProjectContext } from '../access/context';
 import { digest } from '../access/secrets';
 import { findRequest, insertRequest } from '../corrections/queries';
@@ -86,5 +86,8 @@ export async function passHeldVerdicts(context: ProjectContext) {
       await settleAgain(write, verdict, steps, decidedAt);
     }
     await deleteHeld(write, due);
+  }).catch((error: unknown) => {
+    // They stay held. The owner's full account must not fail the batch of a pilot, which has been applied.
+    if (!(error instanceof Refusal)) throw error;
   });
 }

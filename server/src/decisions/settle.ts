@@ -32,6 +32,7 @@ export async function settle(write: ProjectWrite, verdict: Verdict, cases: Heard
   /** Gives nothing if the case has to wait on. */
   async function accept({ entry, lost }: Heard) {
     const [id, code] = [entry.parcelId ?? '', entry.parcelCode ?? ''];
+    if (entry.action === 'reset_request' && !rows.has(id)) return NO_STEP;
     const row = rows.get(id) ?? (await bringBackParcel(write, id, code));
     if (!row) return void missingCodes.add(code);
     rows.set(id, row);

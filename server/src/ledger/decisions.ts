@@ -21,7 +21,7 @@ const selectWaiting = (db: Sql, parcelIds: readonly string[]) =>
       'number',
       'action',
       'userId',
-      'fromStatus',
+      'version',
       'clientTime',
     ])
     .where(among(db, 'decisions.parcelId', parcelIds))
@@ -53,7 +53,7 @@ export async function reviewDecisions(
   const waiting = await selectWaitingEntries(tx, parcelIds);
   const parcels = await tx
     .selectFrom('parcels')
-    .select(['id', 'projectId', 'status', 'completedBy', 'reportedBy', 'reportedAt'])
+    .select(['id', 'projectId', 'status', 'completedBy', 'version', 'reportedBy', 'reportedAt'])
     .where(among(tx, 'id', parcelIds))
     .where((eb) => eb.or([eb('reportedAt', 'is not', null), among(tx, 'id', [...waiting.keys()])]))
     .execute();

@@ -1,3 +1,4 @@
+import { Refusal } from '@pestwork/core';
 import type { Insertable, Updateable } from 'kysely';
 import type { Sql } from '../database/sql';
 import type { Tables } from '../database/tables';
@@ -43,7 +44,11 @@ export const selectTally = (db: Sql, { projectId }: { projectId: string }) =>
     .execute();
 
 export const findProject = (db: Sql, projectId: string) =>
-  db.selectFrom('projects').selectAll().where('id', '=', projectId).executeTakeFirstOrThrow();
+  db
+    .selectFrom('projects')
+    .selectAll()
+    .where('id', '=', projectId)
+    .executeTakeFirstOrThrow(() => new Refusal('not_member'));
 
 export async function findRequestedProject(db: Sql, ownerId: string, requestId?: string) {
   if (!requestId) return undefined;

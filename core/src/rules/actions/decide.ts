@@ -92,6 +92,7 @@ export function decideAction<Waiting extends WaitingEntry>(
     parcelId: parcel?.id ?? parcelId,
     parcelCode,
     fromStatus: parcel && (lost?.fromStatus ?? parcel.status),
+    version: parcel?.version ?? null,
     clientTime: workTime,
     timeAdjusted,
     ...positionOf(action, facts),

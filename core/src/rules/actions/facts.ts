@@ -47,7 +47,7 @@ export interface ActionFacts<Waiting extends WaitingEntry> {
 
 export type ActionEntry = EntryDetails &
   WaitingEntry &
-  Pick<HistoryEntry, 'parcelCode' | 'lat' | 'lng' | 'timeAdjusted'> & { parcelId: string };
+  Pick<HistoryEntry, 'parcelCode' | 'fromStatus' | 'lat' | 'lng' | 'timeAdjusted'> & { parcelId: string };
 
 /** The outcome to send, and what to write before sending it. */
 export interface ActionVerdict<Waiting> {

@@ -1,6 +1,5 @@
 import type { HistoryEntry } from '../../api/history';
 import type { Parcel } from '../../api/parcels';
-import { isUnfinished } from '../transitions';
 
 export const decisionKinds = ['refused_completion', 'reset_request'] as const;
 export type DecisionKind = (typeof decisionKinds)[number];
@@ -10,15 +9,19 @@ export const decisionStates = ['waiting', 'accepted', 'dismissed', 'superseded']
 export type DecisionState = (typeof decisionStates)[number];
 
 /** The log entry of a refused completion or a request for a reset, while it waits for the owner. */
-export type WaitingEntry = Pick<HistoryEntry, 'action' | 'userId' | 'fromStatus' | 'clientTime'>;
+export type WaitingEntry = Pick<HistoryEntry, 'action' | 'userId' | 'clientTime'> & {
+  /** The parcel's version at the time, where that is known. */
+  version: number | null;
+};
 
 /**
- * Whether nothing is left to decide: the record already says what the pilot reported or asked for, or the
- * parcel has been finished since the mistake, and a reset would wipe true work.
+ * Whether nothing is left to decide: the record already says what the pilot reported or asked for, or it has
+ * moved on since the mistake, and a reset would wipe true work or a warning.
  */
-export function isMoot(entry: WaitingEntry, { status, completedBy }: Pick<Parcel, 'status' | 'completedBy'>) {
+export function isMoot(entry: WaitingEntry, parcel: Pick<Parcel, 'status' | 'completedBy' | 'version'>) {
+  const { status, completedBy, version } = parcel;
   if (entry.action === 'refused_completion') return status === 'completed' && completedBy === entry.userId;
-  return status === 'pending' || (!isUnfinished(status) && status !== entry.fromStatus);
+  return status === 'pending' || version !== entry.version;
 }
 
 type Reported = Pick<Parcel, 'reportedBy' | 'reportedAt'>;

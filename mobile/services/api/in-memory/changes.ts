@@ -32,8 +32,11 @@ function applyAction(scope: InProject, action: QueuedAction) {
 
   if (answer) records.outcomes.set(actionId, answer);
   if (parcel) saveParcel(project, parcel);
-  const logged = entry && writeLog(scope, entry.action, entry);
-  if (logged && filed) project.decisions.push({ entry: logged, actionId, state: filed.state });
+  if (entry) {
+    const { version, ...details } = entry;
+    const logged = writeLog(scope, entry.action, details);
+    if (filed) project.decisions.push({ entry: { ...logged, version }, actionId, state: filed.state });
+  }
   for (const decision of waiting) if (superseded?.includes(decision.entry)) decision.state = 'superseded';
   return outcome;
 }

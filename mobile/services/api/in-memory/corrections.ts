@@ -1,6 +1,5 @@
 import {
   afterCorrection,
-  changesPilot,
   contentOfCorrection,
   correctionEntry,
   isMoot,
@@ -14,10 +13,9 @@ import {
 import { saveParcel, waitingOn, writeLog, type Handlers, type ProjectRecord } from './records';
 
 /** Saves what the owner made of a parcel, and closes whatever that leaves nothing to decide on. */
-export function saveAmended(project: ProjectRecord, before: Parcel, after: Parcel) {
+export function saveAmended(project: ProjectRecord, after: Parcel) {
   for (const decision of waitingOn(project, after.id)) {
-    const isVoid = decision.entry.action === 'reset_request' && changesPilot(before, after);
-    if (isVoid || isMoot(decision.entry, after)) decision.state = 'superseded';
+    if (isMoot(decision.entry, after)) decision.state = 'superseded';
   }
   const stillWaiting = waitingOn(project, after.id).map(({ entry }) => entry);
   saveParcel(project, withReport(after, stillWaiting));
@@ -33,7 +31,7 @@ export const correctionHandlers: Pick<Handlers, keyof typeof correctionEndpoints
       const parcels = parcelsAsSeen(body.parcels, project.parcels);
       for (const before of parcels) {
         const after = afterCorrection(before, body, user.id, now);
-        saveAmended(project, before, after);
+        saveAmended(project, after);
         writeLog(scope, 'correction', correctionEntry(before, after, body.reason, now));
       }
       done = { content, corrected: parcels.length, correctedAt: now };

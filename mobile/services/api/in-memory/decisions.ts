@@ -8,7 +8,6 @@ import {
   verdictMoves,
   type decisionEndpoints,
   type DecisionState,
-  type HistoryEntry,
   type Verdict,
 } from '@pestwork/core';
 import { saveAmended } from './corrections';
@@ -21,17 +20,10 @@ const listed = ({ records, project }: InProject, state: DecisionState, most: num
     .filter((decision) => decision.state === state)
     .slice(-most)
     .reverse()
-    .map(({ entry }) => withNames(records, entry));
+    .map(({ entry: { version, ...entry } }) => withNames(records, entry));
 
 const withEntryIds = ({ project }: InProject, entryIds: string[]) =>
   project.decisions.filter(({ entry }) => entryIds.includes(entry.id));
-
-function parcelOf(scope: InProject, verdict: Verdict, entry: HistoryEntry) {
-  const [id, code] = [entry.parcelId ?? '', entry.parcelCode ?? ''];
-  return (
-    scope.project.parcels.get(id) ?? (verdict === 'accept' ? bringBackParcel(scope, id, code) : undefined)
-  );
-}
 
 function decide(scope: InProject, verdict: Verdict, decisions: ProjectRecord['decisions']) {
   const { records, project, user } = scope;
@@ -41,9 +33,11 @@ function decide(scope: InProject, verdict: Verdict, decisions: ProjectRecord['de
 
   for (const decision of inOrderOfDeciding(decisions.filter(({ state }) => state === from))) {
     const { entry, actionId } = decision;
-    const parcel = parcelOf(scope, verdict, entry);
-    if (verdict === 'accept' && !parcel) {
-      missingCodes.push(entry.parcelCode ?? '');
+    const [id, code] = [entry.parcelId ?? '', entry.parcelCode ?? ''];
+    const needsParcel = verdict === 'accept' && entry.action === 'refused_completion';
+    const parcel = project.parcels.get(id) ?? (needsParcel ? bringBackParcel(scope, id, code) : undefined);
+    if (needsParcel && !parcel) {
+      missingCodes.push(code);
       continue;
     }
     decision.state = to;
@@ -51,7 +45,7 @@ function decide(scope: InProject, verdict: Verdict, decisions: ProjectRecord['de
     if (parcel) {
       const made = verdict === 'accept' && !isMoot(entry, parcel) && acceptance(entry, parcel, user.id, now);
       if (made) writeLog(scope, made.entry.action, made.entry);
-      saveAmended(project, parcel, made ? made.after : parcel);
+      saveAmended(project, made ? made.after : parcel);
     }
     const logged = verdictEntry(verdict, entry, parcel, now);
     writeLog(scope, logged.action, logged);

@@ -18,6 +18,7 @@ import {
   type QueryOf,
   type ReplyOf,
   type User,
+  type WaitingEntry,
 } from '@pestwork/core';
 
 export type ProjectFields = Omit<Project, 'role' | 'toDecide' | keyof ProjectFigures>;
@@ -39,7 +40,7 @@ export interface ProjectRecord {
   writtenAt: Map<string, number>;
   log: HistoryEntry[];
   /** Refused completions and requests for a reset, oldest first. */
-  decisions: { entry: HistoryEntry; actionId: string; state: DecisionState }[];
+  decisions: { entry: HistoryEntry & WaitingEntry; actionId: string; state: DecisionState }[];
   /** By request id. */
   corrections: Map<string, { content: string; corrected: number; correctedAt: string }>;
   invitations: Map<string, Invitation>;

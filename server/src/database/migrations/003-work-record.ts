@@ -18,7 +18,7 @@ const statements = (clustered: string) => [
 
   `create table decisions (
     ${projectKey}, "entryNumber" integer not null, kind text not null, "parcelId" text not null,
-    "actionId" text, state text not null,
+    "actionId" text, version integer, state text not null,
     primary key ("projectId", "entryNumber")
   ) ${clustered}`,
   `create index decisions_by_state on decisions ("projectId", state)`,
@@ -32,6 +32,8 @@ const statements = (clustered: string) => [
     where later."projectId" = entry."projectId" and later."parcelId" = entry."parcelId"
       and later.number > entry.number and later."userId" = entry."userId"
       and later.action = 'status_change' and later."toStatus" = 'completed'
+  ) or exists (
+    select 1 from parcels where parcels.id = entry."parcelId" and parcels."completedBy" = entry."userId"
   ) then 'superseded' else 'waiting' end
   from "unsettledCompletions" unsettled
   join "logEntries" entry on entry."projectId" = unsettled."projectId" and entry.number = "entryNumber"`,

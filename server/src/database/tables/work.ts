@@ -42,6 +42,8 @@ export interface WorkTables {
     parcelId: string;
     /** Null for those from before 0.2.0. */
     actionId: string | null;
+    /** The parcel's, when this was filed. */
+    version: number | null;
     state: DecisionState;
   };
   /** The first answer to each queued action. The work fields are null when the parcel was gone. */

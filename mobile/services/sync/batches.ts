@@ -54,7 +54,12 @@ export async function sendActions(
 ) {
   const changes = batch
     .filter(isAction)
-    .map(({ payload, parcelCode, outcome }) => ({ ...payload, parcelCode, receipt: outcome?.receipt }));
+    .map(({ payload, parcelCode, parcelAddress, outcome }) => ({
+      ...payload,
+      parcelCode,
+      parcelAddress,
+      receipt: outcome?.receipt,
+    }));
   const reply = await api.sendChanges({ projectId, body: { ...known, changes } });
   if (reply.databaseId === known.databaseId && reply.outcomes.length !== batch.length) {
     throw new Error('The server left changes unanswered.');
@@ -71,6 +76,8 @@ async function repeatAct(api: ApiClient, projectId: string, act: OwnerAct, recei
   switch (act.kind) {
     case 'correction': {
       const reply = await api.correctRecord({ projectId, body: { ...act.body, receipt } });
+      // One that came back on only some of its parcels stays in front of the owner.
+      if (reply.corrected < act.body.parcels.length) throw new Refusal('stale_version');
       return outcomeOf(reply, reply.receipt);
     }
     case 'ruling':

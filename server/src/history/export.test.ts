@@ -1,6 +1,8 @@
 import { limits } from '@pestwork/core';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { insertRows } from '../database/bulk';
+import { logActions } from '../ledger/log';
+import { writeProject } from '../ledger/project-write';
 import { firstSheetOf, rowsOf } from '../testing/workbooks';
 import { databaseKinds } from '../testing/databases';
 import { openTestServer } from '../testing/test-server';
@@ -73,6 +75,27 @@ describe.each(databaseKinds)('history export on %s', (kind) => {
     expect((await dataRows({ parcelId: id })).map((cells) => cells[9])).toEqual(
       Array(2).fill('탈퇴한 사용자 Deleted account'),
     );
+  });
+
+  test("an entry that names another project's parcel does not show its address", async () => {
+    const otherId = await server.createProject(owner);
+    const others = await server.addParcels(owner, otherId, [
+      { address: '솔뫼리 1' },
+      { address: '솔뫼리 2' },
+    ]);
+    await owner.call('removeParcel', { projectId: otherId, parcelId: others[1].id });
+    await writeProject(
+      { database: server.database, projectId, user: pilot.user, now: server.clock.iso() },
+      (write) =>
+        logActions(
+          write,
+          others.map(({ id }) => ({ action: 'refused_completion', parcelId: id })),
+        ),
+    );
+    const query = { action: 'refused_completion' };
+    const { entries } = await pilot.call('listHistory', { projectId, query });
+    expect(entries.map(({ parcelAddress }) => parcelAddress)).toEqual([null, null]);
+    expect((await dataRows(query)).map((row) => row[15])).toEqual([null, null]);
   });
 
   test('it follows the filter, and is logged after its rows are taken', async () => {

@@ -30,7 +30,9 @@ const ofEntry = <Column extends keyof LogRow>(columns: readonly Column[]) =>
 const parcelAddress = (db: Sql) =>
   sql<string | null>`coalesce(parcel.address, (
     select ${db.kind === 'postgres' ? sql`details::json` : sql`details`} ->> 'address' from "goneParcels"
-    where "goneParcels".id = entry."parcelId"))`.as('parcelAddress');
+    where "goneParcels".id = entry."parcelId" and "goneParcels"."projectId" = entry."projectId"))`.as(
+    'parcelAddress',
+  );
 
 /** Names are looked up on reading, so the log holds none that a deleted account would leave behind. */
 function shownEntries(db: Sql, projectId: string, filter: HistoryFilter) {
@@ -38,7 +40,9 @@ function shownEntries(db: Sql, projectId: string, filter: HistoryFilter) {
     .selectFrom('logEntries as entry')
     .leftJoin('users as author', 'author.id', 'entry.userId')
     .leftJoin('users as subject', 'subject.id', 'entry.subjectId')
-    .leftJoin('parcels as parcel', 'parcel.id', 'entry.parcelId')
+    .leftJoin('parcels as parcel', (join) =>
+      join.onRef('parcel.id', '=', 'entry.parcelId').onRef('parcel.projectId', '=', 'entry.projectId'),
+    )
     .select([...ofEntry(shownColumns), parcelAddress(db)])
     .select(['author.displayName as userName', 'subject.displayName as subjectName'])
     .where('entry.projectId', '=', projectId);

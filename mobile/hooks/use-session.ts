@@ -1,12 +1,5 @@
-import {
-  deleteAccount,
-  launch,
-  saveProfile,
-  selectSharesLocation,
-  setLocationSharing,
-  signIn,
-  signOut,
-} from '@/store/session';
+import { saveProfile, selectSharesLocation, setLocationSharing } from '@/store/profile';
+import { deleteAccount, launch, signIn, signOut } from '@/store/session';
 import { useAction, useAppSelector } from './use-store';
 
 /** Each rejects with what went wrong, so call it through `useAttempt`. */

@@ -4,11 +4,6 @@ import { shallowEqual } from 'react-redux';
 import { isRecentlyDecided } from '@/store/decisions';
 import { selectIsOffline, selectLastSyncedAt } from '@/store/link';
 import {
-  discardChange,
-  flushQueue,
-  refreshStuck,
-  retryFlagged,
-  retryReview,
   selectAttentionCount,
   selectDecided,
   selectIsAllSent,
@@ -17,15 +12,23 @@ import {
   selectSendFailure,
   selectSyncLists,
   selectTheirs,
-  withdrawChange,
   type Review,
+} from '@/store/queue-lists';
+import {
+  discardChange,
+  flushQueue,
+  refreshStuck,
+  retryFlagged,
+  retryReview,
+  withdrawChange,
 } from '@/store/queue';
 import { usePolling } from './use-polling';
 import { useAction, useAppSelector } from './use-store';
 import { useServerClock } from './use-sync';
 
 export type { UnreadableChange } from '@/storage/change-store';
-export type { Review, SavedChange } from '@/store/queue';
+export type { Review } from '@/store/queue-lists';
+export type { SavedChange } from '@/store/queue';
 
 export const useLastSyncedAt = () => useAppSelector(selectLastSyncedAt);
 

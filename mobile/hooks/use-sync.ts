@@ -5,7 +5,7 @@ import { selectProjectExit } from '@/store/projects';
 import { selectParcelSync, selectTapOutcome } from '@/store/taps';
 import { useAction, useAppSelector } from './use-store';
 
-export type { Review } from '@/store/queue';
+export type { Review } from '@/store/queue-lists';
 export type { ParcelSync, TapOutcome } from '@/store/taps';
 
 export const useIsOffline = () => useAppSelector(selectIsOffline);

@@ -1,4 +1,4 @@
-import { selectUnappliedCount } from '@/store/queue';
+import { selectUnappliedCount } from '@/store/queue-lists';
 import { useAppSelector } from './use-store';
 
 /** Null when signed out, which a screen can still see while it slides away. */

@@ -14,7 +14,6 @@ import { selectSyncLists } from './queue-lists';
 import { addChanges, backToWaiting, queueStep, removeChanges, revise } from './queue-steps';
 import { tapCounted } from './slices/queue';
 
-export * from './queue-lists';
 export type { SavedChange, SkippedParcel };
 
 export interface Tap extends Omit<TapOf<'status_change'>, 'kind' | 'aircraftId'> {

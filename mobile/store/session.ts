@@ -10,8 +10,6 @@ import { listProjects } from './projects';
 import { queueStep } from './queue-steps';
 import { accountClosed, userKnown } from './slices/session';
 
-export { saveProfile, selectSharesLocation, setLocationSharing } from './profile';
-
 const meansDeleted = (error: unknown) => error instanceof Refusal && error.beside?.accountDeleted === true;
 
 const closeAccount =

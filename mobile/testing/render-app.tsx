@@ -7,7 +7,8 @@ import { pullParcels } from '@/store/parcels';
 import { refreshProject, refreshProjects } from '@/store/projects';
 import { recordStatus } from '@/store/queue';
 import { serverApi } from '@/store/server';
-import { saveProfile, signIn } from '@/store/session';
+import { saveProfile } from '@/store/profile';
+import { signIn } from '@/store/session';
 import { TestPhone } from './test-phone';
 
 export const PASSWORD = 'paddy-field-7';

@@ -3,8 +3,6 @@ import { limits } from '../limits';
 import type { Endpoint } from './endpoint';
 import { emailField, newPasswordField, optionalText, passwordField, requiredText } from './fields';
 
-export { fairShares } from '../fair-shares';
-
 export const userSchema = z.object({
   id: z.string(),
   email: z.string(),

@@ -1,5 +1,7 @@
 import { accountEndpoints } from './accounts';
 import { changeEndpoints } from './changes';
+import { correctionEndpoints } from './corrections';
+import { decisionEndpoints } from './decisions';
 import type { Endpoint } from './endpoint';
 import { serverStampSchema } from './fields';
 import { historyEndpoints } from './history';
@@ -11,10 +13,13 @@ import { teamEndpoints } from './team';
 
 export * from './accounts';
 export * from './changes';
+export * from './corrections';
+export * from './decisions';
 export * from './endpoint';
 export * from './fields';
 export * from './history';
 export * from './import';
+export * from './parcel-details';
 export * from './parcels';
 export * from './problems';
 export * from './projects';
@@ -34,6 +39,8 @@ export const endpoints = {
   ...projectEndpoints,
   ...parcelEndpoints,
   ...changeEndpoints,
+  ...correctionEndpoints,
+  ...decisionEndpoints,
   ...teamEndpoints,
   ...historyEndpoints,
   ...importEndpoints,

@@ -6,8 +6,6 @@ import { idField, lastReceiptField, optionalText, serverStampSchema } from './fi
 import type { LogAction } from './history';
 import { parcelDetailsSchema, parcelFieldsSchema } from './parcel-details';
 
-export * from './parcel-details';
-
 export const parcelSchema = z.object({
   id: z.string(),
   projectId: z.string(),

@@ -2,8 +2,6 @@ import { z } from 'zod';
 import { limits } from '../limits';
 import type { Progress } from '../rules/progress';
 import { isUnfinished, roles, statuses } from '../rules/transitions';
-import { correctionEndpoints } from './corrections';
-import { decisionEndpoints } from './decisions';
 import type { Endpoint } from './endpoint';
 import {
   dayField,
@@ -15,15 +13,6 @@ import {
   serverStampSchema,
 } from './fields';
 import { memberSchema, receivedInvitationSchema } from './team';
-
-export * from '../rules/assignment';
-export * from '../rules/correction';
-export * from '../rules/differs';
-export * from '../rules/new-code';
-export * from '../rules/next-round';
-export * from '../rules/verdict';
-export * from './corrections';
-export * from './decisions';
 
 export const projectTypes = ['joint', 'individual'] as const;
 export type ProjectType = (typeof projectTypes)[number];
@@ -184,6 +173,4 @@ export const projectEndpoints = {
         .describe('This requestId had already made the project, with other parcels, team or exclusions'),
     }),
   },
-  ...correctionEndpoints,
-  ...decisionEndpoints,
 } as const satisfies Record<string, Endpoint>;

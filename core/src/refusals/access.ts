@@ -1,5 +1,6 @@
 import { fairShares } from '../fair-shares';
-import { count, type RefusalEntries } from './entries';
+import { formatNumber } from '../rules/format-number';
+import type { RefusalEntries } from './entries';
 
 export const accessRefusals = {
   invalid_input: [400, 'The request is not valid.'],
@@ -30,7 +31,7 @@ export const accessRefusals = {
   ],
   too_many_projects: [
     422,
-    `An account can own up to ${count(fairShares.projectsPerAccount)} projects. Delete one that you no longer need.`,
+    `An account can own up to ${formatNumber(fairShares.projectsPerAccount)} projects. Delete one that you no longer need.`,
   ],
   account_full: [
     422,
@@ -42,7 +43,7 @@ export const accessRefusals = {
   ],
   added_too_much: [
     429,
-    `An account can add up to ${count(fairShares.addedMbPerAccountADay)} MB a day to its projects. Add the rest tomorrow.`,
+    `An account can add up to ${formatNumber(fairShares.addedMbPerAccountADay)} MB a day to its projects. Add the rest tomorrow.`,
   ],
   too_many_jobs: [
     429,

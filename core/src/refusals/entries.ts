@@ -1,3 +1,1 @@
 export type RefusalEntries = Record<string, readonly [status: number, message: string]>;
-
-export { formatNumber as count } from '../rules/format-number';

@@ -1,5 +1,6 @@
 import { limits } from '../limits';
-import { count, type RefusalEntries } from './entries';
+import { formatNumber } from '../rules/format-number';
+import type { RefusalEntries } from './entries';
 
 export const projectRefusals = {
   assignee_not_member: [422, 'Parcels can be assigned to members only.'],
@@ -9,5 +10,5 @@ export const projectRefusals = {
   request_id_reused: [422, 'This requestId was already used for a different request.'],
   time_in_future: [422, 'The time of spraying cannot be in the future.'],
   parcel_has_work: [422, 'A parcel with recorded work cannot be removed.'],
-  project_full: [422, `A project holds up to ${count(limits.parcelsPerProject)} parcels.`],
+  project_full: [422, `A project holds up to ${formatNumber(limits.parcelsPerProject)} parcels.`],
 } as const satisfies RefusalEntries;

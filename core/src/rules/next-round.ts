@@ -1,4 +1,5 @@
-import { detailsOf, type Parcel } from '../api/parcels';
+import { detailsOf } from '../api/parcel-details';
+import type { Parcel } from '../api/parcels';
 import type { NextRound } from '../api/projects';
 import { isUnfinished } from './transitions';
 

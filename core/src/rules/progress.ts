@@ -3,10 +3,6 @@ import { fromHundredths, sumAreaM2, toHundredths } from './area';
 import { groupParcels, type Groupable, type Grouping, type ParcelGroup } from './groupings';
 import { isUnfinished, statuses, type Status } from './transitions';
 
-export * from './groupings';
-export * from './namesakes';
-export * from './pace';
-
 /** A count of parcels and their area, in hundredths of a m², for each status. */
 export type Tally = Record<Status, { count: number; hundredths: number }>;
 

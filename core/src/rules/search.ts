@@ -9,8 +9,6 @@ import {
   type Terms,
 } from './search-index';
 
-export { phoneNumbers, searchIndexOf } from './search-index';
-
 const WRITTEN_PHONE = /^[+(]?\d[\d ().-]{8,}$/;
 
 /** Calls `hit` with the position of each parcel that it finds. */

@@ -1,16 +1,9 @@
 import { expect, test } from 'vitest';
-import { correctionContract } from './corrections';
-import { decisionContract } from './decisions';
-import { handOverContract } from './hand-overs';
 import { expectRefusal, JULY_JOB, type World } from './world';
 
 const AUGUST = { name: 'Second round', startDate: '2027-08-04', endDate: '2027-08-06' };
 
 export function projectContract(world: World) {
-  handOverContract(world);
-  correctionContract(world);
-  decisionContract(world);
-
   test('a retried create makes one project, and the list is newest first', async () => {
     const { api } = await world.signUp('Lead');
     const body = { ...JULY_JOB, requestId: 'first-try' };

@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 import { sortByCode } from '@pestwork/core';
 import { selectParcelView } from '@/store/parcels';
-import { selectDecided } from '@/store/queue';
+import { selectDecided } from '@/store/queue-lists';
 import { connect } from '../../../scripts/samples/api';
 import { rowsOf } from '../../../server/src/testing/workbooks';
 

@@ -5,13 +5,13 @@ import { parcelIdOf, withFollowers } from '@/services/sync/chains';
 import { selectParcelView } from '@/store/parcels';
 import { savePreferences } from '@/store/preferences';
 import { refreshProjects, selectProject } from '@/store/projects';
+import { selectSyncLists } from '@/store/queue-lists';
 import {
   addNote,
   discardChange,
   recordStatus,
   requestReset,
   retryReview,
-  selectSyncLists,
   undoTap,
   withdrawChange,
 } from '@/store/queue';

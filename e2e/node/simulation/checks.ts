@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { isTransition, sortByCode } from '@pestwork/core';
 import { wentToOwner } from '@/services/sync/chains';
 import { pullParcels, selectParcelView } from '@/store/parcels';
-import { selectIsAllSent, selectSyncLists } from '@/store/queue';
+import { selectIsAllSent, selectSyncLists } from '@/store/queue-lists';
 import { rollBack } from './faults';
 import { isReleased, keyOf } from './ledger';
 

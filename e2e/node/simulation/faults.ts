@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { DAY_MS } from '@pestwork/core';
 import { SESSION_KEY } from '@/storage/keys';
-import { selectSyncLists } from '@/store/queue';
+import { selectSyncLists } from '@/store/queue-lists';
 
 // What happens to phones, the network and the server.
 

@@ -2,13 +2,8 @@ import { expect, test, vi } from 'vitest';
 import { savePreferences } from '@/store/preferences';
 import { refreshProjects, selectListedProjects, selectProjectExit } from '@/store/projects';
 import { callServer } from '@/store/server';
-import {
-  deleteAccount,
-  saveProfile,
-  selectSharesLocation,
-  setLocationSharing,
-  signOut,
-} from '@/store/session';
+import { saveProfile, selectSharesLocation, setLocationSharing } from '@/store/profile';
+import { deleteAccount, signOut } from '@/store/session';
 import { nothingListed, openCrew, SENDS } from './crew';
 
 const storedKeys = (phone) => [...phone.disk.entries.keys()];

@@ -1,6 +1,7 @@
 import { expect, test, vi } from 'vitest';
 import { selectIsOffline } from '@/store/link';
-import { retryFlagged, selectPendingCount, withdrawChange } from '@/store/queue';
+import { selectPendingCount } from '@/store/queue-lists';
+import { retryFlagged, withdrawChange } from '@/store/queue';
 import { nothingListed, openCrew, SENDS } from './crew';
 
 async function flushTimes(phone, times) {

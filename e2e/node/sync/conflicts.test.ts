@@ -1,7 +1,8 @@
 import { DAY_MS, koreanDay } from '@pestwork/core';
 import { expect, test } from 'vitest';
 import { savePreferences } from '@/store/preferences';
-import { discardChange, retryReview, selectRetryObstacle, selectTheirs } from '@/store/queue';
+import { selectRetryObstacle, selectTheirs } from '@/store/queue-lists';
+import { discardChange, retryReview } from '@/store/queue';
 import { nothingListed, openCrew, SENDS } from './crew';
 
 test('when change 3 of 10 conflicts, nine apply and one waits for review, through a restart', async () => {

@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest';
 import { chooseLanguage, savePreferences } from '@/store/preferences';
 import { refreshProjects } from '@/store/projects';
-import { discardChange, selectAttentionCount, withdrawChange } from '@/store/queue';
+import { selectAttentionCount } from '@/store/queue-lists';
+import { discardChange, withdrawChange } from '@/store/queue';
 import { nothingListed, openCrew } from './crew';
 
 async function completeTwoOffline() {

@@ -1,5 +1,6 @@
 import { expect, test, vi } from 'vitest';
-import { refreshStuck, requestReset, selectAttentionCount, selectDecided, undoTap } from '@/store/queue';
+import { selectAttentionCount, selectDecided } from '@/store/queue-lists';
+import { refreshStuck, requestReset, undoTap } from '@/store/queue';
 import { selectParcelSync } from '@/store/taps';
 import { nothingListed, openCrew } from './crew';
 

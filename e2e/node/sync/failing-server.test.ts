@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
-import { refreshStuck, selectRetryObstacle, selectSendFailure } from '@/store/queue';
+import { selectRetryObstacle, selectSendFailure } from '@/store/queue-lists';
+import { refreshStuck } from '@/store/queue';
 import { openCrew, SENDS } from './crew';
 
 test.each([

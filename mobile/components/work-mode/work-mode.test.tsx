@@ -1,7 +1,7 @@
 import { PRESENCE_MS, writeOutline } from '@pestwork/core';
 import { act, screen } from '@testing-library/react-native';
 import { openSettings } from 'expo-linking';
-import { saveProfile } from '@/store/session';
+import { saveProfile } from '@/store/profile';
 import { putAppIn } from '@/testing/fake-app-state';
 import { expoLocation, gps } from '@/testing/fake-location';
 import { animateCamera, nativeMap } from '@/testing/fake-maps';

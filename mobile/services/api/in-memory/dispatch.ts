@@ -2,6 +2,8 @@ import { endpoints, parseInput, Refusal, type Endpoint, type EndpointName } from
 import type { AnyCall } from '../api-client';
 import { accountHandlers } from './accounts';
 import { changeHandlers } from './changes';
+import { correctionHandlers } from './corrections';
+import { decisionHandlers } from './decisions';
 import { historyHandlers } from './history';
 import { importHandlers } from './import';
 import { parcelHandlers } from './parcels';
@@ -16,6 +18,8 @@ const handlers: Omit<Handlers, 'importParcels'> & typeof importHandlers = {
   ...projectHandlers,
   ...parcelHandlers,
   ...changeHandlers,
+  ...correctionHandlers,
+  ...decisionHandlers,
   ...teamHandlers,
   ...historyHandlers,
   ...importHandlers,

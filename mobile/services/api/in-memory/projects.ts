@@ -14,8 +14,6 @@ import {
   type Project,
   type projectEndpoints,
 } from '@pestwork/core';
-import { correctionHandlers } from './corrections';
-import { decisionHandlers } from './decisions';
 import { insertParcel } from './parcels';
 import {
   roleIn,
@@ -83,9 +81,6 @@ export function removeProject(records: Records, { fields: { id, name, ownerId },
 }
 
 export const projectHandlers: Pick<Handlers, keyof typeof projectEndpoints> = {
-  ...correctionHandlers,
-  ...decisionHandlers,
-
   listProjects(scope) {
     const { records, user } = scope;
     const mine = [...records.projects.values()].filter(({ members }) => members.has(user.id));

@@ -31,6 +31,8 @@ export const rowProblems = {
   place_taken: 'is new, but its place is that of parcel {{other}}; give each parcel the code that it had',
   other_table:
     'is in another table, whose columns differ; import that one with row {{otherRow}} as the header',
+  ditto_unclear: 'could be a place or mean "as above"; write the place in full',
+  ambiguous_angle: `could be decimal degrees or degrees, minutes and seconds; write it as 35°48'12", or rename the heading`,
   lot_conflict: 'differs from the lot in the address',
   mountain_unclear: 'does not say whether the lot is a 산 lot; write 산, or leave it blank',
   new_parcel_incomplete: 'is new to this project, so it needs columns for its area and position',

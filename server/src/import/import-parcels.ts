@@ -8,7 +8,7 @@ import {
 } from '@pestwork/core';
 import type { ProjectContext } from '../access/context';
 import { selectMembers } from '../access/member-queries';
-import { insertRows, updateRows } from '../database/bulk';
+import { inChunks, insertRows, updateRows } from '../database/bulk';
 import type { Sql } from '../database/sql';
 import { logAction } from '../ledger/log';
 import { addToProject, type ProjectWrite } from '../ledger/project-write';
@@ -19,6 +19,7 @@ import { ImportPlan, type ProjectState } from './plan';
 import { indexPaddies, selectByCodes, selectChangesSince } from './queries';
 import type { ParcelList } from './reading/read-list';
 import { fieldLabels } from './reading/row-fault';
+import { savedCodeFinder } from './renumbering';
 import { importedColumns } from './revise';
 
 function incompleteMapping(problems: MappingProblem[]) {
@@ -29,16 +30,25 @@ function incompleteMapping(problems: MappingProblem[]) {
   return new Refusal('mapping_incomplete', { message: `${causes.join(' ')} Say which in the mapping.` });
 }
 
-async function readProjectState(db: Sql, projectId: string, { parcels }: ParcelList): Promise<ProjectState> {
-  const rows = await selectByCodes(
-    db,
-    projectId,
-    parcels.map(({ code }) => code),
-  );
+/** The project's state, and the list under the codes that the project has for its parcels. */
+async function matchList(db: Sql, projectId: string, list: ParcelList) {
+  const paddies = await indexPaddies(db, projectId);
+  const withSavedCode = savedCodeFinder(list.parcels, paddies);
+  const parcels: ParcelList['parcels'] = [];
+  const known: ProjectState['known'] = new Map();
+  for (const slice of inChunks(list.parcels)) {
+    const matched = slice.map(withSavedCode);
+    parcels.push(...matched);
+    for (const row of await selectByCodes(
+      db,
+      projectId,
+      matched.map(({ code }) => code),
+    ))
+      known.set(row.code, row);
+  }
   return {
-    known: new Map(rows.map((row) => [row.code, row])),
-    paddies: await indexPaddies(db, projectId),
-    members: await selectMembers(db, { projectId }),
+    list: { ...list, parcels },
+    state: { known, paddies, members: await selectMembers(db, { projectId }) },
   };
 }
 
@@ -101,11 +111,11 @@ function resultOf({ parcels, preview, errors, ...list }: ParcelList, plan: Impor
 }
 
 /** Says what the list would do, and with `commit` does it, in one transaction. */
-export async function importParcels(context: ProjectContext, list: ParcelList, commit: boolean) {
+export async function importParcels(context: ProjectContext, read: ParcelList, commit: boolean) {
   const { database, projectId, latestChange, user } = context;
-  if (commit && list.mappingProblems.length > 0) throw incompleteMapping(list.mappingProblems);
+  if (commit && read.mappingProblems.length > 0) throw incompleteMapping(read.mappingProblems);
   // Planned before the lock is taken, so that the crew's status changes wait only for the writing.
-  const state = await readProjectState(database.read, projectId, list);
+  const { list, state } = await matchList(database.read, projectId, read);
   const draft = await ImportPlan.of(list.parcels, state);
   if (!commit) {
     await requireRoom(database.read, projectId, draft);

@@ -91,9 +91,48 @@ describe.each(databaseKinds)('importing again on %s', { timeout: 60_000 }, (kind
     expect((await job.saved()).map(({ caution }) => caution)).toEqual([
       '벌통',
       '벌통',
-      '북쪽 벌통 20통',
+      '벌통\n북쪽 벌통 20통',
       '벌통\n입금 완료',
     ]);
+  });
+
+  test('a list with no codes finds its parcels under a longer address, and a part of one replaces none', async () => {
+    const list = [
+      ['읍면', '리', '지번', ...HEADINGS.slice(2)],
+      ['새들면', '들녘리', '12-1', 1000, 35.8, 126.9],
+    ];
+    const job = await startWith(list);
+    const { code } = await job.move(job.pilot, (await job.saved())[0], 'excluded');
+    const longer = [
+      ['시군', ...list[0]],
+      ['가온군', ...list[1]],
+    ];
+    for (const again of [
+      longer,
+      longer,
+      [
+        ['필지번호', '마을', ...HEADINGS.slice(2)],
+        [code, '안골', 1000, 35.8, 126.9],
+      ],
+    ]) {
+      expect(await job.send(again)).toMatchObject({ created: 0, updated: 1 });
+    }
+    expect(await job.saved()).toMatchObject([{ address: '가온군 새들면 들녘리 12-1', status: 'excluded' }]);
+  });
+
+  test("work moves neither to a namesake village nor to another lot at the village's one point", async () => {
+    const job = await startWith([
+      HEADINGS,
+      [1, '신리 12', 1000, 35.8, 126.9],
+      [2, '신리 14', 3000, 35.8, 126.9],
+    ]);
+    for (const parcel of await job.saved()) await job.move(job.pilot, parcel, 'completed');
+    const { errors } = await job.send([
+      HEADINGS,
+      [1, '신리 12', 2500, 36, 126.9],
+      [2, '신리 99', 777, 35.8, 126.9],
+    ]);
+    expect(errors.map(({ code }) => code)).toEqual(['code_moved', 'code_moved']);
   });
 
   test('Check points out new codes that look like saved ones, or lie at their place', async () => {

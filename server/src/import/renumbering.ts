@@ -3,6 +3,25 @@ import type { ParcelRow } from '../parcels/rows';
 import { hasSameAddress, isSameSpot, type Paddy, type PaddyIndex } from './paddies';
 import type { ListedParcel } from './reading/read-parcels';
 
+const SAME_VILLAGE_METRES = 1000;
+
+/** A row with only its address for a code takes that of the one saved parcel there, however it is spelled now. */
+export function savedCodeFinder(list: readonly ListedParcel[], index: PaddyIndex) {
+  const used = new Set(list.map(({ code }) => code));
+  return (listed: ListedParcel) => {
+    const { code, address, position } = listed;
+    if (code !== address || index.isEmpty) return listed;
+    const [saved, ...others] = index
+      .atAddress(listed)
+      .filter(
+        (paddy) => paddy.code === code || !position || metresBetween(paddy, position) < SAME_VILLAGE_METRES,
+      );
+    if (!saved || others.length > 0 || used.has(saved.code)) return listed;
+    used.add(saved.code);
+    return { ...listed, code: saved.code };
+  };
+}
+
 /** What a row's place says about its code. */
 export interface Placement {
   listed: ListedParcel;
@@ -39,12 +58,15 @@ export function placeRow(listed: ListedParcel, known: ParcelRow | undefined, ind
   if (fitsTwin && (!sameAddress || (position && isSameSpot(position, twin))))
     return { listed, known, verdict: 'moved', twin };
 
+  const isAtStake = known.status !== 'pending' || !!known.caution;
+  const areaDiffers = areaM2 !== undefined && toHundredths(areaM2) !== known.areaHundredths;
+  // A village's name recurs in other towns, and a whole village may be listed at one point.
+  const isWeakMatch = sameSpot
+    ? index.atSpot(known).length > 1
+    : !!position && metresBetween(position, known) > SAME_VILLAGE_METRES;
   // With no address to go by, a new position is a correction only of the same area, with nothing at stake.
-  const isHarmless =
-    known.status === 'pending' &&
-    !known.caution &&
-    (areaM2 === undefined || toHundredths(areaM2) === known.areaHundredths);
-  const hasMoved = sameSpot === false && !(sameAddress ?? isHarmless);
+  const hasLeft = sameSpot === false && !(sameAddress ?? (!isAtStake && !areaDiffers));
+  const hasMoved = hasLeft || (isWeakMatch && isAtStake && areaDiffers);
   return { listed, known, verdict: hasMoved ? 'moved' : 'corrected' };
 }
 

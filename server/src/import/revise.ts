@@ -35,10 +35,9 @@ const ROUNDING_METRES = 0.2;
 
 /** A list adds to a caution and never takes from it: only the owner's own edit does that. */
 function joinCautions(known: string, listed: string) {
-  const holds = (whole: string, part: string) => ` ${plainText(whole)} `.includes(` ${plainText(part)} `);
-  if (holds(known, listed)) return known;
-  if (plainText(listed).includes(plainText(known))) return listed;
-  return checked('caution', parcelFieldsSchema.shape.caution, `${known}\n${listed}`) ?? known;
+  const saved = known.split('\n').map(plainText);
+  const added = listed.split('\n').filter((line) => !saved.includes(plainText(line)));
+  return checked('caution', parcelFieldsSchema.shape.caution, [known, ...added].join('\n')) ?? known;
 }
 
 /** The list gives no polygon, so the known one stays, and its point must stay inside it. */
@@ -59,6 +58,7 @@ export const revise = (known: ParcelRow, listed: ListedParcel, assignee?: Assign
   ...perParcelText((name) => {
     const [before, after] = [known[name], listed[name]];
     if (!before || !after || before === after) return after ?? before;
+    if (name === 'address' && listed.isAddressPartial) return before;
     if (name === 'caution') return joinCautions(before, after);
     return before.replace(/\s+/g, ' ') === after ? before : after;
   }),

@@ -12,6 +12,8 @@ const LEVELS = [
   ['village', /[리동](?:$|[(,산\d])|\d가$/],
 ] as const;
 
+const TOWN = LEVELS.findIndex(([part]) => part === 'town');
+
 function levelOf(word: string) {
   const level = LEVELS.findIndex(([, ending]) => ending.test(word));
   return level < 0 ? LEVELS.length : level;
@@ -27,12 +29,26 @@ const repeats = (word: string, known: string) =>
 /** Puts in what the address column leaves out. Where that names its own 읍면 or 리, it is the parcel's. */
 function joinDistricts(texts: AddressTexts) {
   const given = texts.address?.split(' ') ?? [];
-  const words = given.map((word) => ({ word, level: levelOf(word) }));
+  // Before a 읍 or 면, 안동 and 하동 are counties.
+  const townAt = given.findIndex((word) => levelOf(word) === TOWN);
+  const levels = given.map((word, at) => Math.min(levelOf(word), at < townAt ? TOWN - 1 : Infinity));
+  const own = readPlace(given.slice(townAt + 1).join(' '));
+  // An administrative 동 is followed by the legal one, in which lots are numbered.
+  const isWard =
+    !own.lot &&
+    own.village !== texts.village &&
+    [own.village, texts.village].every((name) => name?.endsWith('동'));
+  const words = given.map((word, at) => ({
+    word,
+    level: Math.min(levels[at] ?? 0, isWard ? TOWN : Infinity),
+  }));
+  const givenLevels = words.map(({ level }) => level);
   LEVELS.forEach(([part], level) => {
-    if (part === 'village' && readPlace(texts.address).village) return;
+    if (part === 'village' && own.village && !isWard) return;
     const added = (texts[part]?.split(' ') ?? []).filter((word, _, all) => {
-      const own = all.length > 1 ? levelOf(word) : level;
-      const isGiven = given.some((known) => repeats(word, known) || levelOf(known) === own);
+      const isGiven =
+        givenLevels.includes(all.length > 1 ? levelOf(word) : level) ||
+        given.some((known) => repeats(word, known));
       // A 면 and its 리 often share a stem, so only a whole name is a repeat.
       return !isGiven && !words.some((known) => known.word === word && levelOf(word) < LEVELS.length);
     });
@@ -42,29 +58,27 @@ function joinDistricts(texts: AddressTexts) {
   return words.map(({ word }) => word).join(' ');
 }
 
-/** Registers number ordinary land 1 and mountain land 2, while a yes-or-no column has 1 for yes. */
-function isMountain(text: string, heading: string) {
+function isMountain(text: string) {
   const mark = fold(text);
-  if (mark === '1') return /^산(여부)?$/.test(fold(heading));
-  if (/^(산|임야)|^(2|y|yes|true|예|[o○●v✓])$/.test(mark)) return true;
-  if (/^(일반|토지|대지)|^(0|n|no|false|아니[오요])$/.test(mark)) return false;
+  if (/^(산|임야)|^(2|y|yes|true|예|여|[o○●v✓])$/.test(mark)) return true;
+  if (/^(일반|토지|대지)|^(0|n|no|false|부|아니[오요])$/.test(mark)) return false;
   throw new RowFault('mountain', 'mountain_unclear');
 }
 
-function joinLot({ mountain, lot, subLot }: AddressTexts, mountainHeading: string) {
+function joinLot({ mountain, lot, subLot }: AddressTexts) {
   if (!lot) return undefined;
   const sub = plainText(subLot ?? '').replace(/^-? ?0*|호$/g, '');
   const main = plainText(lot).replace(/ ?(번지|-)$/, '');
-  const prefix = mountain && isMountain(mountain, mountainHeading) && !main.startsWith('산') ? '산 ' : '';
+  const prefix = mountain && isMountain(mountain) && !main.startsWith('산') ? '산 ' : '';
   const joined = prefix + (sub && !main.endsWith(`-${sub}`) ? `${main}-${sub}` : main);
   const { district, village, lot: spelled } = readPlace(joined);
   return (!district && !village && spelled) || joined;
 }
 
 /** One address from the columns that hold its parts, with nothing said twice. */
-export function joinAddress(texts: AddressTexts, mountainHeading = '') {
+export function joinAddress(texts: AddressTexts) {
   const start = joinDistricts(texts);
-  const lot = joinLot(texts, mountainHeading);
+  const lot = joinLot(texts);
   if (!lot) return start || undefined;
   if (` ${start}`.endsWith(` ${lot}`)) return start;
   const [own, listed] = [readPlace(start), readPlace(lot)];

@@ -22,7 +22,7 @@ export function statedUnit(table: Table): StatedUnit | undefined {
   // Among several areas, a line may be about any of them.
   if (inHeading && columns.filter(({ match }) => match?.field === 'area').length > 1) return inHeading;
   const besideHeadings = columns.map(({ heading, match }) =>
-    match?.field === 'area' ? undefined : unitInText(heading),
+    match?.field !== 'area' && /^[※*([\s]*(단위|unit)/i.test(heading) ? unitInText(heading) : undefined,
   );
   return agreedUnit([inHeading, ...besideHeadings, ...table.lines.map(unitInLine)]);
 }

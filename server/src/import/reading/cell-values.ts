@@ -59,8 +59,11 @@ export function readText(name: ParcelText, cell?: Cell) {
   if (!cell) return undefined;
   const text = shownText(cell);
   if (name === 'caution') return cell.typed ?? text;
+  if (name !== 'growerPhone') return text;
+  if (/^\d{1,3}$/.test(text)) return undefined;
   // Stored as a number, a phone has lost its first 0.
-  return name === 'growerPhone' && cell.number !== undefined && /^\d+$/.test(text) ? phoneDigits(text) : text;
+  const lostZero = cell.number !== undefined && phoneDigits(text) === `0${text.replace(/\D/g, '')}`;
+  return lostZero ? `0${text}` : text;
 }
 
 /** What follows the number, whether typed (`600평`) or added by the cell's format (`0"평"`). */

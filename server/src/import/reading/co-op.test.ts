@@ -28,7 +28,7 @@ describe('an address spread over columns', () => {
     [{ 리: '들녘리', 구분: '산', 본번: 7 }, '들녘리 산 7'],
     [{ 리: '들녘리', 대장구분: 1, 본번: 7 }, '들녘리 7'],
     [{ 리: '들녘리', 대장구분: 2, 본번: 7 }, '들녘리 산 7'],
-    [{ 리: '들녘리', 산여부: 1, 본번: 7 }, '들녘리 산 7'],
+    [{ 리: '들녘리', 산여부: '여', 본번: 7 }, '들녘리 산 7'],
     [{ 소재지: '가온군 새들면 들녘리', 지번: '12-1' }, '가온군 새들면 들녘리 12-1'],
     [{ 소재지: '가온군 새들면', 리: '들녘리', 지번: '12-1' }, '가온군 새들면 들녘리 12-1'],
     [
@@ -41,12 +41,49 @@ describe('an address spread over columns', () => {
     [{ 소재지: '새들면 들녘리', 지번: '들녘리 12-1' }, '새들면 들녘리 12-1'],
     [{ 소재지: '들녘리', 지번: '12-1' }, '들녘리 12-1'],
     [{ '주소(읍면)': '새들면', '주소(리)': '들녘리', '주소(지번)': '12-1' }, '새들면 들녘리 12-1'],
+    [{ 마을명: '솔뫼1리', 농지소재지: '들녘리', 지번: '12-1' }, '들녘리 12-1'],
+    [{ 주소: '새들면 중앙로 12', 지번: '들녘리 13' }, '들녘리 13'],
+    [{ 소재지: '안동 풍천면', 리: '하회리', 지번: 12 }, '안동 풍천면 하회리 12'],
+    [{ 소재지: '김제시 교월동', 법정동: '복죽동', 지번: 12 }, '김제시 교월동 복죽동 12'],
+    [{ 시군: '정읍시', 법정동: '상동', 지번: 12 }, '정읍시 상동 12'],
+    [{ 리: '들녘리', 구분: '임야', 본번: 13 }, '들녘리 산 13'],
+    [{ 리: '들녘리', 지목: '임야', 본번: 13 }, '들녘리 13'],
+    [{ 리: '들녘리', 번지: 12, 호: 1 }, '들녘리 12-1'],
     [{ 읍면동: '신풍동', 리: '신풍동', 지번: 12 }, '신풍동 12'],
     [{ 읍면: '새들면', 지번: '들녘리 12-1' }, '새들면 들녘리 12-1'],
     [{ 성명: '김농부', 주소: '가온읍 중앙로 5', 리: '들녘리', 지번: '12-1' }, '들녘리 12-1'],
     [{ 성명: '김농부', 주소: '가람면 솔뫼리', 리: '들녘리', 지번: '12-1' }, '들녘리 12-1'],
   ])('%j is %s, which is also the code', async (cells, address) => {
     expect(await readOne(cells)).toMatchObject({ code: address, address });
+  });
+
+  test.each([
+    ['산여부', [1, 2], ['들녘리 1', '들녘리 산 2']],
+    ['산구분', [0, 1], ['들녘리 1', '들녘리 산 2']],
+    ['산여부', [1, 1], ['mountain_unclear', 'mountain_unclear']],
+  ])('takes %s %j by the whole column', async (heading, marks, codes) => {
+    const lines = await read([['리', heading, '본번'], ...marks.map((mark, at) => ['들녘리', mark, at + 1])]);
+    expect(lines.map(({ code }) => code)).toEqual(codes);
+  });
+
+  test('is refused where 상동 could be a place or a ditto', async () => {
+    const lines = await read([
+      ['성명', '법정동', '지번'],
+      ['김농부', '수성동', 1],
+      ['상동', '상동', 2],
+      ['이농부', '상동', 3],
+    ]);
+    expect(lines.map(({ code }) => code)).toEqual(['수성동 1', '수성동 2', 'ditto_unclear']);
+  });
+
+  test('keeps bare lots in the address column, as the result list writes them', async () => {
+    const lines = await read([
+      ['필지번호', '리', '지번', '소재지'],
+      ['A', null, '12-1', '12-1'],
+      ['B', null, '13', '13'],
+      ['C', '들녘리', '12', '새들면 들녘리 12'],
+    ]);
+    expect(lines.map(({ address }) => address)).toEqual(['12-1', '13', '새들면 들녘리 12']);
   });
 
   test('is found under headings merged over its parts', async () => {
@@ -130,6 +167,26 @@ describe('growers', () => {
       );
     },
   );
+
+  test('a caution is read from whichever column it is in', async () => {
+    const table = [
+      ['소재지', '주의사항', '품종', '비고'],
+      ['들녘리 1', '전선', null, '친환경'],
+      ['들녘리 2', null, '양봉장 인접', null],
+    ];
+    expect(await read(table, (sheet) => sheet.mergeCells('C3:D3'))).toMatchObject([
+      { caution: '전선\n친환경' },
+      { caution: '양봉장 인접' },
+    ]);
+  });
+
+  test("a phone is never another grower's, nor what a failed look-up left", async () => {
+    const phones = [1012345678, null, '〃', 0, { error: '#N/A' }, '010'];
+    const table = [['소재지', '연락처'], ...phones.map((phone, at) => [`들녘리 ${at + 1}`, phone])];
+    expect(await read(table, (sheet) => (sheet.getCell('B2').numFmt = '###-####-####'))).toMatchObject(
+      phones.map((_, at) => ({ areaM2: 1983.48, growerPhone: at ? undefined : '010-1234-5678' })),
+    );
+  });
 
   test("what follows 담당자 is the pilot's", async () => {
     expect(await readOne({ 소재지: '들녘리 1', 담당자: '이기사', 이메일: 'lee@example.com' })).toMatchObject({

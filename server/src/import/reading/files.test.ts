@@ -58,6 +58,7 @@ describe('workbooks that exceljs alone cannot read', () => {
     ],
     ['whole-column names and rules', wholeColumns],
     ['formatting far below the list', (xml) => xml.replace('</sheetData>', `${emptyRows.join('')}$&`)],
+    ['a raw > in an attribute', (xml) => xml.replace('name="필지"', 'name="&lt;1차>"')],
     ['a sheet called History', (xml) => xml.replace('name="필지"', 'name="History"')],
     [
       'a comment in an unexpected place',
@@ -96,6 +97,18 @@ describe('workbooks that exceljs alone cannot read', () => {
     );
     expect(list.parcels.at(-1)).toMatchObject({ row: 6, code: 'B-1', address: undefined, areaM2: 500 });
     expect(list.errors).toMatchObject([{ row: 7, code: 'became_date' }]);
+  });
+
+  test('a style with an alternative counts once', async () => {
+    const file = await rewritten(
+      (xml) =>
+        xml.replace(
+          /(<cellXfs[^>]*>)(<xf [^>]*\/>)/,
+          '$1<mc:AlternateContent><mc:Choice Requires="hs">$2</mc:Choice><mc:Fallback>$2</mc:Fallback></mc:AlternateContent>',
+        ),
+      (sheet) => Object.assign(sheet.getCell('C2'), { value: 600, numFmt: '0"평"' }),
+    );
+    expect((await readList(file)).parcels[0].areaM2).toBe(1983.48);
   });
 
   test('a date in a built-in Korean format is not taken for a numeric code', async () => {

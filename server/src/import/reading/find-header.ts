@@ -1,7 +1,8 @@
 import { unitNamed } from '@pestwork/core';
 import { matchHeading, type HeadingMatch } from './headings';
 import { ownCells, type Sheet, type SheetRow } from './load-sheets';
-import { unitInLine } from './unit-lines';
+import { ANGLE_PARTS } from './points';
+import { hasFigure, unitInLine } from './unit-lines';
 
 export const ROWS_SEARCHED = 50;
 
@@ -22,8 +23,9 @@ export interface Header {
 /** The second line of a header holds units or sub-headings, and never a number. */
 function continuesHeader(row: SheetRow, top: SheetRow) {
   const cells = ownCells(row);
-  const isKnown = (text: string) => !!(unitNamed(text) ?? matchHeading(text));
-  if (row.number !== top.number + 1) return false;
+  const isKnown = (text: string) =>
+    !!(unitNamed(text) ?? matchHeading(text)) || ANGLE_PARTS.some((part) => part.test(text));
+  if (row.number !== top.number + 1 || hasFigure(top)) return false;
   if (cells.some(([, { text, fault }]) => fault ?? (/\d/.test(text) && !isKnown(text)))) return false;
   const isUnderArea = (letter: string) => matchHeading(top.cells.get(letter)?.text ?? '')?.field === 'area';
   const hangsFromTop = [...row.cells.values()].some((cell) => cell.mergedFrom?.row === top.number);

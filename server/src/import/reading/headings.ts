@@ -38,9 +38,9 @@ const HEADINGS: Record<ImportField, string[]> = {
   mountain: ['산(?:여부|구분|번지)?|(?:대장|특지|지번|필지)구분|일반산|산일반'],
   lot: [
     `${OF_FIELD}(?:지번|번지|lot(?:no|number)?)|(?:상세|나머지)(?:주소|지번)|(?:주소|소재지|address)2`,
-    `${OF_FIELD}(?:지번)?(?:본번|본번지|주번)|main(?:lot)?(?:no|number)|mainlot`,
+    `${OF_FIELD}(?:지번)?(?:본|본번|본번지|주번)|main(?:lot)?(?:no|number)|mainlot`,
   ],
-  subLot: [`${OF_FIELD}(?:지번)?(?:부번|부번지|부지번)|sub(?:lot)?(?:no|number)|sublot`],
+  subLot: [`${OF_FIELD}(?:지번)?(?:부|부번|부번지|부지번|호)|sub(?:lot)?(?:no|number)|sublot`],
   grower: [`${GROWER}${NAME}`, '성명|성함|이름', `(?:소유[자주]|지주|(?:land)?owner)${NAME}|name`],
   growerPhone: [`${GROWER}s?${PHONE}`, '(?:휴대전화|휴대폰|핸드폰|mobile)(?:번호|phone)?', `${PHONE}1?`],
   caution: [

@@ -12,6 +12,11 @@ import { checked, RowFault } from './row-fault';
 
 const LONGEST_POINT = 100;
 
+/** The headings of the columns for minutes and for seconds, after one for degrees. */
+export const ANGLE_PARTS = ['분|min(?:utes?)?', '초|sec(?:onds?)?'].map(
+  (name) => new RegExp(`(?:^|[위경]도|[ (_])(?:${name})\\)?$`, 'i'),
+);
+
 const NUMBER = String.raw`(\d+(?:\.\d+)?)`;
 const LABEL = '(?:북위|동경|위도|경도|lat(?:itude)?|lon(?:g|gitude)?|lng|[nexy])';
 const SECONDS = `(?:(?: ?['분m:-] ?| )${NUMBER} ?["초]?| ?['분])?`;

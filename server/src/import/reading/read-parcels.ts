@@ -5,16 +5,17 @@ import {
   parcelFieldsSchema,
   perParcelText,
   readPlace,
+  unitNamed,
   type AreaUnit,
   type ParcelText,
   type Point,
   type RowError,
 } from '@pestwork/core';
 import { joinAddress, type AddressTexts } from './addresses';
-import { unitChangesAt } from './area-units';
+import { areaColumnOf, unitChangesAt, usableUnit } from './area-units';
 import { readArea, readCode, readLabel, readText } from './cell-values';
-import { cellIn, type Columns } from './data-rows';
-import { checkedPoint, readDegrees, readPointText } from './points';
+import { cellIn } from './data-rows';
+import { ANGLE_PARTS, checkedPoint, readDegrees, readPointText } from './points';
 import { readGeometry, type Position } from './polygons';
 import { cellReaders, needed, type CellOf } from './row-cells';
 import { attempt, checked, RowFault, toRowError } from './row-fault';
@@ -24,6 +25,8 @@ import type { Table } from './tables';
 export interface ListedParcel extends Record<ParcelText, string | undefined> {
   row: number;
   code: string;
+  /** It names a village at most, and so replaces no saved address. */
+  isAddressPartial: boolean;
   areaM2?: number;
   position?: Position;
   assigneeEmail?: string;
@@ -31,22 +34,61 @@ export interface ListedParcel extends Record<ParcelText, string | undefined> {
 
 const { shape } = parcelFieldsSchema;
 
-function readPoint(cellOf: CellOf, columns: Columns): Point {
-  if (columns.lat === columns.lng) return readPointText('lat', needed(cellOf, 'lat').text);
-  return checkedPoint({
-    lat: readDegrees('lat', needed(cellOf, 'lat')),
-    lng: readDegrees('lng', needed(cellOf, 'lng')),
+/** Degrees may be followed by columns for their minutes and seconds. */
+function readAngle(field: 'lat' | 'lng', cellOf: CellOf, { columns, header }: Table) {
+  const cell = needed(cellOf, field);
+  const at = header.columns.findIndex(({ letter }) => letter === columns[field]);
+  const heading = header.columns[at]?.heading ?? '';
+  // Under this heading, 35.4812 may mean 35°48'12".
+  if (/도\W?분\W?초|dms/i.test(heading) && /^\d+\.\d+$/.test(cell.text))
+    throw new RowFault(field, 'ambiguous_angle');
+
+  const parts = ANGLE_PARTS.flatMap((part, step) => {
+    const next = heading ? header.columns[at + 1 + step] : undefined;
+    return next && (part.test(next.heading) || next.heading === heading)
+      ? (cellOf(field, next.letter)?.text ?? '0')
+      : [];
   });
+  const isSplit = parts.length > 0 && /^\d+ ?[°도]?$/.test(cell.text);
+  return readDegrees(field, isSplit ? { text: [cell.text, ...parts].join(' ') } : cell);
 }
 
-function readPosition(cellOf: CellOf, columns: Columns): Position | undefined {
+function readPoint(cellOf: CellOf, table: Table): Point {
+  if (table.columns.lat === table.columns.lng) return readPointText('lat', needed(cellOf, 'lat').text);
+  return checkedPoint({ lat: readAngle('lat', cellOf, table), lng: readAngle('lng', cellOf, table) });
+}
+
+function readPosition(cellOf: CellOf, table: Table): Position | undefined {
+  const { columns } = table;
   const geometry = columns.polygon && !columns.lat ? needed(cellOf, 'polygon') : cellOf('polygon');
-  if (!geometry) return columns.lat ? readPoint(cellOf, columns) : undefined;
-  const point = columns.lat ? attempt(() => readPoint(cellOf, columns)) : undefined;
+  if (!geometry) return columns.lat ? readPoint(cellOf, table) : undefined;
+  const point = columns.lat ? attempt(() => readPoint(cellOf, table)) : undefined;
   return readGeometry(geometry.text, point instanceof RowFault ? undefined : point);
 }
 
-function readAddress(cellOf: CellOf, { columns, header }: Table) {
+/** A warning may stand under 주의사항 in one row and under 비고 in the next, so all such columns are read. */
+function readCautions(cellOf: CellOf, { columns, header }: Table) {
+  if (!columns.caution) return undefined;
+  const others = header.columns.filter(
+    ({ letter, match }) => match?.field === 'caution' && !Object.values(columns).includes(letter),
+  );
+  const cautions = [columns.caution, ...others.map(({ letter }) => letter)].flatMap(
+    (letter) => readText('caution', cellOf('caution', letter)) ?? [],
+  );
+  return [...new Set(cautions)].join('\n') || undefined;
+}
+
+function readListedArea(cellOf: CellOf, table: Table, areaUnit: AreaUnit | null) {
+  const unitCell = cellOf('unit');
+  const [beside, inHeading] = [
+    unitCell && unitNamed(unitCell.text),
+    usableUnit(areaColumnOf(table)?.match?.unit),
+  ];
+  if (beside && inHeading && beside !== inHeading) throw new RowFault('area', 'unit_in_doubt');
+  return readArea(needed(cellOf, 'area'), areaUnit, unitCell);
+}
+
+function readAddress(cellOf: CellOf, { columns }: Table) {
   const texts: AddressTexts = {};
   for (const part of ['address', ...addressParts] as const) {
     const cell = cellOf(part);
@@ -54,10 +96,7 @@ function readAddress(cellOf: CellOf, { columns, header }: Table) {
   }
   if (!addressParts.some((part) => columns[part])) return texts.address;
 
-  const address = joinAddress(
-    texts,
-    header.columns.find(({ letter }) => letter === columns.mountain)?.heading,
-  );
+  const address = joinAddress(texts);
   const { village, lot } = readPlace(address);
   // Lots repeat from village to village, so half of the pair names no parcel.
   if (columns.village && !texts.village && !village && lot && !readPlace(texts.address).lot)
@@ -74,16 +113,23 @@ function readIdentity(cellOf: CellOf, table: Table) {
   return checked('address', shape.code, readAddress(cellOf, table));
 }
 
+/** The texts that several columns may make up. */
+const spreadTexts: Partial<Record<ParcelText, typeof readAddress>> = {
+  address: readAddress,
+  caution: readCautions,
+};
+
 function readDetails(cellOf: CellOf, table: Table, areaUnit: AreaUnit | null) {
   const { columns } = table;
   const assignee = cellOf('assignee');
   return {
     ...perParcelText((name) => {
-      const text = name === 'address' ? readAddress(cellOf, table) : readText(name, cellOf(name));
+      const text = spreadTexts[name] ? spreadTexts[name](cellOf, table) : readText(name, cellOf(name));
       return (text && checked(name, shape[name], text)) ?? undefined;
     }),
-    areaM2: columns.area ? readArea(needed(cellOf, 'area'), areaUnit, cellOf('unit')) : undefined,
-    position: readPosition(cellOf, columns),
+    isAddressPartial: !columns.address && !columns.lot,
+    areaM2: columns.area ? readListedArea(cellOf, table, areaUnit) : undefined,
+    position: readPosition(cellOf, table),
     assigneeEmail: assignee && checked('assignee', emailField, assignee.text),
   };
 }

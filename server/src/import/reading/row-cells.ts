@@ -1,4 +1,5 @@
 import { addressParts, parcelTexts, type ImportField } from '@pestwork/core';
+import { cellIn } from './data-rows';
 import type { Cell, SheetRow } from './load-sheets';
 import { RowFault } from './row-fault';
 import type { Table } from './tables';
@@ -6,11 +7,13 @@ import type { Table } from './tables';
 /** Neighbours may share a village or a grower, but an area merged over two rows would count twice. */
 const SHAREABLE = new Set<ImportField>([...parcelTexts, ...addressParts, 'unit', 'assignee']);
 
-const DITTO = /^(["”“″〃]|''|상동|위와 ?(같음|동일)|ditto)$/i;
+const PLACE_NAMES: readonly ImportField[] = ['address', 'town', 'village'];
+
+const DITTO = /^(["”“″〃]|''|\/\/|상 ?동|同上|위와 ?(같음|동일)|ditto)$/i;
 const NOTHING = /^([-–—.]+|x|n\/a|none|(해당|특이)? ?(사항)? ?없음)$/i;
 
-/** A row's cell for a field, or undefined if it is blank or not imported. */
-export type CellOf = (field: ImportField) => Cell | undefined;
+/** A row's cell for a field, or undefined if it is blank or not imported. `letter` names a further column. */
+export type CellOf = (field: ImportField, letter?: string) => Cell | undefined;
 
 export function needed(cellOf: CellOf, field: ImportField) {
   const cell = cellOf(field);
@@ -29,34 +32,69 @@ function sharedCells(rows: SheetRow[]) {
   return shared;
 }
 
-/** What each ditto mark stands for. */
-function dittoedCells({ rows, columns }: Table) {
-  const meant = new Map<Cell, Cell | undefined>();
-  for (const letter of [...SHAREABLE].flatMap((field) => columns[field] ?? [])) {
+/** 상동 means "as above", and is also the name of several places. Undefined where it could be either. */
+function isDitto({ text }: Cell, field: ImportField, row: SheetRow, { columns }: Table) {
+  if (text !== '상동' || !PLACE_NAMES.includes(field)) return DITTO.test(text);
+  const textOf = (other: ImportField) => cellIn(row, columns[other])?.text ?? '';
+  if ([...SHAREABLE].some((other) => !PLACE_NAMES.includes(other) && textOf(other) === text)) return true;
+  return /[시군구]$/.test(textOf('county')) && !/[읍면]$/.test(textOf('town')) ? false : undefined;
+}
+
+/** Registers number ordinary land 1 and mountain land 2, while a yes-or-no column has 1 for yes. */
+function meaningOfOne({ rows, columns, header }: Table) {
+  const marks = new Set(rows.map((row) => cellIn(row, columns.mountain)?.text));
+  if (marks.has('2')) return marks.has('0') ? undefined : '일반';
+  const isRegister = header.columns.some(
+    ({ letter, heading }) => letter === columns.mountain && /대장|특지/.test(heading),
+  );
+  if (isRegister && !marks.has('0')) return '일반';
+  return marks.has('0') || marks.has(undefined) ? '산' : undefined;
+}
+
+/** What the cells stand for that mean something only beside the others of their column. */
+function meanings(table: Table) {
+  const meant = new Map<Cell, Cell | RowFault | undefined>();
+  const one = meaningOfOne(table);
+  for (const field of SHAREABLE) {
+    // A place is often written only once for its group, while a blank phone or caution means none.
+    const skipsBlanks = addressParts.some((part) => part === field && !/lot|mountain/i.test(part));
     let above: Cell | undefined;
-    for (const { cells } of rows) {
-      const cell = cells.get(letter);
-      if (cell && DITTO.test(cell.text)) meant.set(cell, above);
-      else above = cell ?? above;
+    for (const row of table.columns[field] ? table.rows : []) {
+      const cell = cellIn(row, table.columns[field]);
+      const repeats = cell && isDitto(cell, field, row, table);
+      if (!cell) above = skipsBlanks ? above : undefined;
+      else if (repeats !== false) meant.set(cell, repeats ? above : new RowFault(field, 'ditto_unclear'));
+      else if (field === 'mountain' && cell.text === '1' && one) meant.set(cell, (above = { text: one }));
+      else above = cell;
     }
   }
   return meant;
 }
 
+/** A failed look-up leaves 0 or an error, and a parcel is no less sound without a phone. */
+const isBlank = (field: ImportField, { text, fault }: Cell) =>
+  NOTHING.test(text) ||
+  (text === '0' && parcelTexts.some((name) => name === field)) ||
+  (field === 'growerPhone' && fault === 'cell_error');
+
 export function cellReaders(table: Table): (row: SheetRow) => CellOf {
   const shared = sharedCells(table.rows);
-  const dittoed = dittoedCells(table);
-  return (row) => (field) => {
-    const letter = table.columns[field];
-    const written = letter && row.cells.get(letter);
-    const cell = written && dittoed.has(written) ? dittoed.get(written) : written;
-    if (!cell || cell.mergedFrom?.row === row.number) return undefined;
-    // A remark may well be a date, and the parcel is no less sound for it.
-    if (cell.fault && !(field === 'caution' && cell.fault === 'became_date'))
-      throw new RowFault(field, cell.fault);
-    if (SHAREABLE.has(field)) return NOTHING.test(cell.text) ? undefined : cell;
-    if (cell.mergedFrom ?? shared.has(`${String(letter)}${row.number}`))
-      throw new RowFault(field, 'merged_cell');
-    return cell;
-  };
+  const meant = meanings(table);
+  const mapped = Object.values(table.columns);
+  return (row) =>
+    (field, letter = table.columns[field]) => {
+      const written = cellIn(row, letter);
+      const cell = written && meant.has(written) ? meant.get(written) : written;
+      if (cell instanceof RowFault) throw cell;
+      if (!cell || (SHAREABLE.has(field) && isBlank(field, cell))) return undefined;
+      const { mergedFrom, fault } = cell;
+      // A long caution may spread over its neighbour, and may well be a date.
+      const isCaution = field === 'caution';
+      if (mergedFrom?.row === row.number && (!isCaution || mapped.includes(mergedFrom.column)))
+        return undefined;
+      if (fault && !(isCaution && fault === 'became_date')) throw new RowFault(field, fault);
+      const isMerged = mergedFrom ?? shared.has(`${String(letter)}${row.number}`);
+      if (isMerged && !SHAREABLE.has(field)) throw new RowFault(field, 'merged_cell');
+      return cell;
+    };
 }

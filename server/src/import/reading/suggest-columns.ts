@@ -2,8 +2,9 @@ import { importFields, readPlace, unitNamed, type ImportField, type MappingProbl
 import { cellIn, dataRows, type Columns } from './data-rows';
 import type { Column } from './find-header';
 import type { Cell, SheetRow } from './load-sheets';
-import { isPointText } from './points';
+import { ANGLE_PARTS, isPointText } from './points';
 import type { Section } from './tables';
+import { ABOUT_PRICE } from './unit-lines';
 
 const CELLS_SAMPLED = 30;
 /** From this rank on, a heading such as 주소 does not say whose address it is. */
@@ -30,15 +31,25 @@ const PART_LOOKS = [
   ['lot', /^(산 ?)?[\d-]+(번지)?$/],
 ] as const;
 
-const partHeld = (cells: Cell[]) =>
-  PART_LOOKS.find(([, look]) => mostly(cells, ({ text }) => look.test(text)))?.[0];
+function partHeld(cells: Cell[], all: readonly Column[]) {
+  const part = PART_LOOKS.find(([, look]) => mostly(cells, ({ text }) => look.test(text)))?.[0];
+  return part === 'lot' && all.some(({ match }) => match?.field === 'lot') ? undefined : part;
+}
+
+/** 임야 is also a land category (지목), which does not make a 산 lot. */
+const marksMountains = ({ heading }: Column, cells: Cell[]) =>
+  !heading.includes('지목') &&
+  cells.some(({ text }) => /^(산|임야)$/.test(text)) &&
+  cells.every(({ text }) => /^(산|임야|일반|토지|-)$/.test(text));
 
 function fieldsHeld(column: Column, cells: Cell[], all: readonly Column[]): ImportField[] {
   const { match } = column;
   const before = all[all.indexOf(column) - 1];
-  if (mostly(cells, ({ text }) => unitNamed(text))) return ['unit'];
-  if (cells.some(({ text }) => text === '산') && cells.every(({ text }) => /^(산|일반|-)$/.test(text)))
-    return ['mountain'];
+  const followsArea = before?.match?.field === 'area';
+  // Away from the area, a unit in a table with prices may be theirs.
+  const mayBeUnit = !(followsArea ? [column] : all).some(({ heading }) => ABOUT_PRICE.test(heading));
+  if (mostly(cells, ({ text }) => unitNamed(text))) return mayBeUnit ? ['unit'] : [];
+  if (marksMountains(column, cells)) return ['mountain'];
   if (!match) return [];
   const { field, rank } = match;
   const followsAssignee = before?.match?.field === 'assignee' && before.match.rank === 0;
@@ -50,7 +61,14 @@ function fieldsHeld(column: Column, cells: Cell[], all: readonly Column[]): Impo
       if (mostly(cells, ({ text }) => /^(srid.*;\s*)?((multi)?polygon|point)\b/i.test(text)))
         return ['polygon'];
       if (mostly(cells, ({ text }) => isPointText(text))) return ['lat', 'lng'];
-      return [(field === 'address' && partHeld(cells)) || field];
+      if (field !== 'address')
+        return provided(
+          !ANGLE_PARTS.some((part) => part.test(column.heading)) || before?.match?.field !== field,
+        );
+      return [partHeld(cells, all) ?? field];
+    case 'subLot':
+      // A bare 호 is also the number of a flat.
+      return provided(!column.heading.endsWith('호') || before?.match?.field === 'lot');
     case 'lot':
       if (!mostly(cells, ({ text }) => readPlace(text).village)) return provided(cells.some(isLot));
       return all.some((other) => other.match?.field === 'address') ? [field] : ['address'];
@@ -60,7 +78,7 @@ function fieldsHeld(column: Column, cells: Cell[], all: readonly Column[]): Impo
       );
     case 'unit':
       return provided(
-        cells.some(({ text }) => unitNamed(text)) || (before?.match?.field === 'area' && !before.match.unit),
+        mayBeUnit && (cells.some(({ text }) => unitNamed(text)) || (followsArea && !before.match?.unit)),
       );
     case 'growerPhone':
       return provided(rank === 0 || !followsAssignee);
@@ -92,19 +110,24 @@ function bestFor(field: ImportField, candidates: readonly Candidate[]): Column[]
   const named = candidates.filter(({ fields }) => fields.includes(field));
   const filled = named.filter(({ cells }) => cells.length > 0);
   const usable = filled.length > 0 ? filled : named;
-  const rankOf = ({ match }: Column) => (match?.field === field ? match.rank : Infinity);
+  // A 소재지 that holds villages is the paddy's for sure, while a 마을 may be the grower's.
+  const rankOf = ({ match }: Column) =>
+    match?.field === field || (field === 'village' && match?.field === 'address') ? match.rank : Infinity;
   const best = Math.min(...usable.map(rankOf));
-  return withoutConversions(usable.filter((column) => rankOf(column) === best));
+  const likeliest = withoutConversions(usable.filter((column) => rankOf(column) === best));
+  // The other columns of cautions are read with the one chosen.
+  return field === 'caution' ? likeliest.slice(0, 1) : likeliest;
 }
 
-/** Beside columns for the village and the lot, an address that names other ones is where the grower lives. */
+/** Beside the paddy's village and lot, an address that names other ones is where the grower lives. */
 function isHomeAddress(columns: Columns, rows: readonly SheetRow[]) {
-  if (!columns.village || !columns.lot) return false;
   const filled = rows.filter((row) => cellIn(row, columns.address));
   return filled.some((row) => {
-    const [address = '', village = '', lot = ''] = [columns.address, columns.village, columns.lot].map(
+    const [address = '', ownColumn, lot = ''] = [columns.address, columns.village, columns.lot].map(
       (letter) => cellIn(row, letter)?.text,
     );
+    const village = ownColumn ?? readPlace(lot).village;
+    if (!village || !lot) return false;
     const [ownLot, listedLot] = [address, lot].map((text) => /\d+/.exec(readPlace(text).lot ?? '')?.[0]);
     return (
       (/\d/.test(address) && ownLot !== listedLot) ||
@@ -114,7 +137,7 @@ function isHomeAddress(columns: Columns, rows: readonly SheetRow[]) {
 }
 
 /** The column of each field, and the fields that several columns fit equally. */
-export function suggestColumns({ header, body }: Section) {
+export function suggestColumns({ header, body }: Section): { columns: Columns; problems: MappingProblem[] } {
   const rows = dataRows(body, {});
   const candidates = header.columns.map((column): Candidate => {
     const cells = rows.flatMap((row) => row.cells.get(column.letter) ?? []);
@@ -134,6 +157,9 @@ export function suggestColumns({ header, body }: Section) {
     if (letters.length > 1) problems.push({ field, code: 'ambiguous', columns: letters });
   }
   const addressRank = candidates.find(({ letter }) => letter === columns.address)?.match?.rank ?? 0;
-  if (addressRank >= ANY_ADDRESS_RANK && isHomeAddress(columns, rows)) delete columns.address;
+  if (addressRank >= ANY_ADDRESS_RANK && isHomeAddress(columns, rows)) {
+    const { address, lot, ...others } = columns;
+    return { columns: { ...others, [columns.village ? 'lot' : 'address']: lot }, problems };
+  }
   return { columns, problems };
 }

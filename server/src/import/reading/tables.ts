@@ -2,6 +2,7 @@ import { dataRows, isFootnote, type Columns } from './data-rows';
 import { headerAt, ROWS_SEARCHED, startsHeader, type Header } from './find-header';
 import { ownCells, type Sheet, type SheetRow } from './load-sheets';
 import { suggestColumns } from './suggest-columns';
+import { hasFigure } from './unit-lines';
 
 /** A header, and everything down to the next one. */
 export interface Section {
@@ -68,9 +69,11 @@ export function readTables(sheet: Sheet, sections: [Section, ...Section[]], chos
   const [first] = sections;
   const firstAt = sheet.rows.findLastIndex((row) => row.number < first.header.firstRow) + 1;
   const before = sheet.rows.slice(0, firstAt);
-  // With a later header row chosen, the titles of the tables above it are not its own.
-  const hasTableAbove = before.some((row) => startsHeader(row, first.header));
-  let above = before.slice(hasTableAbove ? before.findLastIndex((row) => ownCells(row).length > 2) + 1 : 0);
+  // The titles of a summary or another table above it are not its own.
+  const isOfTable = (row: SheetRow) =>
+    (ownCells(row).length > 1 && hasFigure(row)) || startsHeader(row, first.header);
+  const hasTableAbove = before.some(isOfTable);
+  let above = before.slice(before.findLastIndex(isOfTable) + 1);
   let titles = above.filter((line) => !hasTableAbove || !isFootnote(line));
 
   function readTable(section: Section, next?: Section): Table {

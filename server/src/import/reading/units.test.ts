@@ -39,6 +39,9 @@ describe('a line', () => {
     '평택시 단위농협 방제 필지',
     '※ 방제비는 평당 30원',
     '(단위: 원/평)',
+    '※ 방제비는 30원 (평 기준)',
+    '방제단가 30원(단위: 평)',
+    '총 면적(ha): 0.4',
     '※ 1평 = 3.3058㎡',
     '※ 면적을 평으로 환산하려면 0.3025를 곱함',
     '(단위: 천㎡)',
@@ -127,4 +130,34 @@ describe('a second table', () => {
     expect(await outcomeOf([['(단위: 평)'], BARE, ...firstTwo, BARE, ...lastTwo])).toEqual(M2);
     expect(await outcomeOf([BARE, ...firstTwo, BARE, ...lastTwo], { areaUnit: 'pyeong' })).toEqual(M2);
   });
+});
+
+test("the unit of a total, a summary or a price is not the table's", async () => {
+  const beside = (headings, more, cells, areas = PYEONG) => [
+    [...headings, ...more],
+    ...rowsWith(areas).map((row) => [...row, ...cells]),
+  ];
+  for (const table of [
+    [['총 면적(ha)', 0.4], BARE, ...rows],
+    [['읍면별 집계 (단위: ha)'], ['읍면', '농가수', '계'], ['새들면', 4, 1.1], BARE, ...rows],
+    [BARE, ...rows, ['합계', 3300, '(평)']],
+    beside(BARE, ['단가(평 기준)'], [30]),
+    beside(BARE, ['단가', '단가기준'], [30, '평']),
+  ]) {
+    expect(await outcomeOf(table)).toBe('asks');
+  }
+  expect(await outcomeOf(beside(HEADINGS, ['단가', '단위'], [30, '평'], M2))).toEqual(M2);
+  expect(await outcomeOf(beside(HEADINGS, ['단위'], ['평']))).toEqual(Array(4).fill('unit_in_doubt'));
+});
+
+test('a title that ends in a unit states it', async () => {
+  const [inM2, inPyeong] = [rowsWith(M2).slice(0, 2), rows.slice(2)];
+  expect(
+    await outcomeOf([['1. 새들면(㎡)'], BARE, ...inM2, [], ['2. 솔뫼면(평)'], BARE, ...inPyeong]),
+  ).toEqual(M2);
+  expect(await outcomeOf([HEADINGS, ...inM2, ['솔뫼면 (평)'], inPyeong[0]])).toEqual([
+    M2[0],
+    M2[1],
+    'unit_in_doubt',
+  ]);
 });

@@ -133,3 +133,29 @@ describe('polygons', () => {
     expect((await readRow({ polygon, ...inside })).position).toMatchObject(inside);
   });
 });
+
+test('degrees, minutes and seconds are read from three columns, and never from one decimal', async () => {
+  const read = async (...table) => readList(await workbookOf(table));
+  const [start, row] = [
+    ['필지번호', '면적(㎡)'],
+    ['A-1', 600, 35, 48, 9, 126, 52, 48],
+  ];
+  const parcels = [{ position: { lat: 35.8025, lng: 126.88 } }];
+  expect(await read([...start, '위도(도)', '분', '초', '경도(도)', '분', '초'], row)).toMatchObject({
+    parcels,
+  });
+  expect(
+    await read(
+      [...start, ...['위도', '경도'].flatMap((name) => [name, name, name])],
+      [null, null, ...'도분초도분초'],
+      row,
+    ),
+  ).toMatchObject({ parcels });
+  expect(
+    await read(
+      [...start, '위도(도분초)', '경도(도분초)'],
+      ['A-1', 600, 35.4812, 126.5248],
+      ['A-2', 600, '35 48 9', '126 52 48'],
+    ),
+  ).toMatchObject({ parcels, errors: [{ code: 'ambiguous_angle' }] });
+});

@@ -1,6 +1,6 @@
 const escapes: Record<string, string> = { '&': '&amp;', '<': '&lt;', '>': '&gt;' };
 
-/** A part's XML in one spelling: no comments, no CDATA, and no namespace prefix on any element. */
+/** A part's XML in one spelling: no comments, CDATA or prefixes, and of alternatives only the fallback. */
 export function plainXml(bytes: Uint8Array) {
   // The format allows UTF-16, which starts with a byte order mark.
   const encoding = { 0xff: 'utf-16le', 0xfe: 'utf-16be' }[bytes[0] ?? 0];
@@ -9,7 +9,8 @@ export function plainXml(bytes: Uint8Array) {
     .replace(/<!--.*?-->|<!\[CDATA\[(.*?)\]\]>/gs, (_, text?: string) =>
       (text ?? '').replace(/[&<>]/g, (sign) => escapes[sign] ?? sign),
     )
-    .replace(/(<\/?)[\w.-]+:/g, '$1');
+    .replace(/(<\/?)[\w.-]+:/g, '$1')
+    .replace(/<Choice\b[^>]*(?<!\/)>.*?<\/Choice>/gs, '');
 }
 
 export interface XmlElement {
@@ -19,7 +20,7 @@ export interface XmlElement {
 
 /** Gives a finder of the elements of this name, which must not nest. */
 export function elementsNamed(name: string) {
-  const pattern = new RegExp(`<${name}(\\s[^>]*?)?(?:/>|>(.*?)</${name}\\s*>)`, 'gs');
+  const pattern = new RegExp(`<${name}(\\s(?:[^>"']|"[^"]*"|'[^']*')*?)?(?:/>|>(.*?)</${name}\\s*>)`, 'gs');
   return function* (xml: string): Generator<XmlElement, undefined> {
     if (!xml.includes(`<${name}`)) return;
     for (const found of xml.matchAll(pattern)) yield { attributes: found[1] ?? '', content: found[2] ?? '' };

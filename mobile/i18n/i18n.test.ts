@@ -1,7 +1,8 @@
 import { fieldProblems, problem, refusals } from '@pestwork/core';
 import { i18n } from '.';
 import { formats } from './format';
-import { en, ko } from './words';
+import en from './en.json';
+import ko from './ko.json';
 import { failureText, problemText } from './messages';
 
 const leaves = (tree, prefix = '') =>

@@ -2,7 +2,8 @@ import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { deviceLanguageCode } from './device-language';
 import { formatNumber, type Language } from './format';
-import { en, ko } from './words';
+import en from './en.json';
+import ko from './ko.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

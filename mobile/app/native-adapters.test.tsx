@@ -7,14 +7,12 @@ import { HOLD_MS } from '@/store/holds';
 import { putAppIn } from '@/testing/fake-app-state';
 import { deviceStores } from '@/testing/fake-stores';
 import { openJob } from '@/testing/open-job';
-import { PASSWORD, press, renderApp, settle, type } from '@/testing/render-app';
+import { pass, PASSWORD, press, renderApp, settle, type } from '@/testing/render-app';
 import { TestPhone } from '@/testing/test-phone';
-import { moveTheClock, openRow, openTab, pass } from '@/testing/work-screens';
+import { openRow, openTab } from '@/testing/work-screens';
 
 jest.mock('@react-native-async-storage/async-storage', () => require('@/testing/fake-stores').asyncStorage);
 jest.mock('expo-secure-store', () => require('@/testing/fake-stores').secureStore);
-
-moveTheClock();
 
 const networkListeners = new Set();
 NetInfo.addEventListener.mockImplementation((listener) => {

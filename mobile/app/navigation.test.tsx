@@ -4,8 +4,8 @@ import * as parcelHooks from '@/hooks/use-parcels';
 import * as projectHooks from '@/hooks/use-projects';
 import { refreshProjects } from '@/store/projects';
 import { openJob } from '@/testing/open-job';
-import { completeOneOffline, press, renderApp, settle, type } from '@/testing/render-app';
-import { loggedChanges, moveTheClock, openRow, openTab, pass, poll } from '@/testing/work-screens';
+import { completeOneOffline, pass, press, renderApp, settle, type } from '@/testing/render-app';
+import { loggedChanges, openRow, openTab, poll } from '@/testing/work-screens';
 
 let mockBroken;
 jest.mock('@/components/members/MemberCard', () => mockBreakable('members', 'MemberCard'));
@@ -20,8 +20,6 @@ function mockBreakable(folder, name) {
     },
   };
 }
-
-moveTheClock();
 
 afterEach(() => {
   mockBroken = undefined;

@@ -13,16 +13,11 @@ import { TestPhone } from './test-phone';
 
 export const PASSWORD = 'paddy-field-7';
 
-// The default second is too short on a busy machine.
-configure({ asyncUtilTimeout: 10_000 });
+// Time passes only when a test says so, however busy the machine is.
+jest.useFakeTimers();
 
-// Screens slide in, and Paper shows placeholders, on timers that also end between a test's steps.
-const startTimer = setTimeout;
-globalThis.setTimeout = (task, ...rest) =>
-  startTimer(
-    (...args) => (globalThis.IS_REACT_ACT_ENVIRONMENT ? act(() => void task(...args)) : task(...args)),
-    ...rest,
-  );
+// Long enough for a poll.
+configure({ asyncUtilTimeout: 10_000 });
 
 const shown = [];
 
@@ -59,14 +54,18 @@ export async function createProject(owner, fields = {}, members = []) {
   return project;
 }
 
+export const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+const FRAME_MS = 16;
+
 /** Lets promises that are already under way finish, and renders the result. */
-export const settle = () => act(() => new Promise((resolve) => setTimeout(resolve)));
+export const settle = () => pass(FRAME_MS);
 
 /** Starts the whole app on this phone, with these routes stacked on the projects list. */
 export async function renderApp(phone, ...routes) {
   await phone.launch();
   shown.push({ phone, store: phone.store });
-  await new Promise((resolve) => setTimeout(resolve));
+  await settle();
   render(
     <Providers
       store={phone.store}

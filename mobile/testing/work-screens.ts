@@ -1,24 +1,7 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { SETTLE_MS } from '@/components/parcels/Settling';
 import { pullParcels } from '@/store/parcels';
-import { renderApp, settle, type } from './render-app';
-
-let isClockMoved = false;
-
-/** Call it at the top of a test file, and `pass` and `steady` there move the clock without waiting. */
-export function moveTheClock() {
-  isClockMoved = true;
-  const stop = clearInterval;
-  // Between steps it only creeps, however busy the machine is. Jest's own `advanceTimers` would do that outside `act`.
-  const creep = setInterval(() => act(() => void jest.advanceTimersByTime(1)), 1);
-  afterAll(() => stop(creep));
-  jest.useFakeTimers();
-}
-
-export const pass = (ms) =>
-  act(() =>
-    isClockMoved ? jest.advanceTimersByTimeAsync(ms) : new Promise((resolve) => setTimeout(resolve, ms)),
-  );
+import { pass, renderApp, settle, type } from './render-app';
 
 /** Waits until buttons that have just appeared take touches. */
 export const steady = () => pass(SETTLE_MS + 50);

@@ -1,10 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { refreshProject } from '@/store/projects';
 import { openJob } from '@/testing/open-job';
-import { press, type } from '@/testing/render-app';
-import { moveTheClock, openTab, pass, steady } from '@/testing/work-screens';
-
-moveTheClock();
+import { pass, press, type } from '@/testing/render-app';
+import { openTab, steady } from '@/testing/work-screens';
 
 it("hands one member's unfinished parcels to another, and can undo it", async () => {
   const job = await openJob(4);

@@ -36,7 +36,7 @@ it('records parcels for a pilot who has left, at the Korean time flown', async (
   const job = await openJob([{ address: '솔뫼리 1' }, { address: '솔뫼리 2' }, { address: '여울리 1' }]);
   await job.kim.api.removeMember({ projectId: job.projectId, userId: job.lee.user.id });
   await open(job);
-  expect(screen.getByText('솔뫼리 2, 여울리 1 · all pending')).toBeOnTheScreen();
+  expect(screen.getByText('솔뫼리 (2), 여울리 (1) · all pending')).toBeOnTheScreen();
   await press('Record 3 parcels as sprayed');
   expect(screen.getAllByText('This is required.')).toHaveLength(2);
 
@@ -103,6 +103,15 @@ it('shows work that arrived while the form was open before it is overwritten', a
   expect(await loggedChanges(job, 'correction')).toEqual([]);
   await record();
   expect(await loggedChanges(job, 'correction')).toHaveLength(2);
+});
+
+it("warns before replacing the pilot's own record, if all of it arrived while the form was open", async () => {
+  const job = await openJob(1);
+  await job.assign(job.parcels, job.park);
+  await open(job);
+  await job.mark(job.park, job.parcels[0], 'completed', { aircraftId: 'T40-1' });
+  await record();
+  expect(screen.getByText(/already completed.*replaced/)).toBeOnTheScreen();
 });
 
 it('corrects once when the first answer is lost', async () => {

@@ -2,9 +2,6 @@ import { FlashList } from '@shopify/flash-list';
 import { act, screen, within } from '@testing-library/react-native';
 import { createInMemoryBackend } from '@/services/api/in-memory';
 import { createProject, press, renderApp, settle, signUp } from '@/testing/render-app';
-import { moveTheClock } from '@/testing/work-screens';
-
-moveTheClock();
 
 const PADDY = { code: '4715034021102140003', areaM2: 3000, lat: 35.78, lng: 126.8 };
 

@@ -3,9 +3,6 @@ import { listFile } from '@/services/api/in-memory/workbooks';
 import { phoneFiles } from '@/testing/fake-files';
 import { openJob } from '@/testing/open-job';
 import { press } from '@/testing/render-app';
-import { moveTheClock } from '@/testing/work-screens';
-
-moveTheClock();
 
 jest.mock('expo-document-picker', () => require('@/testing/fake-files').documentPicker);
 jest.mock('expo-file-system', () => require('@/testing/fake-files').fileSystem);

@@ -1,20 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { openJob } from '@/testing/open-job';
-import { press, settle, type } from '@/testing/render-app';
-import {
-  endHold,
-  loggedChanges,
-  moveTheClock,
-  openRow,
-  openTab,
-  pass,
-  poll,
-  sheetStatus,
-  steady,
-} from '@/testing/work-screens';
-
-moveTheClock();
+import { pass, press, settle, type } from '@/testing/render-app';
+import { endHold, loggedChanges, openRow, openTab, poll, sheetStatus, steady } from '@/testing/work-screens';
 
 const NOTE = 'Add a note (optional)';
 const REASON = 'Reason for interrupting';

@@ -4,10 +4,8 @@ import { parcelsShown } from '@/store/work-view';
 import { gps } from '@/testing/fake-location';
 import { openJob } from '@/testing/open-job';
 import { press, settle } from '@/testing/render-app';
-import { listedCodes, moveTheClock, openTab, poll, search } from '@/testing/work-screens';
+import { listedCodes, openTab, poll, search } from '@/testing/work-screens';
 import * as filtering from './filter-parcels';
-
-moveTheClock();
 
 test.each([
   ['joint', 'park', ['A-2']],

@@ -4,9 +4,6 @@ import { DateField } from '@/components/common/DateField';
 import { phoneFiles } from '@/testing/fake-files';
 import { openJob } from '@/testing/open-job';
 import { press, settle, type } from '@/testing/render-app';
-import { moveTheClock } from '@/testing/work-screens';
-
-moveTheClock();
 
 jest.mock('expo-file-system', () => require('@/testing/fake-files').fileSystem);
 jest.mock('expo-sharing', () => require('@/testing/fake-files').sharing);

@@ -2,10 +2,8 @@ import { POLL_INTERVAL_MS } from '@pestwork/core';
 import { act, screen } from '@testing-library/react-native';
 import { addNote, flushQueue, recordStatus, requestReset } from '@/store/queue';
 import { openJob } from '@/testing/open-job';
-import { press, settle } from '@/testing/render-app';
-import { endHold, loggedChanges, moveTheClock, pass, steady } from '@/testing/work-screens';
-
-moveTheClock();
+import { pass, press, settle } from '@/testing/render-app';
+import { endHold, loggedChanges, steady } from '@/testing/work-screens';
 
 async function record({ projectId, park }, { id }, status, text = {}) {
   await act(() =>
@@ -61,6 +59,21 @@ test('the banner counts waiting changes and leads to them, and one that was neve
     { parcelCode: 'A-2' },
     { parcelCode: 'A-2', reason: 'rain' },
   ]);
+});
+
+test('the reason of an exclusion that was refused after a hand-over can be left for the next pilot', async () => {
+  const job = await openJob(1);
+  await goOffline(job);
+  await record(job, job.parcels[0], 'excluded', { reason: 'beehives' });
+  job.backend.faults.clear();
+  await job.assign(job.parcels, job.lee);
+  await comeBack(job);
+
+  await press(/A-1 · /);
+  await pass(POLL_INTERVAL_MS);
+  await press('Leave as a note');
+  expect(await loggedChanges(job, 'note')).toMatchObject([{ userName: 'Park', note: 'beehives' }]);
+  expect(screen.getByText('Everything is sent')).toBeTruthy();
 });
 
 test('a conflict is announced on any screen, and stays until it is discarded', async () => {

@@ -4,9 +4,7 @@ import { refreshProjects } from '@/store/projects';
 import { requestReset } from '@/store/queue';
 import { openJob } from '@/testing/open-job';
 import { press, settle } from '@/testing/render-app';
-import { endHold, moveTheClock, steady } from '@/testing/work-screens';
-
-moveTheClock();
+import { endHold, steady } from '@/testing/work-screens';
 
 const refuse = (job, parcel) =>
   expect(job.mark(job.park, parcel, 'completed', { aircraftId: 'T40-7' })).rejects.toThrow();

@@ -2,18 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { animateCamera } from '@/testing/fake-maps';
 import { openJob } from '@/testing/open-job';
 import { press, settle } from '@/testing/render-app';
-import {
-  layOutMap,
-  mapView,
-  moveTheClock,
-  openRow,
-  openTab,
-  search,
-  steady,
-  tapMap,
-} from '@/testing/work-screens';
-
-moveTheClock();
+import { layOutMap, mapView, openRow, openTab, search, steady, tapMap } from '@/testing/work-screens';
 
 const twoVillages = [
   { address: '용신리 1' },

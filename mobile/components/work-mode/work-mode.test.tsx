@@ -6,21 +6,11 @@ import { putAppIn } from '@/testing/fake-app-state';
 import { expoLocation, gps } from '@/testing/fake-location';
 import { animateCamera, nativeMap } from '@/testing/fake-maps';
 import { openJob } from '@/testing/open-job';
-import { press, settle } from '@/testing/render-app';
-import {
-  loggedChanges,
-  mapView as map,
-  moveTheClock,
-  openTab,
-  pass,
-  steady,
-  tapMap,
-} from '@/testing/work-screens';
+import { pass, press, settle } from '@/testing/render-app';
+import { loggedChanges, mapView as map, openTab, steady, tapMap } from '@/testing/work-screens';
 import { statusColors } from '@/theme/tokens';
 
 jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
-
-moveTheClock();
 
 const HERE = { lat: 36.0001, lng: 127.0002 };
 

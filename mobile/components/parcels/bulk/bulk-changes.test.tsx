@@ -1,17 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { openJob } from '@/testing/open-job';
 import { press } from '@/testing/render-app';
-import {
-  endHold,
-  listedCodes,
-  loggedChanges,
-  moveTheClock,
-  openTab,
-  search,
-  steady,
-} from '@/testing/work-screens';
-
-moveTheClock();
+import { endHold, listedCodes, loggedChanges, openTab, search, steady } from '@/testing/work-screens';
 
 const village = (name, size) =>
   Array.from({ length: size }, (_, at) => ({ address: `새들면 ${name} ${at + 1}` }));

@@ -1,20 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { putAppIn } from '@/testing/fake-app-state';
 import { openJob } from '@/testing/open-job';
-import { press, settle, type } from '@/testing/render-app';
-import {
-  endHold,
-  loggedChanges,
-  moveTheClock,
-  openRow,
-  openTab,
-  pass,
-  poll,
-  sheetStatus,
-  steady,
-} from '@/testing/work-screens';
-
-moveTheClock();
+import { pass, press, settle, type } from '@/testing/render-app';
+import { endHold, loggedChanges, openRow, openTab, poll, sheetStatus, steady } from '@/testing/work-screens';
 
 /** The sheet of A-1, which Park has completed if an aircraft is given. */
 async function openFirst(who, aircraftId) {
@@ -49,6 +37,14 @@ describe('Undo', () => {
     expect(screen.getByText('A-1 · Completed')).toBeTruthy();
     await press(/^Undo/);
     expect(await loggedChanges(job)).toEqual([]);
+  });
+
+  test('takes back only the latest of two taps when it is tapped twice', async () => {
+    const job = await openFirst('park');
+    await pressInTurn('Complete', /^Next/, 'Complete', 'Close');
+    await press(/^Undo/);
+    await press(/^Undo/);
+    expect(await loggedChanges(job)).toMatchObject([{ parcelCode: 'A-1' }]);
   });
 
   test('takes back a reset, with the pilot, time and aircraft intact', async () => {
@@ -166,4 +162,14 @@ describe('a note', () => {
     expect(screen.getByText(/^Completed \d\d:\d\d by Park$/)).toBeTruthy();
     expect(shownNote()).toHaveTextContent(/^North half not sprayed yetNote by Lee, \d+ \w+ \d\d:\d\d$/);
   });
+});
+
+test("a reason that a teammate's change leaves no use for becomes a note", async () => {
+  const job = await openFirst('park');
+  await pressInTurn('Exclude');
+  type(/reason|why/i, '30 hives to the south');
+  await job.mark(job.kim, job.parcels[0], 'in_progress');
+  await poll(job, job.park);
+  await press('Close');
+  expect(await loggedChanges(job, 'note')).toMatchObject([{ note: '30 hives to the south' }]);
 });

@@ -57,7 +57,7 @@ export const selectTapOutcome = ({ queue }: AppState, tapId = '') =>
   tapOutcome(changesOfTap(queue.changes, tapId), queue.tapSizes[tapId] ?? 0);
 
 export interface ParcelSync {
-  /** Of the latest action that the server has not answered. */
+  /** Of the latest change or note that the server has not answered. */
   unsent: 'held' | 'waiting' | 'flagged' | null;
   /** The latest status change, while it is past its hold but still on a phone that has no signal. */
   withdrawable: SavedChange | null;
@@ -73,7 +73,10 @@ const changesOfParcel = weakMapMemoize((changes: readonly SavedChange[], parcelI
 export function selectParcelSync(state: AppState, projectId: string, parcelId = ''): ParcelSync {
   const changes = changesOfParcel(state.queue.changes, parcelId);
   const live = liveActions(changes);
-  const [latest, lastMove] = [live.at(-1), live.findLast(isStatusChange)];
+  const [latest, lastMove] = [
+    live.findLast(({ payload }) => payload.kind !== 'reset_request'),
+    live.findLast(isStatusChange),
+  ];
   const isOnHold = !!lastMove && isHeld(state, lastMove);
   const stage = live.some((change) => change.state === 'flagged') ? 'flagged' : isOnHold ? 'held' : 'waiting';
   return {

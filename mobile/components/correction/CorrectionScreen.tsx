@@ -24,7 +24,7 @@ import { WithParcels } from '@/components/project-home/WithParcels';
 import type { ParcelView } from '@/hooks/use-figures';
 import { useServerClock } from '@/hooks/use-sync';
 import { useShowParcels } from '@/hooks/use-work-view';
-import { formSchema, startingValues } from './correction-values';
+import { areAllCompleted, formSchema, startingValues } from './correction-values';
 import { FlightFields } from './FlightFields';
 import { useCorrection } from './use-correction';
 
@@ -49,6 +49,8 @@ function CorrectionForm({ projectId, parcelIds, view }: Params & { view: ParcelV
   const { correct, failure, waitsForUnsent } = useCorrection(projectId, view, parcels);
 
   const [defaultValues] = useState(() => startingValues(parcels, view.parcels, now()));
+  // Only then do the fields start as recorded. A completion that arrives later would be replaced.
+  const [startedAsRecorded] = useState(() => areAllCompleted(parcels));
   const form = useForm({
     resolver: zodResolver(formSchema(parcels, now, t('failures.time_in_future'))),
     defaultValues,
@@ -99,7 +101,7 @@ function CorrectionForm({ projectId, parcelIds, view }: Params & { view: ParcelV
           onChange={status.onChange}
         />
       </FieldFrame>
-      {completed > 0 && !(isSprayed && completed === count) && (
+      {completed > 0 && !(isSprayed && startedAsRecorded) && (
         <Notice
           kind="warning"
           message={t(isSprayed ? 'correction.replaces' : 'correction.clears', { count: completed })}

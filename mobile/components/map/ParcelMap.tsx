@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState, type Ref } from 'react';
 import { View, type LayoutChangeEvent } from 'react-native';
-import type { Point, Parcel } from '@pestwork/core';
+import { parcelLabel, type Parcel, type Point } from '@pestwork/core';
 import { useStableHandler } from '@/hooks/use-stable-handler';
 import { MapRenderer } from './MapRenderer';
 import type { RendererHandle } from './renderer';
@@ -98,13 +98,18 @@ function MeasuredMap({
   }));
 
   const reached = useRef(target);
+  const tappedIds = useRef<string[]>([]);
   const follow = useEffectEvent(() => {
     const isNewTarget = target !== reached.current;
     reached.current = target;
     if (isNewTarget && target?.length) return moveTo(cameraFitting(target, size, insets));
     if (!selected) return;
-    const isOwnShape = drawing.scene.shapes.some(({ parcel }) => parcel.id === selected.id);
-    if (!isOwnShape && camera.zoom < PADDY_ZOOM) return centreOn(selected);
+    // One that was chosen elsewhere, as from a list, is shown among its neighbours' lots.
+    const isLabelled = drawing.badges.some(
+      ({ look }) => look.kind === 'label' && look.text === parcelLabel(selected),
+    );
+    if (!isLabelled && heading.current.zoom < FIELD_ZOOM - 1 && !tappedIds.current.includes(selected.id))
+      return centreOn(selected);
     const corners = drawing.chosen.flatMap(({ rings }) => rings.flat());
     const isInFullView =
       isUncovered(selected, heading.current, size, insets) &&
@@ -117,8 +122,9 @@ function MeasuredMap({
     if (props.onPick) return props.onPick(point);
     const hit = hitTest(drawing.scene, point, camera.zoom, drawing.geometry);
     const closer = 'cluster' in hit && cameraInto(hit.cluster, camera, size, insets);
-    if (closer) moveTo(closer);
-    else props.onParcelsPress?.(('cluster' in hit ? hit.cluster.members : hit.parcels).map(({ id }) => id));
+    if (closer) return moveTo(closer);
+    tappedIds.current = ('cluster' in hit ? hit.cluster.members : hit.parcels).map(({ id }) => id);
+    props.onParcelsPress?.(tappedIds.current);
   });
 
   return (

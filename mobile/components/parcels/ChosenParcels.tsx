@@ -20,7 +20,7 @@ export const ChosenParcels = memo(function ChosenParcels({
   const { t } = useTranslation();
   const format = useFormat();
   const villages = useVillageCounts(view)(parcels).map(
-    ({ name, count }) => `${name} ${format.number(count)}`,
+    ({ name, count }) => `${name} (${format.number(count)})`,
   );
   const places = villages.slice(0, MOST_VILLAGES).join(', ') + (villages.length > MOST_VILLAGES ? ' …' : '');
   const states = [...groupBy(parcels, ({ status }) => status)].map(([status, { length }], _, all) =>

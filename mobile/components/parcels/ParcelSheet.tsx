@@ -7,7 +7,7 @@ import { useProject } from '@/hooks/use-projects';
 import { useUndo } from '@/hooks/use-record';
 import { useStableHandler } from '@/hooks/use-stable-handler';
 import { useParcelSync } from '@/hooks/use-sync';
-import { useShowOnMap } from '@/hooks/use-work-view';
+import { useParcelFilter, useShowOnMap } from '@/hooks/use-work-view';
 import { nextParcel } from './parcel-order';
 import { ParcelPage } from './sheet/ParcelPage';
 import { UndoToast } from './sheet/Undo';
@@ -54,8 +54,11 @@ export function ParcelSheet({ projectId, parcel, nextAmong, modal = true, onLayo
     on.onNext?.(next);
   });
   const showOnMap = useShowOnMap(projectId);
+  const { change } = useParcelFilter(projectId);
   const goToMap = useStableHandler(() => {
     close();
+    // A search for this one parcel would hide the neighbours by which it is found.
+    if (nextAmong?.length === 1) change({ text: '' });
     if (parcel) showOnMap(parcel.id);
   });
 

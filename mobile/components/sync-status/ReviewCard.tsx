@@ -4,10 +4,11 @@ import { View } from 'react-native';
 import { Button, Card, FailureNotice, Text } from '@/components/common';
 import { useAttempt } from '@/hooks/use-attempt';
 import { useProject } from '@/hooks/use-projects';
-import { useReview, type Review } from '@/hooks/use-sync-status';
+import { useAddNote } from '@/hooks/use-record';
+import { useQueueActions, useReview, type Review } from '@/hooks/use-sync-status';
 import { dotted } from '@/i18n/format';
 import { useFormat } from '@/i18n/use-format';
-import { wentToOwner } from '@/services/sync/chains';
+import { isStatusChange, wentToOwner } from '@/services/sync/chains';
 import { changeTitle, reviewHeadline } from './change-text';
 import { ChangeLine, WorkLine } from './ChangeLine';
 import { DiscardButton } from './GiveUpButton';
@@ -29,6 +30,16 @@ export function ReviewCard({ review, withinParcel = false }: Props) {
   const ownerKnows = changes.some(wentToOwner);
   const title = changeTitle(t, mine);
   const advice = [obstacle && t(`syncStatus.noRetry.${obstacle}`), ownerKnows && t('syncStatus.ownerKnows')];
+
+  // A reason or a note may warn the next pilot, so it outlasts a change that cannot be retried.
+  const [addNote, { discard }] = [useAddNote(), useQueueActions()];
+  const words =
+    !ownerKnows &&
+    dotted(...changes.filter(isStatusChange).flatMap(({ payload }) => [payload.reason, payload.note]));
+  async function keepAsNote() {
+    await addNote({ projectId, parcelIds: [review.parcelId ?? ''], note: words || '' });
+    await discard(review.id);
+  }
 
   return (
     <Card className="gap-2" testID="review-card">
@@ -67,13 +78,22 @@ export function ReviewCard({ review, withinParcel = false }: Props) {
           consequence={ownerKnows ? 'ownerStillDecides' : 'notApplied'}
           className="flex-1"
         />
-        <Button
-          size="small"
-          label={t('common.retry')}
-          disabled={obstacle !== null}
-          onPress={() => attempt(retry)}
-          className="flex-1"
-        />
+        {obstacle && theirs && words ? (
+          <Button
+            size="small"
+            label={t('syncStatus.keepAsNote')}
+            onPress={() => attempt(keepAsNote)}
+            className="flex-1"
+          />
+        ) : (
+          <Button
+            size="small"
+            label={t('common.retry')}
+            disabled={obstacle !== null}
+            onPress={() => attempt(retry)}
+            className="flex-1"
+          />
+        )}
       </View>
     </Card>
   );

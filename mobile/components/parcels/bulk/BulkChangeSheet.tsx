@@ -1,10 +1,11 @@
 import { moveObstacle, type Actor, type Parcel } from '@pestwork/core';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, CheckRow, FailureNotice, Sheet, useCloseGuard } from '@/components/common';
 import { useParcelsById } from '@/hooks/use-parcels';
 import { useProject } from '@/hooks/use-projects';
 import { useRecordStatus, type SkippedParcel, type TapResult } from '@/hooks/use-record';
+import { useTapOutcome } from '@/hooks/use-sync';
 import { AircraftReminder } from '../AircraftReminder';
 import { NoteField, ReasonField, ReasonPresets } from '../ChangeFields';
 import { OPENING_MS, Settling } from '../Settling';
@@ -39,6 +40,12 @@ export function BulkChangeSheet({ projectId, parcelIds, status, onClose, onSaved
   const { requestClose, closeDialog } = useCloseGuard(form.formState.isDirty, onClose);
   const [notesUnstarted, setNotesUnstarted] = useState(true);
   const [result, setResult] = useState<TapResult | null>(null);
+
+  const { unsent, applied, refused } = useTapOutcome(result?.tapId);
+  const isUndone = !!result?.recorded.length && unsent + applied + refused === 0;
+  useEffect(() => {
+    if (isUndone) onClose();
+  }, [isUndone, onClose]);
 
   if (result) {
     const done = (

@@ -1,10 +1,11 @@
 import type { Parcel } from '@pestwork/core';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AssigneePicker } from '@/components/assignment/AssigneePicker';
 import { Button, IconButton, MenuRow, Sheet, statusIcons, Text } from '@/components/common';
+import { useParcelsById } from '@/hooks/use-parcels';
 import { useProject } from '@/hooks/use-projects';
 import { BulkChangeSheet, type BulkStatus } from './BulkChangeSheet';
 
@@ -59,10 +60,19 @@ export function SelectionBar({ projectId, parcels, onSaved, onDone }: Props) {
   const change = (status: BulkStatus) => ({ label: t(`parcelSheet.action.${status}`), ...opening(status) });
   const withReason = ['interrupted', 'excluded'] as const;
 
+  // The ticks outlast a correction that is cancelled, and go with one that is saved.
+  const [beforeCorrection, setBeforeCorrection] = useState<Parcel>();
+  const [now] = useParcelsById(projectId, beforeCorrection ? [beforeCorrection.id] : []);
+  const isCorrected = now?.version !== beforeCorrection?.version;
+  useEffect(() => {
+    if (isCorrected) onDone();
+  }, [isCorrected, onDone]);
+
   function sheetOf(step: Step, parcelIds: string[]) {
     const chosen = { projectId, parcelIds };
     const goTo = (screen: 'Correction' | 'NextRound') => () => {
       close();
+      setBeforeCorrection(parcels[0]);
       navigation.navigate(screen, chosen);
     };
     if (step === 'assign') return <AssigneePicker {...chosen} onClose={close} onAssigned={onDone} />;

@@ -1,4 +1,4 @@
-import { isUnfinished, parcelTitle, type Parcel } from '@pestwork/core';
+import { isUnfinished, parcelTitle, unreported, type Parcel } from '@pestwork/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -38,7 +38,9 @@ export function ParcelPage({ undoable, next, cameByNext, onNext, onShowOnMap, on
   const [firstStatus] = useState(parcel.status);
   const wasCompletedHere = firstStatus !== 'completed' && parcel.completedBy === actor.userId;
 
-  const warnings = !!(parcel.caution ?? parcel.reportedAt) && <Warnings parcel={parcel} />;
+  // One's own refused completion already has its card.
+  const warned = sync.review && parcel.reportedBy === actor.userId ? { ...parcel, ...unreported } : parcel;
+  const warnings = !!(warned.caution ?? warned.reportedAt) && <Warnings parcel={warned} />;
   const wayBack = <WayBack parcel={parcel} sync={sync} undoable={undoable} actions={actions} />;
   const reasonButtons = asking && (
     <>

@@ -1,5 +1,5 @@
 import { parcelTitle } from '@pestwork/core';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, StandingToast, useToast } from '@/components/common';
 import { useParcelsById } from '@/hooks/use-parcels';
@@ -7,6 +7,7 @@ import { useUndo, type UndoableTap } from '@/hooks/use-record';
 import { dotted } from '@/i18n/format';
 import { failureText } from '@/i18n/messages';
 import { toFailure } from '@/services/failure';
+import { SETTLE_MS } from '../Settling';
 
 interface Props {
   projectId: string;
@@ -24,7 +25,7 @@ function useSecondsUntil(untilMs: number) {
   return Math.max(Math.ceil(leftMs / 1000), 1);
 }
 
-function useUndoAction({ projectId, tap }: Props) {
+function useUndoAction({ projectId, tap }: Props, subject?: string) {
   const { t } = useTranslation();
   const toast = useToast();
   const { undo } = useUndo(projectId);
@@ -33,7 +34,8 @@ function useUndoAction({ projectId, tap }: Props) {
     label: t('undo.countdown', { seconds: useSecondsUntil(tap.untilMs) }),
     onPress: () =>
       undo(tap.tapId).then(
-        (isUndone) => (isUndone ? toast({ message: t('undo.done') }) : complain(t('undo.tooLate'))),
+        (isUndone) =>
+          isUndone ? toast({ message: dotted(subject, t('undo.done')) }) : complain(t('undo.tooLate')),
         (error: unknown) => complain(failureText(t, toFailure(error))),
       ),
   };
@@ -51,5 +53,14 @@ export function UndoToast(props: Props) {
   const message = only
     ? dotted(parcelTitle(only), t(`status.${only.status}`))
     : t('undo.several', { count: parcelIds.length });
-  return <StandingToast message={message} action={useUndoAction(props)} />;
+  const action = useUndoAction(props, only && parcelTitle(only));
+
+  // An earlier tap's Undo takes this one's place, under the second half of a double tap.
+  const pressedMs = useRef(0);
+  function onPress() {
+    if (Math.abs(Date.now() - pressedMs.current) < SETTLE_MS) return;
+    pressedMs.current = Date.now();
+    return action.onPress();
+  }
+  return <StandingToast message={message} action={{ ...action, onPress }} />;
 }

@@ -13,6 +13,7 @@ import { useProject } from '@/hooks/use-projects';
 import { useAddNote, useRecordStatus, useRequestReset } from '@/hooks/use-record';
 import { useStableHandler } from '@/hooks/use-stable-handler';
 import type { ParcelSync } from '@/hooks/use-sync';
+import { dotted } from '@/i18n/format';
 import { useChangeForm, type ReasonedStatus } from '../use-change-form';
 
 export interface ParcelActionProps {
@@ -38,6 +39,15 @@ export function useParcelActions({ parcel, sync, reasonDrafts, onNoteLeft }: Par
   // A teammate's change can take the action away while its reason is being typed.
   const asking = asked && !sheetObstacle(parcel, asked, actor) ? asked : null;
   const { form, submit, takeNote, failure } = useChangeForm(asking !== null);
+
+  // That reason may be a warning, so it moves into the note.
+  const isTakenAway = asked !== asking && parcel.updatedBy !== actor.userId;
+  useEffect(() => {
+    const { reason, note } = form.getValues();
+    if (!isTakenAway || !reason) return;
+    form.setValue('reason', '');
+    form.setValue('note', dotted(reason, note), { shouldDirty: true });
+  }, [isTakenAway, form]);
 
   // Someone who only looks has nothing to review, and a refused change has its own card.
   const isEditing = (form.formState.isDirty || asked !== null) && !sync.review;

@@ -10,6 +10,7 @@ import { newId } from './new-id';
 import { findOtherTabs } from './other-tabs';
 
 const PAINT_MS = 100;
+const HIDDEN_TAB_MS = 1500;
 
 export function createPhoneServices(): AppServices {
   // Left alone, netinfo probes an address of Google's.
@@ -32,8 +33,12 @@ export function createPhoneServices(): AppServices {
       const timer = setTimeout(task, delayMs);
       return () => clearTimeout(timer);
     },
-    // Not an animation frame, which a hidden tab never gets.
-    afterPaint: () => new Promise((resolve) => setTimeout(resolve, PAINT_MS)),
+    afterPaint: () =>
+      new Promise((resolve) => {
+        requestAnimationFrame(() => setTimeout(resolve, PAINT_MS));
+        // A hidden tab gets no frames.
+        setTimeout(resolve, HIDDEN_TAB_MS);
+      }),
     watchWakes(listener) {
       const stopNetInfo = NetInfo.addEventListener(({ isConnected }) =>
         listener(isConnected === false ? 'network_lost' : 'network_found'),

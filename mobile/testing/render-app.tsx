@@ -14,7 +14,7 @@ import { TestPhone } from './test-phone';
 export const PASSWORD = 'paddy-field-7';
 
 // Time passes only when a test says so, however busy the machine is.
-jest.useFakeTimers();
+jest.useFakeTimers({ doNotFake: ['queueMicrotask'] });
 
 // Long enough for a poll.
 configure({ asyncUtilTimeout: 10_000 });
@@ -54,7 +54,9 @@ export async function createProject(owner, fields = {}, members = []) {
   return project;
 }
 
-export const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+export async function pass(ms) {
+  await act(() => jest.advanceTimersByTimeAsync(ms));
+}
 
 const FRAME_MS = 16;
 

@@ -28,10 +28,10 @@ export function readOutline(polygonWkt: string): OutlinePart[] {
   const body = polygonWkt.replace(/^[A-Z\s(]+|[\s)]+$/g, '');
   return body.split(/\)\s*\)\s*,\s*\(\s*\(/).map((part) =>
     part.split(/\)\s*,\s*\(/).map((ring) =>
-      ring.split(',').map((corner) => {
-        const [lng, lat] = corner.trim().split(' ');
-        return { lat: Number(lat), lng: Number(lng) };
-      }),
+      ring.split(',').map((corner) => ({
+        lat: parseFloat(corner.slice(corner.indexOf(' ', 1))),
+        lng: parseFloat(corner),
+      })),
     ),
   );
 }

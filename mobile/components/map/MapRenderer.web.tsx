@@ -1,6 +1,14 @@
 import 'leaflet/dist/leaflet.css';
 import { canvas, map as createMap, type LeafletEventHandlerFnMap, type Map as LeafletMap } from 'leaflet';
-import { useEffectEvent, useImperativeHandle, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import {
+  useDeferredValue,
+  useEffectEvent,
+  useImperativeHandle,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { colors } from '@/theme/tokens';
 import { createBackdropPainter } from './leaflet-backdrop';
@@ -68,7 +76,9 @@ export function MapRenderer({
   const paint = useMemo(() => map && createShapePainter(map), [map]);
   useLayoutEffect(() => paint?.(shapes), [paint, shapes]);
 
-  const paintBackdrop = useMemo(() => map && createBackdropPainter(map), [map]);
+  // The badges and controls can be used a frame before thousands of outlines are read.
+  const openedMap = useDeferredValue(map);
+  const paintBackdrop = useMemo(() => openedMap && createBackdropPainter(openedMap), [openedMap]);
   useLayoutEffect(() => paintBackdrop?.(backdrop), [paintBackdrop, backdrop]);
 
   // Leaflet drops a move that is asked for while a zoom is being animated.

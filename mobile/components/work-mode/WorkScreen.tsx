@@ -45,6 +45,8 @@ export function WorkScreen({ route }: TabScreenProps<'Work'>) {
   const [pickedIds, setPickedIds] = usePickedIds(projectId);
   const picked = useParcelsById(projectId, pickedIds);
   const selected = picked.length === 1 ? picked[0] : undefined;
+  // The sheet opens first, and the map follows a frame later.
+  const hasOpened = useDeferredValue(!!selected);
   const deselect = () => setPickedIds([]);
   // A parcel that has just left the status filter stays until its sheet is closed.
   const stray = selected && !shown.includes(selected) ? selected : undefined;
@@ -95,7 +97,7 @@ export function WorkScreen({ route }: TabScreenProps<'Work'>) {
           projectId={projectId}
           remembersView={!isEmpty}
           parcels={parcels}
-          selected={selected}
+          selected={hasOpened ? selected : undefined}
           target={target}
           insets={insets}
           onParcelsPress={pick}
@@ -118,7 +120,7 @@ export function WorkScreen({ route }: TabScreenProps<'Work'>) {
             )}
           </View>
           {/* Hidden and not taken down, which would slow the sheet's opening. */}
-          <View pointerEvents="box-none" className="flex-1" style={selected && { display: 'none' }}>
+          <View pointerEvents="box-none" className="flex-1" style={hasOpened && { display: 'none' }}>
             <MapControls map={map} />
           </View>
         </View>

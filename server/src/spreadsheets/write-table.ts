@@ -1,15 +1,8 @@
 import { PassThrough } from 'node:stream';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import ExcelJS from 'exceljs';
-import {
-  aligned,
-  bodyStyle,
-  headingStyle,
-  heightFor,
-  literal,
-  ONE_LINE_HEIGHT,
-  type CellValue,
-} from './cells';
+import { aligned, bodyStyle, headingStyle, type CellValue } from './cells';
+import { rowWriter } from './row-writer';
 
 export interface ColumnLook {
   /** Korean, then English. */
@@ -49,32 +42,6 @@ const QUICK_ZIP = { zlib: { level: 2 } };
 export const ROWS_PER_BATCH = 100;
 /** exceljs never waits for its zip stream, which takes 64 KB a turn. With fewer turns, the XML piles up. */
 const CHARACTERS_PER_TURN = 10_000;
-const CHARACTERS_AROUND_A_VALUE = 40;
-
-/** Gives a function that adds a row, and tells about how much XML that made. */
-function rowAdder(
-  sheet: ExcelJS.Worksheet,
-  looks: readonly (ColumnLook & { style: Partial<ExcelJS.Style> })[],
-) {
-  return (values: readonly CellValue[]) => {
-    const row = sheet.addRow([]);
-    let [height, characters] = [ONE_LINE_HEIGHT, 0];
-    looks.forEach(({ style, width, oneLine }, index) => {
-      const value = values[index] ?? null;
-      // A blank cell is left unwritten, and takes its borders from its column.
-      if (value === null && !style.fill) return;
-      const cell = row.getCell(index + 1);
-      cell.value = literal(value);
-      // exceljs knows a style by its object, and works out each new one afresh.
-      cell.style = style;
-      if (!oneLine) height = Math.max(height, heightFor(value, width));
-      characters += CHARACTERS_AROUND_A_VALUE + (typeof value === 'string' ? value.length : 0);
-    });
-    if (height > ONE_LINE_HEIGHT) row.height = height;
-    row.commit();
-    return characters;
-  };
-}
 
 /** A sheet that prints on A4, and lets other requests in between its rows. */
 export const tableSheet =
@@ -109,12 +76,14 @@ export const tableSheet =
     if (!total) sheet.autoFilter = { from: { row: 1, column: 1 }, to: { row: 1, column: columns.length } };
     headings.commit();
 
-    const addRow = rowAdder(sheet, looks);
+    const addRow = rowWriter(sheet, looks);
     let [unsent, lastRow] = [0, headings.number];
     for await (const batch of batches()) {
-      lastRow += batch.length;
       for (const item of batch) {
-        unsent += addRow(columns.map(({ value }) => value(item)));
+        unsent += addRow(
+          ++lastRow,
+          columns.map(({ value }) => value(item)),
+        );
         for (; unsent > CHARACTERS_PER_TURN; unsent -= CHARACTERS_PER_TURN) await nextTurn();
       }
       await nextTurn();
@@ -123,11 +92,11 @@ export const tableSheet =
       sheet.pageSetup.printArea = `A$1:${sheet.getColumn(printedColumns).letter}$${lastRow}`;
     if (total) {
       const { font, fill } = headingStyle;
-      const addTotal = rowAdder(
+      const addTotal = rowWriter(
         sheet,
         looks.map((look) => ({ ...look, style: { ...look.style, font, fill } })),
       );
-      addTotal(total);
+      addTotal(lastRow + 1, total);
     }
     sheet.commit();
   };

@@ -91,8 +91,9 @@ for (const look of looks) {
       await go.tap('common.back');
       await go.tap('common.back');
       for (const by of ['village', 'grower', 'day']) {
-        await page.getByRole('radio', { name: go.t(`breakdown.by.${by}`) }).click();
-        await page.getByTestId('progress-row').first().scrollIntoViewIfNeeded();
+        const pill = page.getByRole('radio', { name: go.t(`breakdown.by.${by}`) });
+        await pill.click();
+        await pill.evaluate((chosen) => chosen.scrollIntoView());
         await go.look(`home-by-${by}`);
       }
       await go.peek('projectHome.menu');

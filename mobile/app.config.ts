@@ -8,7 +8,10 @@ import {
 } from 'expo/config-plugins';
 import { version } from './package.json';
 
-const settings = process.env as Record<string, string | undefined>;
+const { env: settings, argv } = process as unknown as {
+  env: Record<string, string | undefined>;
+  argv: string[];
+};
 
 const appId = settings.APP_ID ?? 'org.pestwork.app';
 
@@ -52,7 +55,7 @@ const withRequiredSettings: ConfigPlugin = (config) => {
 };
 
 // The address is fixed only when Gradle or Xcode bundles a release, perhaps from a project made for development.
-if (process.argv.includes('export:embed') && settings.NODE_ENV === 'production') requireHttpsServer();
+if (argv.includes('export:embed') && settings.NODE_ENV === 'production') requireHttpsServer();
 
 const app = {
   name: 'Pest Control Work Manager',

@@ -19,7 +19,6 @@ import { cameraInto, hitTest } from './scene/hit-test';
 import type { ColourOf } from './scene/paint';
 import { spotBadge, teammateBadges } from './scene/people';
 import type { Teammate } from './scene/scene';
-import { PADDY_ZOOM } from './scene/villages';
 import { useScene } from './use-scene';
 
 export interface ParcelMapHandle {

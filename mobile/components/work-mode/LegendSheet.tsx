@@ -42,7 +42,8 @@ export function LegendSheet({ onClose }: { onClose: () => void }) {
   ];
   return (
     <Sheet title={t('workMode.legend')} onClose={onClose}>
-      <View className="flex-row flex-wrap gap-x-5 gap-y-3 pb-2">
+      {/* With nothing to focus, a keyboard could not scroll it. */}
+      <View tabIndex={0} className="flex-row flex-wrap gap-x-5 gap-y-3 pb-2">
         {statuses.map((status) => (
           <StatusBadge key={status} status={status} />
         ))}

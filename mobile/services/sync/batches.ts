@@ -52,14 +52,12 @@ export async function sendActions(
   { projectId, ...known }: Destination,
   batch: readonly SavedChange[],
 ) {
-  const changes = batch
-    .filter(isAction)
-    .map(({ payload, parcelCode, parcelAddress, outcome }) => ({
-      ...payload,
-      parcelCode,
-      parcelAddress,
-      receipt: outcome?.receipt,
-    }));
+  const changes = batch.filter(isAction).map(({ payload, parcelCode, parcelAddress, outcome }) => ({
+    ...payload,
+    parcelCode,
+    parcelAddress,
+    receipt: outcome?.receipt,
+  }));
   const reply = await api.sendChanges({ projectId, body: { ...known, changes } });
   if (reply.databaseId === known.databaseId && reply.outcomes.length !== batch.length) {
     throw new Error('The server left changes unanswered.');

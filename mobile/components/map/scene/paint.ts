@@ -37,15 +37,13 @@ function paintShape({ key, rings, parcel, isDot }: Shape, colourOf: ColourOf): P
 }
 
 export function paintShapes({ shapes }: Scene, chosen: Shape[] = [], colourOf = byStatus): PaintedShape[] {
-  const highlight = chosen
-    .slice(0, budget.highlightParts)
-    .map(({ key, rings }) => ({
-      key: `${key} chosen`,
-      rings,
-      fill: CLEAR,
-      stroke: colors.ink,
-      strokeWidth: 4,
-    }));
+  const highlight = chosen.slice(0, budget.highlightParts).map(({ key, rings }) => ({
+    key: `${key} chosen`,
+    rings,
+    fill: CLEAR,
+    stroke: colors.ink,
+    strokeWidth: 4,
+  }));
   return [...shapes.map((shape) => paintShape(shape, colourOf)).sort(byKey), ...highlight];
 }
 

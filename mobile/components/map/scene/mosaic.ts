@@ -16,8 +16,10 @@ export function mosaic(
   overview: Overview = {},
 ): Scene {
   const { villages = [], hasBackdrop } = overview;
-  const scene = { ...arrange(parcels, camera, size, geometry, { hasBackdrop }), villages };
-  if (hasBackdrop || scene.clusters.length === 0) return { ...scene, clusters: [] };
+  const scene = { ...arrange(parcels, camera, size, geometry), villages };
+  if (scene.clusters.length === 0) return scene;
+  const areMostOutlined = 2 * parcels.filter(({ polygonWkt }) => polygonWkt).length > parcels.length;
+  if (hasBackdrop && areMostOutlined) return { ...scene, shapes: [], clusters: [], backdrop: parcels };
   const bounds = boundsInView(camera, size);
   let sample = parcels.filter((parcel) => contains(bounds, parcel));
   for (let pixels = SMALLEST_TILE_PIXELS; ; pixels *= 1.25) {

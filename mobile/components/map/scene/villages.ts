@@ -9,6 +9,7 @@ import {
   isCloser,
   latPerPixel,
   offsetOf,
+  type Bounds,
   type Camera,
   type Insets,
   type Size,
@@ -53,13 +54,14 @@ export function isOnVillageBadge(village: VillageGroup, tap: Camera) {
   return Math.abs(x) <= Math.max(width, sizes.target) / 2 && Math.abs(y) <= sizes.target / 2;
 }
 
-/** Where a badge may stand, best first: amid a village that shows around it, or else just clear of it. */
-function spotsFor(village: VillageGroup, camera: Camera) {
-  const { north, south } = boundsOf(village.members);
+/** Where a badge may stand, best first: amid a village that shows around it, or else on free ground beside it. */
+function spotsFor(village: VillageGroup, ground: Bounds, grounds: Bounds[], camera: Camera) {
+  const { north, south } = ground;
   const height = boxOf(village, camera).height * latPerPixel(camera);
   const [amid, above, below] = [(north + south) / 2, north + 0.6 * height, south - 0.6 * height];
-  const lats = north - south > 1.5 * height ? [amid, north, south] : [above, amid, below];
-  return lats.map((lat) => ({ ...village, lat }));
+  const lats = north - south > height ? [amid, north, south] : [above, amid, below];
+  const isOnAnother = (spot: Point) => grounds.some((other) => other !== ground && contains(other, spot));
+  return lats.map((lat) => ({ ...village, lat })).filter((spot) => spot.lat === amid || !isOnAnother(spot));
 }
 
 /** A village whose badge finds no room beside a larger one's is counted with it. */
@@ -67,8 +69,9 @@ function mergeTouching(villages: VillageGroup[], camera: Camera, spread = 1): Vi
   const placed: VillageGroup[] = [];
   const under = (spot: VillageGroup) =>
     placed.find((other) => collide(boxOf(other, camera, spread), boxOf(spot, camera, spread)));
-  for (const village of villages) {
-    const spots = spotsFor(village, camera);
+  const grounds = new Map(villages.map((village) => [village, boundsOf(village.members)]));
+  for (const [village, ground] of grounds) {
+    const spots = spotsFor(village, ground, [...grounds.values()], camera);
     const free = spots.find((spot) => !under(spot));
     const [host] = spots.map(under);
     if (free) placed.push(free);

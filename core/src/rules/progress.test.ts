@@ -1,6 +1,8 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { distinctNames, groupings, progressBy, progressOf } from './progress';
+import { groupings } from './groupings';
+import { distinctNames } from './namesakes';
+import { progressBy, progressOf } from './progress';
 import { statuses } from './transitions';
 
 const some = (count, status, areaM2 = 1000) => Array.from({ length: count }, () => ({ status, areaM2 }));

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
-import { phoneNumbers, searchParcels } from './search';
+import { searchParcels } from './search';
+import { phoneNumbers } from './search-index';
 
 const parcels = [
   ['S1', '가온군 새들면 신리 12-1', '김영수', '010-0000-1038'],

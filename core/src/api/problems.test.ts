@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
-import { assignmentSchema, parcelFieldsSchema } from './parcels';
+import { parcelFieldsSchema } from './parcel-details';
+import { assignmentSchema } from './parcels';
 import { parseInput, problem, readProblem } from './problems';
 
 function refusalOf(schema, input) {

@@ -15,6 +15,7 @@ import {
   hasEmptyAccounts,
   selectProjectsNaming,
 } from './queries';
+import { rewritePagesNamingPeople } from './rewrite-pages';
 
 /** Leaves an empty account that owns only closed projects, whose ids it gives. */
 export async function closeAccount(tx: Sql, user: Pick<User, 'id' | 'email'>, now: string) {
@@ -38,6 +39,7 @@ export async function closeAccount(tx: Sql, user: Pick<User, 'id' | 'email'>, no
   await forgetFailures(tx, user.id);
   await recordErased(tx, [user.id, ...(await selectTokenHashes(tx, user.id))]);
   await emptyAccount(tx, user.id);
+  await rewritePagesNamingPeople(tx);
   return ownedIds;
 }
 

@@ -33,6 +33,8 @@ export class ChangeStore {
   private seen = new Map<string, string>();
   /** The last sequence that was sent while its marker could not be removed. */
   private sentThrough = 0;
+  /** The changes whose latest state found no room. */
+  readonly behindIds = new Set<string>();
   private readonly changeRoot: string;
   private readonly markerRoot: string;
   private readonly sentThroughKey: string;
@@ -86,11 +88,15 @@ export class ChangeStore {
     throw new StorageFailure('Storage is full, with nothing left to drop.');
   }
 
-  /** Answers whether it is kept. A lost update is harmless: the server repeats its answer to a resend. */
+  /** Answers whether it is kept. Until it is, a relaunch resends, and the server repeats its answer. */
   async update(changes: readonly SavedChange[]) {
     const entries = changes.map(this.entry);
     const isKept = await this.room.write(entries, worth.unsentWork);
     this.noteWritten(isKept ? entries : await readEntries(this.room.store, keysOf(entries)));
+    for (const id of changes.map(idOf)) {
+      if (isKept) this.behindIds.delete(id);
+      else this.behindIds.add(id);
+    }
     return isKept;
   }
 

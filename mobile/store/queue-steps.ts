@@ -32,6 +32,14 @@ export async function readQueue(account: Account) {
   if (lost.length > 0) account.dispatch(damageFound(lost));
 }
 
+/** An answer that a full phone could not store is needed after a restore, so it is written once there is room. */
+async function storeWhatIsBehind(account: Account) {
+  const { changes: store } = account.storage;
+  const behind = selectChanges(account.getState()).filter((change) => store.behindIds.has(idOf(change)));
+  store.behindIds.clear();
+  if (behind.length > 0) await store.update(behind);
+}
+
 /** Every step on the queue takes its turn, starts from what all tabs have stored, and writes before it shows. */
 export const queueStep = <Result>(
   account: Account,
@@ -39,6 +47,7 @@ export const queueStep = <Result>(
 ) =>
   account.queueTurn(async () => {
     if (account.services.otherTabs) await readQueue(account);
+    if (account.storage.changes.behindIds.size > 0) await storeWhatIsBehind(account);
     return step(selectChanges(account.getState()));
   });
 

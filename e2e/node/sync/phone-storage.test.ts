@@ -155,3 +155,19 @@ test('a cache that a bulk change has pushed out comes back once that is sent', a
   await phone.pull();
   expect([isCached(phone, projectId), phone.state.parcels[projectId].availableOffline]).toEqual([true, true]);
 });
+
+test('an answer that found no room is stored once there is some', async () => {
+  const { phone, parcels, ownerMarks } = await openCrew(2);
+  phone.loseSignal();
+  await phone.mark(parcels[0], 'in_progress');
+  await ownerMarks(parcels[0], 'completed');
+  phone.disk.refuses = 'everything';
+  await phone.findSignal();
+  expect(phone.lists.reviews).toHaveLength(1);
+
+  phone.disk.refuses = null;
+  await phone.mark(parcels[1], 'completed');
+  phone.loseSignal();
+  await phone.launch();
+  expect(phone.lists.reviews).toHaveLength(1);
+});

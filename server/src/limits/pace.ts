@@ -7,7 +7,7 @@ export const BULKY_BYTES = 256 * 1024;
 const BODY_BYTES_PER_MS = 4000;
 const REPLY_BYTES_PER_MS = 20_000;
 const BULKY_FOR_MS = 1000;
-const REQUESTS_PER_TURN = 2;
+const REQUESTS_PER_TURN = 8;
 
 /** A burst from one sender is started a few requests at a time, so that others' requests go in between. */
 export function createBurstPace() {

@@ -23,7 +23,7 @@ function cellContent(value: ReturnType<typeof literal>) {
 
 /**
  * Gives a function that writes one row below the committed ones, and tells how much XML that made. It skips
- * exceljs's row and cell objects, with which long workbooks miss their time and memory goals.
+ * exceljs's row and cell objects, with which a long export takes twice the time and misses its goal.
  */
 export function rowWriter(
   sheet: ExcelJS.Worksheet,

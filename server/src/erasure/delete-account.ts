@@ -22,6 +22,7 @@ export async function closeAccount(tx: Sql, user: Pick<User, 'id' | 'email'>, no
   await lockAccount(tx, user.id);
   const done = new Set<string>();
   const ownedIds: string[] = [];
+  const traces = [];
 
   // Looks again until none is left: a project's next round may copy them while this waits for its lock.
   let projects;
@@ -31,7 +32,10 @@ export async function closeAccount(tx: Sql, user: Pick<User, 'id' | 'email'>, no
       const changeNumber = await lockProject(tx, projectId);
       if (changeNumber === undefined) continue;
       if (ownerId === user.id) ownedIds.push(projectId);
-      else await anonymiseInProject({ tx, projectId, changeNumber, userId: user.id, now }, user.email);
+      else
+        traces.push(
+          await anonymiseInProject({ tx, projectId, changeNumber, userId: user.id, now }, user.email),
+        );
     }
   }
   for (const projectId of ownedIds) await closeProject(tx, projectId, now);
@@ -39,7 +43,7 @@ export async function closeAccount(tx: Sql, user: Pick<User, 'id' | 'email'>, no
   await forgetFailures(tx, user.id);
   await recordErased(tx, [user.id, ...(await selectTokenHashes(tx, user.id))]);
   await emptyAccount(tx, user.id);
-  await rewritePagesNamingPeople(tx);
+  await rewritePagesNamingPeople(tx, { withReports: traces.some(({ wasInReports }) => wasInReports) });
   return ownedIds;
 }
 

@@ -59,17 +59,18 @@ export async function anonymiseInProject(write: ProjectWrite, email: string) {
   await aboutThem.set({ subjectId: DELETED_PILOT }).where('action', '=', 'assign').execute();
   await aboutThem.set({ subjectId: null }).execute();
 
-  await tx
+  const { numUpdatedRows } = await tx
     .updateTable('reportRows')
     .set({ sprayerId: null, sprayerName: null })
     .where('reportId', 'in', tx.selectFrom('reports').select('id').where('projectId', '=', projectId))
     .where('sprayerId', '=', userId)
-    .execute();
+    .executeTakeFirstOrThrow();
 
   await tx.deleteFrom('invitations').where('projectId', '=', projectId).where('email', '=', email).execute();
   for (const table of ['memberships', 'formerMembers'] as const) {
     await tx.deleteFrom(table).where('projectId', '=', projectId).where('userId', '=', userId).execute();
   }
+  return { wasInReports: numUpdatedRows > 0 };
 }
 
 export async function emptyAccount(tx: Sql, id: string) {

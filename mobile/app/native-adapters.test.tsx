@@ -140,12 +140,12 @@ test("the system's pickers set a project's type and last day", async () => {
     fireEvent(screen.UNSAFE_getByType('RNCPicker'), 'change', { nativeEvent: { newValue: 1, newIndex: 1 } });
     await press('Done');
     await press(/^End date/);
-    act(() => screen.UNSAFE_getByType('DateTimePicker').props.onValueChange({}, lateEvening));
+    await act(async () => screen.UNSAFE_getByType('DateTimePicker').props.onValueChange({}, lateEvening));
     await press('Done');
   } else {
     fireEvent(screen.getByLabelText('Type'), 'select', { nativeEvent: { position: 1 } });
     await press(/^End date/);
-    act(() => DateTimePickerAndroid.open.mock.lastCall[0].onValueChange({}, lateEvening));
+    await act(async () => DateTimePickerAndroid.open.mock.lastCall[0].onValueChange({}, lateEvening));
   }
   await press('Create project');
   const { projects } = await job.park.api.listProjects({});

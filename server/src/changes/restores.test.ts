@@ -215,6 +215,16 @@ describe.each(databaseKinds)('a restored database on %s', (kind) => {
     expect((await current(other)).status).toBe('pending');
   });
 
+  it("keeps a reset request that returns before the teammate's work that it is about", async () => {
+    const { pilot, mate, parcel, mark, waiting } = await setUp();
+    const putBack = await backUpAndWait();
+    const excluded = await mark(mate, parcel, 'excluded', { reason: 'Slip' });
+    const asked = await mark(pilot, excluded.parcel, undefined, { kind: 'reset_request' });
+    await putBack();
+    for (const { bringBack } of [asked, excluded]) await bringBack();
+    expect(await waiting()).toMatchObject([{ action: 'reset_request', userId: pilot.id }]);
+  });
+
   it('honours a receipt only for its own action and author', async () => {
     const { owner, pilot, mate, parcel, assign, mark, tap } = await setUp();
     await assign(owner, parcel);

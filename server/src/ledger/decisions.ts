@@ -21,6 +21,7 @@ const selectWaiting = (db: Sql, parcelIds: readonly string[]) =>
       'number',
       'action',
       'userId',
+      'fromStatus',
       'version',
       'clientTime',
     ])

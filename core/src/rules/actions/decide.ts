@@ -92,7 +92,7 @@ export function decideAction<Waiting extends WaitingEntry>(
     parcelId: parcel?.id ?? parcelId,
     parcelCode,
     fromStatus: parcel && (lost?.fromStatus ?? parcel.status),
-    version: parcel?.version ?? null,
+    version: (lost ?? parcel)?.version ?? null,
     clientTime: workTime,
     timeAdjusted,
     ...positionOf(action, facts),
@@ -102,7 +102,7 @@ export function decideAction<Waiting extends WaitingEntry>(
   const isClosed = (each: WaitingEntry) => isWithdrawn(each) || (asNow !== null && isMoot(each, asNow));
   const kind = decisionKinds.find((each) => each === logged);
   // A request that comes back after a restore holds only for the very work that it was about.
-  const isOutdated = !refusal && lost && (lost.parcelIs === 'elsewhere' || lost.version !== parcel?.version);
+  const isOutdated = !refusal && lost?.parcelIs === 'elsewhere';
   const waits = kind && !isWithdrawal && !isOutdated && !isClosed(entry);
   const stillWaiting = [...waiting.filter((each) => !isClosed(each)), ...(waits ? [entry] : [])];
   const shown = asNow && withReport(asNow, stillWaiting);

@@ -9,7 +9,7 @@ export const decisionStates = ['waiting', 'accepted', 'dismissed', 'superseded']
 export type DecisionState = (typeof decisionStates)[number];
 
 /** The log entry of a refused completion or a request for a reset, while it waits for the owner. */
-export type WaitingEntry = Pick<HistoryEntry, 'action' | 'userId' | 'clientTime'> & {
+export type WaitingEntry = Pick<HistoryEntry, 'action' | 'userId' | 'fromStatus' | 'clientTime'> & {
   /** The parcel's version at the time, where that is known. */
   version: number | null;
 };
@@ -21,7 +21,9 @@ export type WaitingEntry = Pick<HistoryEntry, 'action' | 'userId' | 'clientTime'
 export function isMoot(entry: WaitingEntry, parcel: Pick<Parcel, 'status' | 'completedBy' | 'version'>) {
   const { status, completedBy, version } = parcel;
   if (entry.action === 'refused_completion') return status === 'completed' && completedBy === entry.userId;
-  return status === 'pending' || version !== entry.version;
+  // After a restore, the work that it is about may have yet to come back from a teammate's phone.
+  if (version < (entry.version ?? 0)) return entry.fromStatus === 'pending';
+  return status === 'pending' || status !== entry.fromStatus || version !== entry.version;
 }
 
 type Reported = Pick<Parcel, 'reportedBy' | 'reportedAt'>;
